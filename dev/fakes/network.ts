@@ -1,0 +1,23 @@
+import type { Network } from '@/services/network';
+
+import { subscribeToScenario, type ScenarioStore } from '../scenario';
+
+export function createFakeNetwork({ scenario }: { scenario: ScenarioStore }): Network {
+  return {
+    subscribe(listener) {
+      listener(scenario.getState().isOnline);
+      return subscribeToScenario(scenario, 'isOnline', listener);
+    },
+  };
+}
+
+/** Returns a `fetch` that fails as React Native's does while the scenario is offline. */
+export function createScenarioFetch(
+  scenario: ScenarioStore,
+  onlineFetch: typeof fetch,
+): typeof fetch {
+  return (input, init) =>
+    scenario.getState().isOnline
+      ? onlineFetch(input, init)
+      : Promise.reject(new TypeError('Network request failed'));
+}

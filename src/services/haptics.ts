@@ -1,0 +1,5 @@
+export type HapticEffect = 'selection' | 'light' | 'medium' | 'success' | 'warning' | 'error';
+
+export interface Haptics {
+  play: (effect: HapticEffect) => void;
+}

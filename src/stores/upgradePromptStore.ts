@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { ApiError } from '@/services/api/apiError';
+
+const planLimitSchema = z.enum(['cloud_models', 'active_links', 'views_per_link', 'api_keys']);
+
+export type PlanLimit = z.infer<typeof planLimitSchema>;
+
+export interface UpgradePromptState {
+  isOpen: boolean;
+  /** The limit that the sheet explains. It outlasts `close`, for the closing animation. */
+  limit: PlanLimit;
+  open: (limit: PlanLimit) => void;
+  /** Opens the sheet when `error` is a `plan_limit` error, and returns whether it is one. */
+  openForError: (error: unknown) => boolean;
+  close: () => void;
+}
+
+export type UpgradePromptStore = StoreApi<UpgradePromptState>;
+
+export function createUpgradePromptStore(): UpgradePromptStore {
+  return createStore<UpgradePromptState>((set, get) => ({
+    isOpen: false,
+    limit: 'active_links',
+
+    open(limit) {
+      set({ isOpen: true, limit });
+    },
+
+    openForError(error) {
+      if (!(error instanceof ApiError) || error.code !== 'plan_limit') return false;
+      get().open(planLimitSchema.catch('cloud_models').parse(error.limit));
+      return true;
+    },
+
+    close() {
+      set({ isOpen: false });
+    },
+  }));
+}

@@ -57,6 +57,8 @@ export interface ArViewProps {
   style?: StyleProp<ViewStyle>;
   entities: readonly ArEntity[];
   reticleSurface: ReticleSurface;
+  /** Hides entities behind real objects, on a phone that measures depth. Defaults to true. */
+  isOcclusionEnabled?: boolean;
   onTrackingChange: (event: TrackingChangeEvent) => void;
   /** Fires when the center of the view enters or leaves a plane, not on every frame. */
   onReticleChange: (event: ReticleChangeEvent) => void;

@@ -20,6 +20,7 @@ export type SurfaceKind = 'floor' | 'raised' | 'wall' | 'ceiling' | 'slope';
 const MAX_TILT_RAD = (20 * Math.PI) / 180;
 const MAX_FLOOR_STEP_M = 0.2;
 const MIN_CAMERA_HEIGHT_ABOVE_FLOOR_M = 0.85;
+const MAX_CAMERA_HEIGHT_ABOVE_FURNITURE_M = 1.3;
 
 export function classifySurface(hit: SurfaceHit): SurfaceKind {
   const normalY = getVisibleNormal(hit).y;
@@ -37,9 +38,13 @@ export function getVisibleNormal(hit: SurfaceHit): Vector3 {
 
 function isFloor({ classification, position, cameraPosition, lowestPlaneY }: SurfaceHit): boolean {
   if (classification !== 'unknown') return classification === 'floor';
-  if (lowestPlaneY !== null && position.y - lowestPlaneY > MAX_FLOOR_STEP_M) return false;
 
-  // A table can be the only plane detected so far, so the lowest plane must also be far enough
-  // below the phone. The session starts at y = 0, which keeps this true for a user who crouches.
-  return Math.max(cameraPosition.y, 0) - position.y >= MIN_CAMERA_HEIGHT_ABOVE_FLOOR_M;
+  // The session starts at y = 0, which stands for the phone's height while the user crouches.
+  const cameraHeightM = Math.max(cameraPosition.y, 0) - position.y;
+  // A stairwell or a reflection can produce a plane below the real floor.
+  if (cameraHeightM >= MAX_CAMERA_HEIGHT_ABOVE_FURNITURE_M) return true;
+
+  // A table can be the only plane detected so far, so being the lowest is not sufficient.
+  const isLowest = lowestPlaneY === null || position.y - lowestPlaneY <= MAX_FLOOR_STEP_M;
+  return isLowest && cameraHeightM >= MIN_CAMERA_HEIGHT_ABOVE_FLOOR_M;
 }

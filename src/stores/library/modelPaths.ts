@@ -1,0 +1,31 @@
+import type { Model } from '@/domain/model/model';
+import type { ModelFormat } from '@/domain/modelFile/modelFormat';
+
+import { getOwnerDirectory } from '../records/owner';
+
+type FileKey = Pick<Model, 'ownerId' | 'fileId'>;
+
+export function getModelFilesDirectory(ownerId: string): string {
+  return `${getOwnerDirectory(ownerId)}/model-files`;
+}
+
+/** Holds one original and everything derived from it, so a replaced file leaves no stale cache. */
+export function getFileDirectory({ ownerId, fileId }: FileKey): string {
+  return `${getModelFilesDirectory(ownerId)}/${fileId}`;
+}
+
+export function getOriginalPath(model: FileKey & Pick<Model, 'format'>): string {
+  return `${getFileDirectory(model)}/original.${model.format}`;
+}
+
+export function getThumbnailPath(model: FileKey): string {
+  return `${getFileDirectory(model)}/thumbnail.jpg`;
+}
+
+export function getTopViewPath(model: FileKey): string {
+  return `${getFileDirectory(model)}/top-view.png`;
+}
+
+export function getDerivedPath(model: Model, format: ModelFormat): string {
+  return `${getFileDirectory(model)}/derived-from-${model.fileUnit}.${format}`;
+}

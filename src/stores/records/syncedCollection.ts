@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { FileStorage } from '@/services/fileStorage';
+
+import { GUEST_OWNER_ID } from './owner';
+import {
+  createLoadingState,
+  createRecordCollection,
+  type RecordCollection,
+  type RecordsState,
+  type RecordType,
+} from './recordCollection';
+
+export interface SyncedRecord {
+  id: string;
+  ownerId: string;
+  updatedAt: string;
+}
+
+/** A record without the fields that saving assigns. */
+export type RecordDraft<Value> = Omit<Value, 'ownerId' | 'updatedAt'> & { id: string };
+
+/**
+ * A record with its sync status. The pending entries are the sync queue: an edit and its queue
+ * entry are one atomic write, so termination cannot separate them.
+ */
+export interface SyncEntry<Value> {
+  /** Null in a tombstone, which is kept until the server has the deletion. */
+  record: Value | null;
+  isPending: boolean;
+  /** The server's `updatedAt` of the version that `record` derives from. */
+  baseUpdatedAt: string | null;
+}
+
+export interface SyncedCollection<Value> {
+  /** The live records. */
+  store: StoreApi<RecordsState<Value>>;
+  /** The records with their sync status, and tombstones. For the sync engine. */
+  entries: RecordCollection<SyncEntry<Value>>;
+  load: () => Promise<ReadonlyMap<string, Value>>;
+  /**
+   * Like `RecordCollection.change`, and assigns `ownerId` and `updatedAt` and queues the change.
+   * `onBeforeWrite` receives the record that `store` is about to hold.
+   */
+  edit: (
+    id: string,
+    getNext: (current: Value | undefined) => RecordDraft<Value> | undefined,
+    onBeforeWrite?: (record: Value) => void,
+  ) => Promise<void>;
+}
+
+export function createSyncedCollection<Value extends SyncedRecord>(options: {
+  fileStorage: FileStorage;
+  type: RecordType<Value>;
+  ownerId: string;
+}): SyncedCollection<Value> {
+  const { fileStorage, type, ownerId } = options;
+  const schema = z.object({
+    record: type.schema.nullable(),
+    isPending: z.boolean(),
+    baseUpdatedAt: z.string().nullable(),
+  });
+  const entries = createRecordCollection<SyncEntry<Value>>({
+    fileStorage,
+    ownerId,
+    type: { ...type, schema },
+  });
+
+  const store = createStore(() => createLoadingState<Value>());
+  entries.store.subscribe((state) => {
+    const records = new Map<string, Value>();
+    for (const [id, { record }] of state.records) {
+      if (record) records.set(id, record);
+    }
+    store.setState({ ...state, records });
+  });
+
+  return {
+    store,
+    entries,
+    async load() {
+      await entries.load();
+      return store.getState().records;
+    },
+    edit: (id, getNext, onBeforeWrite) =>
+      entries.change(id, (entry) => {
+        const current = entry?.record ?? undefined;
+        const draft = getNext(current);
+        if (draft === current) return entry;
+        if (!draft && ownerId === GUEST_OWNER_ID) return undefined;
+        const record = draft
+          ? type.schema.parse({ ...draft, ownerId, updatedAt: getNextTimestamp(current) })
+          : null;
+        if (record) onBeforeWrite?.(record);
+        return { record, isPending: true, baseUpdatedAt: entry?.baseUpdatedAt ?? null };
+      }),
+  };
+}
+
+/** An edit must win over the version it replaces, even when this phone's clock is behind. */
+function getNextTimestamp(current: SyncedRecord | undefined): string {
+  const earliestMs = current ? Date.parse(current.updatedAt) + 1 : 0;
+  return new Date(Math.max(Date.now(), earliestMs)).toISOString();
+}

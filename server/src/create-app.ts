@@ -1,0 +1,64 @@
+import {
+  ConsoleLogger,
+  type LoggerService,
+  StandardSchemaSerializerInterceptor,
+} from '@nestjs/common';
+import { NestFactory, Reflector } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { AppModule } from './app.module.js';
+import type { Dependencies } from './dependencies.js';
+import { ErrorFilter } from './http/error.filter.js';
+import { rejectUnstorableText } from './http/reject-unstorable-text.js';
+import { logRequest } from './http/request-logger.js';
+import { ValidationPipe } from './http/validation.pipe.js';
+import { InfrastructureModule } from './infrastructure.module.js';
+import { serveApiReference } from './openapi.js';
+
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
+// Node's default of 5 minutes would end a 200 MB upload on a slow connection.
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
+const IDLE_SOCKET_TIMEOUT_MS = 2 * 60_000;
+// Above the 60 s that load balancers commonly keep an idle connection, so that they close it first.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface AppOptions {
+  logger?: LoggerService | false;
+  /** Runs before the body parser and the routes are added. */
+  configure?: (app: NestExpressApplication) => void;
+}
+
+export async function createApp(
+  dependencies: Dependencies,
+  { logger, configure }: AppOptions = {},
+): Promise<NestExpressApplication> {
+  const { config } = dependencies;
+  const app = await NestFactory.create<NestExpressApplication>(
+    { module: AppModule, imports: [InfrastructureModule.register(dependencies)] },
+    {
+      logger: logger ?? new ConsoleLogger({ json: true, logLevels: [config.LOG_LEVEL] }),
+      abortOnError: false,
+      bodyParser: false,
+      return503OnClosing: true,
+    },
+  );
+
+  app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
+  app.set('etag', false);
+  app.use(logRequest);
+  app.useSecurityHeaders({
+    // Every resource is same-origin, and the upgrade would break a server reached over plain HTTP.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  configure?.(app);
+  app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES, reviver: rejectUnstorableText });
+  app.useGlobalPipes(new ValidationPipe());
+  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
+  app.useGlobalFilters(new ErrorFilter());
+  serveApiReference(app);
+
+  const httpServer = app.getHttpServer();
+  httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
+  httpServer.timeout = IDLE_SOCKET_TIMEOUT_MS;
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  return app;
+}

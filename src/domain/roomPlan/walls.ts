@@ -33,10 +33,3 @@ export function getPointOnWall(wall: Wall, offsetCm: number): Point {
 export function setWallSegment(wall: Wall, { start, end }: Segment): Wall {
   return { ...wall, x1: start.x, y1: start.y, x2: end.x, y2: end.y };
 }
-
-export function findById<Item extends { id: string }>(
-  items: readonly Item[],
-  id: string,
-): Item | undefined {
-  return items.find((item) => item.id === id);
-}

@@ -1,0 +1,88 @@
+import { getFootprintCorners } from '../footprint';
+import { getRightNormal, offsetPoint } from '../geometry/point';
+import { getSegmentLine, projectOntoLine } from '../geometry/segment';
+import { getDoorSwing, listWallOpenings, type WallOpening } from '../openings';
+import type { PlanBox } from '../roomPlan';
+import type { FloorTopology, PlanStructure, Room } from '../rooms';
+import { buildWallBodies, type WallBody, type WallSlice } from '../wallBodies';
+import { createLine, createPolygon, type PlanShape } from './shapes';
+
+/** The parts of a drawing that do not depend on its scale, listed from bottom to top. */
+export interface StructureLayers {
+  /** One filled polygon per room, in the order of `FloorTopology.rooms`. */
+  rooms: PlanShape[];
+  /** Filled: the floor under doors and passages. */
+  thresholds: PlanShape[];
+  /** Filled. */
+  columns: PlanShape[];
+  /** Thin arcs. */
+  doorSwings: PlanShape[];
+  /** Lines. */
+  doorLeaves: PlanShape[];
+  /** Outlined frames, each with a line for the glass. */
+  windows: PlanShape[];
+  /** Dashed lines. */
+  virtualWalls: PlanShape[];
+  /** Filled, with gaps at the openings. */
+  walls: PlanShape[];
+}
+
+export function drawStructure(structure: PlanStructure, topology: FloorTopology): StructureLayers {
+  const bodies = buildWallBodies(structure, topology.edges);
+  const slices = bodies.flatMap((body) => body.slices);
+  const doors = listWallOpenings(structure).filter(({ opening }) => opening.kind === 'door');
+
+  return {
+    rooms: topology.rooms.map(drawRoom),
+    thresholds: slices
+      .filter(({ opening }) => opening && opening.kind !== 'window')
+      .map((slice) => createPolygon(slice.outline)),
+    columns: topology.columns.map(createPolygon),
+    doorSwings: doors.map(drawDoorSwing),
+    doorLeaves: doors.map(drawDoorLeaf),
+    windows: bodies.flatMap((body) =>
+      body.slices
+        .filter(({ opening }) => opening?.kind === 'window')
+        .flatMap((slice) => drawWindow(body, slice)),
+    ),
+    virtualWalls: topology.edges
+      .filter((edge) => edge.wall.kind === 'virtual')
+      .map((edge) => createLine(edge.start, edge.end)),
+    walls: slices.filter(({ opening }) => !opening).map((slice) => createPolygon(slice.outline)),
+  };
+}
+
+export function drawRoom(room: Room): PlanShape {
+  return { kind: 'polygon', points: room.shell, holes: room.holes };
+}
+
+export function drawFootprint(box: PlanBox): PlanShape {
+  return createPolygon(getFootprintCorners(box));
+}
+
+export function drawDoorSwing(door: WallOpening): PlanShape {
+  const { hinge, radiusCm, startDeg, endDeg } = getDoorSwing(door);
+  return { kind: 'arc', center: hinge, radiusCm, startDeg, endDeg };
+}
+
+export function drawDoorLeaf(door: WallOpening): PlanShape {
+  const { hinge, openTip } = getDoorSwing(door);
+  return createLine(hinge, openTip);
+}
+
+function drawWindow(body: WallBody, slice: WallSlice): PlanShape[] {
+  const axis = getSegmentLine(body.edge);
+  const offsets = slice.outline.map((point) => projectOntoLine(point, axis));
+  const glassOrigin = offsetPoint(
+    axis.origin,
+    getRightNormal(axis.direction),
+    (body.rightCm - body.leftCm) / 2,
+  );
+  return [
+    createPolygon(slice.outline),
+    createLine(
+      offsetPoint(glassOrigin, axis.direction, Math.min(...offsets)),
+      offsetPoint(glassOrigin, axis.direction, Math.max(...offsets)),
+    ),
+  ];
+}

@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Quaternion, ScreenPoint, Vector3 } from '@/domain/ar/geometry';
+import type { TrackingState } from '@/domain/ar/session';
 import type { SurfaceHit } from '@/domain/ar/surface';
 
 /** A model file in the scene. The file is in meters, with its base center at the origin. */
@@ -16,8 +17,6 @@ export interface ArEntity {
 
 /** The planes on which the reticle is drawn. */
 export type ReticleSurface = 'horizontal' | 'vertical' | 'none';
-
-export type TrackingState = 'initializing' | 'tracking' | 'lost';
 
 export type ArSessionErrorCode = 'camera_unavailable' | 'install_required' | 'session_failed';
 

@@ -7,7 +7,6 @@ export const MAX_VIEW_ITEM_SIDE_CM = 1000;
 export const viewItemSideSchema = z.number().min(MIN_VIEW_ITEM_SIDE_CM).max(MAX_VIEW_ITEM_SIDE_CM);
 
 export const viewItemSchema = z.object({
-  schemaVersion: z.literal(1),
   id: z.string().min(1),
   mode: z.enum(VIEW_MODES),
   /** The `FileStorage` path of the item's own JPEG, upright and cropped to the item's shape. */

@@ -1,25 +1,8 @@
-const ES_MODULE_PACKAGES = [
-  '(jest-)?react-native[^/]*',
-  '@react-native[^/]*',
-  'expo[^/]*',
-  '@expo[^/]*',
-  '@react-navigation',
-  '@shopify/flash-list',
-  'lucide-react-native',
-  'three',
-  'flatbush',
-  'flatqueue',
-  'polylabel',
-  'tinyqueue',
-  'meshoptimizer',
-  '@gltf-transform',
-  'property-graph',
-  'ktx-parse',
-  'standard-navigation',
-];
+const ES_MODULE_PACKAGES = require('./scripts/support/esModulePackages.json');
 
 function createProject(platform, displayName, testMatch) {
-  const preset = require(`jest-expo/${platform}/jest-preset`);
+  // Jest rejects the `watchPlugins` of the preset inside a project.
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     displayName,
@@ -35,7 +18,6 @@ function createProject(platform, displayName, testMatch) {
       '\\.(glb|wasm)$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
-    watchPlugins: undefined,
   };
 }
 

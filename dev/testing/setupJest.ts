@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import failOnConsole from 'jest-fail-on-console';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -15,3 +16,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 195, height: 240 }),
 }));
+
+failOnConsole();

@@ -1,0 +1,83 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'app.roomwright';
+const BACKGROUND_COLOR = '#1C1410';
+const MODEL_MIME_TYPES = ['model/gltf-binary', 'model/vnd.usdz+zip', 'application/octet-stream'];
+const GLB_TYPE_IDENTIFIER = 'org.khronos.glb';
+
+// Share links open in the app only from the https host that serves its association files.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).host] : [];
+
+const config: ExpoConfig = {
+  name: 'Roomwright',
+  slug: 'roomwright',
+  version: '1.0.0',
+  scheme: 'roomwright',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    usesAppleSignIn: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // iOS then hands over a copy, which needs no security-scoped access.
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: '3D model',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: [GLB_TYPE_IDENTIFIER, 'com.pixar.universal-scene-description-mobile'],
+        },
+      ],
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: GLB_TYPE_IDENTIFIER,
+          UTTypeDescription: 'Binary glTF model',
+          UTTypeConformsTo: ['public.data', 'public.3d-content'],
+          UTTypeTagSpecification: {
+            'public.filename-extension': ['glb'],
+            'public.mime-type': ['model/gltf-binary'],
+          },
+        },
+      ],
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: MODEL_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+      ...linkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, pathPrefix: '/v/' }],
+      })),
+    ],
+  },
+  plugins: [
+    './plugins/withSpatial.ts',
+    'expo-apple-authentication',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+    ],
+  ],
+};
+
+export default config;

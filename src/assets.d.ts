@@ -1,0 +1,17 @@
+// Metro turns each of these files into an asset ID.
+declare module '*.glb' {
+  const assetId: number;
+  export default assetId;
+}
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,36 @@
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` whose text and error come from a react-hook-form form. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatSize, type SizeCm } from '@/domain/length';
+import { useLengthUnit } from '@/hooks/useLengthUnit';
+import { radius, spacing } from '@/theme/tokens';
+
+import { Text } from './Text';
+import { Thumbnail } from './Thumbnail';
+import { Touchable } from './Touchable';
+
+interface ModelCardProps {
+  name: string;
+  /** The true size, with any scale applied. */
+  sizeCm: SizeCm;
+  thumbnail: ImageProps['source'];
+  onPress: () => void;
+  /** Sits in the picture's top right corner. */
+  badge?: ReactNode;
+  /** Sits below the size. */
+  children?: ReactNode;
+}
+
+export function ModelCard({ name, sizeCm, thumbnail, onPress, badge, children }: ModelCardProps) {
+  const sizeText = formatSize(sizeCm, useLengthUnit());
+  return (
+    <Touchable label={name} accessibilityHint={sizeText} onPress={onPress} style={styles.card}>
+      <Thumbnail source={thumbnail} style={styles.thumbnail}>
+        <View style={styles.badge}>{badge}</View>
+      </Thumbnail>
+      <View>
+        <Text variant="bodyLargeStrong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {sizeText}
+        </Text>
+      </View>
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  thumbnail: { width: '100%', borderRadius: radius.card },
+  badge: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+  },
+});

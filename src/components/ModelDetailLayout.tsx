@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { FocusedStatusBar } from './FocusedStatusBar';
+import { PinnedFooter } from './PinnedFooter';
+import { BackButton } from './ScreenHeader';
+
+interface ModelDetailLayoutProps {
+  preview: ReactNode;
+  /** `overlay` icon buttons at the top right. */
+  actions?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+const PREVIEW_HEIGHT_FRACTION = 0.44;
+
+/**
+ * A full-bleed preview above scrolling details. The preview is outside the scroll view, so that a
+ * drag on it always orbits, and it gives way to the keyboard.
+ */
+export function ModelDetailLayout({ preview, actions, footer, children }: ModelDetailLayoutProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION + radius.sheet;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <FocusedStatusBar style="dark" />
+      <View style={[styles.preview, { flexBasis: previewHeight, paddingTop: insets.top }]}>
+        {preview}
+      </View>
+      <View style={[styles.toolbar, { top: insets.top + spacing.sm }]}>
+        <BackButton variant="overlay" />
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      <View style={styles.details}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+      <PinnedFooter>{footer}</PinnedFooter>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  preview: { flexShrink: 1, paddingBottom: radius.sheet, backgroundColor: colors.modelBackdrop },
+  toolbar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  details: {
+    flex: 1,
+    minHeight: 200,
+    marginTop: -radius.sheet,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.lg, padding: spacing.page },
+}));

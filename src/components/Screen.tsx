@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { PinnedFooter } from './PinnedFooter';
+import { ScreenHeader } from './ScreenHeader';
+
+interface ScreenProps {
+  title?: string;
+  headerActions?: ReactNode;
+  footer?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  children: ReactNode;
+}
+
+/** A pushed screen: back button and title, content that scrolls above the keyboard, and a footer. */
+export function Screen({ title, headerActions, footer, refreshControl, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenHeader title={title} actions={headerActions} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <PinnedFooter>{footer}</PinnedFooter>}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    flexGrow: 1,
+    gap: spacing.page,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+  },
+}));

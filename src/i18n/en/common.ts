@@ -1,0 +1,43 @@
+export const common = {
+  appName: 'Roomwright',
+  account: 'Account',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading',
+  retry: 'Try again',
+  save: 'Save',
+  width: 'Width',
+  depth: 'Depth',
+  height: 'Height',
+  offline: 'You’re offline. Changes sync when you’re back.',
+  online: 'You’re back online.',
+  cameraDenied: 'Camera access is off',
+  openSettings: 'Open Settings',
+  lengthUnreadable: {
+    cm: 'Type a length, such as 120 or 1.2 m.',
+    in: 'Type a length, such as 48 or 4\' 6".',
+  },
+  lengthOutOfRange: 'Use {{min}} to {{max}}.',
+  tabs: {
+    Explore: 'Explore',
+    Models: 'Models',
+    View: 'View',
+    RoomPlans: 'Room Plan',
+    Links: 'Links',
+  },
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your saved work is safe. Try again, or go back.',
+  },
+  startFailed: {
+    title: 'Roomwright couldn’t open',
+    message: 'Your saved work is safe. Make sure your phone has free space, then try again.',
+  },
+  errors: {
+    unknown: 'Something went wrong. Please try again.',
+  },
+} as const;

@@ -1,0 +1,3 @@
+export const fit = {
+  errors: {},
+} as const;

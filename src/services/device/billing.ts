@@ -1,11 +1,10 @@
 import { requireNativeModule } from 'expo';
 
-import {
-  BILLING_MODULE_NAME,
-  type BillingModule,
-  type NativeProduct,
-  type NativePurchase,
-} from '../../../modules/billing/billingModule';
+import type {
+  BillingModule,
+  NativeProduct,
+  NativePurchase,
+} from '../../../modules/billing/src/RoomwrightBilling';
 import type {
   Billing,
   BillingPeriodUnit,
@@ -31,7 +30,7 @@ const PERIOD_UNITS: Partial<Record<string, BillingPeriodUnit>> = {
 };
 
 export function createDeviceBilling(
-  nativeModule = requireNativeModule<BillingModule>(BILLING_MODULE_NAME),
+  nativeModule = requireNativeModule<BillingModule>('RoomwrightBilling'),
 ): Billing {
   async function currentEntitlement(): Promise<StorePurchase | null> {
     const purchases = toStorePurchases(await nativeModule.getActivePurchases());

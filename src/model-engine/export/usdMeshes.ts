@@ -1,0 +1,105 @@
+import {
+  BufferAttribute,
+  DoubleSide,
+  FrontSide,
+  MeshBasicMaterial,
+  MeshPhysicalMaterial,
+  MeshStandardMaterial,
+  type BufferGeometry,
+  type Material,
+  type Matrix3,
+} from 'three';
+import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
+
+import { reverseWinding } from '../scene/geometry';
+import { createStaticMesh, type StaticMesh } from '../scene/staticMesh';
+import { listTextures, setTexture } from '../scene/textures';
+import { memoize } from './memoize';
+import { bakeVertexColors } from './vertexColors';
+
+/** The share of a sheen color that is seen across a curved surface. */
+const SHEEN_WEIGHT = 0.22;
+const MIN_GLASS_OPACITY = 0.25;
+
+interface UsdMaterial {
+  material: MeshStandardMaterial;
+  /** The texture transform that the material no longer applies, by UV attribute name. */
+  uvTransforms: Map<string, Matrix3>;
+}
+
+/** Approximates what `UsdPreviewSurface` and RealityKit lack, so that a model keeps its look. */
+export function adaptMeshesToUsd(meshes: readonly StaticMesh[]): StaticMesh[] {
+  const toPartConverter = memoize((sourceMaterial: Material) => {
+    const { material, uvTransforms } = createUsdMaterial(sourceMaterial);
+    return memoize((sourceGeometry: BufferGeometry) => {
+      const geometry = sourceGeometry.clone().deleteAttribute('tangent');
+      for (const [name, transform] of uvTransforms) {
+        const uvs = geometry.attributes[name];
+        if (uvs instanceof BufferAttribute) uvs.applyMatrix3(transform);
+      }
+      const part = bakeVertexColors(geometry, material);
+      // RealityKit ignores `doubleSided`.
+      if (sourceMaterial.side === DoubleSide) part.geometry = addBackFaces(part.geometry);
+      return part;
+    });
+  });
+
+  return meshes.map((mesh) => {
+    const { geometry, material } = toPartConverter(mesh.material)(mesh.geometry);
+    return Object.assign(createStaticMesh(geometry, material, mesh.matrix), { name: mesh.name });
+  });
+}
+
+function createUsdMaterial(source: Material): UsdMaterial {
+  const material = source instanceof MeshStandardMaterial ? source.clone() : convertUnlit(source);
+  material.side = FrontSide;
+  material.flatShading = false;
+  if (!material.transparent) material.opacity = 1;
+
+  if (material instanceof MeshPhysicalMaterial) {
+    material.color.add(material.sheenColor.clone().multiplyScalar(material.sheen * SHEEN_WEIGHT));
+    if (material.transmission > 0) {
+      material.transparent = true;
+      material.opacity *= Math.max(MIN_GLASS_OPACITY, 1 - material.transmission);
+    }
+  }
+  return { material, uvTransforms: extractUvTransforms(material) };
+}
+
+function convertUnlit(source: Material): MeshStandardMaterial {
+  if (!(source instanceof MeshBasicMaterial)) throw new Error(`Unexpected ${source.type}`);
+  const { color, map, opacity, transparent, alphaTest } = source;
+  return new MeshStandardMaterial({ color, map, opacity, transparent, alphaTest, roughness: 1 });
+}
+
+/**
+ * Quick Look and the USD specification disagree about `UsdTransform2d`, so a transform that all
+ * textures of a UV set share is moved into the UVs.
+ */
+function extractUvTransforms(material: Material): Map<string, Matrix3> {
+  const entries = listTextures(material);
+  for (const [, texture] of entries) texture.updateMatrix();
+  const uvTransforms = new Map<string, Matrix3>();
+  for (const [slot, texture] of entries) {
+    const isShared = entries.every(
+      ([, other]) => other.channel !== texture.channel || other.matrix.equals(texture.matrix),
+    );
+    if (!isShared) continue;
+    uvTransforms.set(texture.channel === 0 ? 'uv' : `uv${String(texture.channel)}`, texture.matrix);
+    const untransformed = texture.clone();
+    untransformed.offset.set(0, 0);
+    untransformed.repeat.set(1, 1);
+    untransformed.rotation = 0;
+    setTexture(material, slot, untransformed);
+  }
+  return uvTransforms;
+}
+
+function addBackFaces(front: BufferGeometry): BufferGeometry {
+  const back = reverseWinding(front.clone());
+  const normals = back.getAttribute('normal');
+  for (let index = 0; index < normals.count; index++) {
+    normals.setXYZ(index, -normals.getX(index), -normals.getY(index), -normals.getZ(index));
+  }
+  return mergeGeometries([front, back]);
+}

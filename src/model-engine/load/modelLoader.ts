@@ -1,0 +1,61 @@
+import type { Box3, Object3D, WebGLRenderer } from 'three';
+
+import type { ModelInspection } from '@/domain/modelFile/engineJobs';
+import { isServerDecodable, parseGlbDocument } from '@/domain/modelFile/glbDocument';
+import { ModelEngineError } from '@/domain/modelFile/modelEngineError';
+import { detectModelFormat } from '@/domain/modelFile/modelFormat';
+
+import { computeBounds, countTriangles, getSizeCm, type StaticMesh } from '../scene/staticMesh';
+import { flattenScene } from './flattenScene';
+import { createGlbLoader } from './glbLoader';
+import { loadUsdz } from './usd/loadUsdz';
+
+export interface LoadedModel {
+  meshes: StaticMesh[];
+  /** In meters, as read. */
+  bounds: Box3;
+  inspection: ModelInspection;
+}
+
+export interface ModelLoader {
+  /** Loads a whole model from the bytes of a GLB or USDZ, or rejects with a `ModelEngineError`. */
+  loadModel(buffer: ArrayBuffer): Promise<LoadedModel>;
+  dispose(): void;
+}
+
+export function createModelLoader(renderer: WebGLRenderer): ModelLoader {
+  const glbLoader = createGlbLoader(renderer);
+
+  async function loadGlb(buffer: ArrayBuffer) {
+    const document = parseGlbDocument(new Uint8Array(buffer));
+    // `scene` is undefined for a file with no scene, contrary to its declared type.
+    const { scene }: { scene?: Object3D } = await glbLoader.parse(buffer);
+    if (!scene) throw new ModelEngineError('no_geometry', 'The GLB has no scene');
+    return { scene, hasDeclaredUnit: true, isServerDecodable: isServerDecodable(document) };
+  }
+
+  async function loadModel(buffer: ArrayBuffer): Promise<LoadedModel> {
+    const format = detectModelFormat(new Uint8Array(buffer), buffer.byteLength);
+    try {
+      const { scene, ...facts } =
+        format === 'glb'
+          ? await loadGlb(buffer)
+          : { ...(await loadUsdz(new Uint8Array(buffer))), isServerDecodable: false };
+      const meshes = flattenScene(scene);
+      const bounds = computeBounds(meshes);
+      const sizeCm = getSizeCm(bounds);
+      const triangleCount = countTriangles(meshes);
+      return { meshes, bounds, inspection: { format, sizeCm, triangleCount, ...facts } };
+    } catch (error) {
+      if (error instanceof ModelEngineError) throw error;
+      throw new ModelEngineError('file_corrupt', `The ${format} loader failed: ${String(error)}`);
+    }
+  }
+
+  return {
+    loadModel,
+    dispose() {
+      glbLoader.dispose();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import type { CSSProperties } from 'react';
+import { Vector2 } from 'three';
+
+import type { DimensionLine, DimensionName } from './dimensionLines';
+
+const TICK_HALF_LENGTH_PX = 5;
+/** A line seen end-on, or along a side of zero length, has no room for its label. */
+const MIN_LINE_LENGTH_PX = 14;
+const LABEL_OFFSET_PX = 16;
+/** Half of the widest label, which keeps it inside the view. */
+const LABEL_MARGIN_PX = 40;
+// The backdrop is the same in both themes, so these are too.
+const INK_COLOR = '#3A2518';
+const LINE_COLOR = '#6B5740';
+const LABEL_COLOR = '#FFFDF9';
+
+interface DimensionOverlayProps {
+  lines: readonly DimensionLine[];
+  labels: Record<DimensionName, string>;
+}
+
+export function DimensionOverlay({ lines, labels }: DimensionOverlayProps) {
+  const visibleLines = lines.filter(
+    ({ name, start, end }) => name === 'height' || start.distanceTo(end) > MIN_LINE_LENGTH_PX,
+  );
+  return (
+    <div style={styles.overlay} aria-hidden>
+      <svg width="100%" height="100%">
+        <path d={visibleLines.map(createLinePath).join('')} stroke={LINE_COLOR} fill="none" />
+      </svg>
+      {visibleLines.map((line) => (
+        <span key={line.name} style={{ ...styles.label, ...getLabelPosition(line) }}>
+          {labels[line.name]}
+        </span>
+      ))}
+    </div>
+  );
+}
+
+function createLinePath({ start, end }: DimensionLine): string {
+  const tick = new Vector2(start.y - end.y, end.x - start.x).setLength(TICK_HALF_LENGTH_PX);
+  const createSegment = (from: Vector2, to: Vector2) =>
+    `M${from.toArray().join()}L${to.toArray().join()}`;
+  const createTick = (point: Vector2) =>
+    createSegment(point.clone().add(tick), point.clone().sub(tick));
+  return createSegment(start, end) + createTick(start) + createTick(end);
+}
+
+function getLabelPosition({ name, start, end }: DimensionLine): CSSProperties {
+  const { x, y } = start.clone().lerp(end, 0.5);
+  const margin = `${String(LABEL_MARGIN_PX)}px`;
+  const isShort = start.distanceTo(end) < 2 * LABEL_OFFSET_PX;
+  const heightOffset = isShort ? -LABEL_OFFSET_PX - Math.abs(start.y - y) : 0;
+  return {
+    left: `clamp(${margin}, ${String(x)}px, 100% - ${margin})`,
+    top: y + (name === 'height' ? heightOffset : LABEL_OFFSET_PX),
+  };
+}
+
+const styles = {
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none', userSelect: 'none' },
+  label: {
+    position: 'absolute',
+    transform: 'translate(-50%, -50%)',
+    padding: '3px 8px',
+    borderRadius: 12,
+    background: LABEL_COLOR,
+    boxShadow: '0 1px 3px rgb(58 37 24 / 0.18)',
+    color: INK_COLOR,
+    font: '600 12px/16px system-ui, sans-serif',
+    whiteSpace: 'nowrap',
+  },
+} satisfies Record<string, CSSProperties>;

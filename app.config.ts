@@ -4,6 +4,8 @@ const APP_ID = 'app.roomwright';
 const BACKGROUND_COLOR = '#1C1410';
 const MODEL_MIME_TYPES = ['model/gltf-binary', 'model/vnd.usdz+zip', 'application/octet-stream'];
 const GLB_TYPE_IDENTIFIER = 'org.khronos.glb';
+/** Matches a 10-character slug, and not the model files below it, which AR viewers open. */
+const SHARE_PATH_PATTERN = '/v/..........';
 
 // Share links open in the app only from the https host that serves its association files.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -64,7 +66,7 @@ const config: ExpoConfig = {
         action: 'VIEW',
         autoVerify: true,
         category: ['BROWSABLE', 'DEFAULT'],
-        data: [{ scheme: 'https', host, pathPrefix: '/v/' }],
+        data: [{ scheme: 'https', host, pathPattern: SHARE_PATH_PATTERN }],
       })),
     ],
   },

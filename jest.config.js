@@ -15,7 +15,7 @@ function createProject(platform, displayName, testMatch) {
     transform: {
       ...preset.transform,
       '\\.mjs$': preset.transform['\\.[jt]sx?$'],
-      '\\.(glb|wasm)$': 'jest-expo/src/preset/assetFileTransformer.js',
+      '\\.glb$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
     transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   };

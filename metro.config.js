@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('glb', 'wasm');
+config.resolver.assetExts.push('glb');
 
 module.exports = config;

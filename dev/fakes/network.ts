@@ -1,3 +1,4 @@
+import type { Fetch } from '@/services/api/transport';
 import type { Network } from '@/services/network';
 
 import { subscribeToScenario, type ScenarioStore } from '../scenario';
@@ -12,12 +13,9 @@ export function createFakeNetwork({ scenario }: { scenario: ScenarioStore }): Ne
 }
 
 /** Returns a `fetch` that fails as React Native's does while the scenario is offline. */
-export function createScenarioFetch(
-  scenario: ScenarioStore,
-  onlineFetch: typeof fetch,
-): typeof fetch {
-  return (input, init) =>
+export function createScenarioFetch(scenario: ScenarioStore, onlineFetch: Fetch): Fetch {
+  return (url, init) =>
     scenario.getState().isOnline
-      ? onlineFetch(input, init)
+      ? onlineFetch(url, init)
       : Promise.reject(new TypeError('Network request failed'));
 }

@@ -17,11 +17,12 @@ interface TabScreenProps {
   title: string;
   /** Icon buttons before the profile button. */
   actions?: ReactNode;
+  offlineMessage?: string;
   children: ReactNode;
 }
 
 /** A tab's frame: large title, profile button and offline banner. `children` do their own scrolling. */
-export function TabScreen({ title, actions, children }: TabScreenProps) {
+export function TabScreen({ title, actions, offlineMessage, children }: TabScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -49,7 +50,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps) {
             }}
           />
         </View>
-        <OfflineBanner />
+        <OfflineBanner message={offlineMessage} />
       </View>
       {children}
     </KeyboardAvoidingView>

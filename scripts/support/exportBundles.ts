@@ -1,0 +1,32 @@
+import path from 'node:path';
+
+import { OUTPUT_DIRECTORY, runCommand } from './project';
+
+async function exportBundle(projectRoot: string, directoryName: string, args: string[]) {
+  const outputDirectory = path.join(OUTPUT_DIRECTORY, directoryName);
+  await runCommand(
+    'npx',
+    ['expo', 'export', projectRoot, '--output-dir', outputDirectory, ...args],
+    {
+      // The production entry requires a server address; an exported bundle under test never calls it.
+      env: {
+        ...process.env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_PUBLIC_API_URL: 'https://roomwright.invalid',
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+  return outputDirectory;
+}
+
+/** Exports the dev entry for the browser, and returns its directory. */
+export function exportBrowserPreview(): Promise<string> {
+  return exportBundle('dev', 'preview', ['--platform', 'web']);
+}
+
+/** Exports the production entry with source maps, and returns its directory. */
+export function exportProductionApp(platform: 'ios' | 'android'): Promise<string> {
+  return exportBundle('.', platform, ['--platform', platform, '--no-bytecode', '--source-maps']);
+}

@@ -1,0 +1,71 @@
+import type { Services } from '@/services/services';
+
+import { createConnectivityStore } from './connectivityStore';
+import { createLibraryStores } from './library/createLibraryStores';
+import { createPurchaseStore } from './purchaseStore';
+import { createQueryClient, restoreQueryCache, startQueryCache } from './queryClient';
+import { createOwnerStore } from './records/owner';
+import { createSessionStore } from './sessionStore';
+import { createSettingsStore } from './settingsStore';
+import { createToastStore } from './toastStore';
+import { createUpgradePromptStore } from './upgradePromptStore';
+import { createViewItemStore } from './viewItemStore';
+
+/** Creates all the state of one running app. */
+export function createStores(services: Services) {
+  const settings = createSettingsStore(services);
+  const session = createSessionStore(services);
+  const connectivity = createConnectivityStore(services);
+  const owner = createOwnerStore(session);
+  const queryClient = createQueryClient();
+  const upgradePrompt = createUpgradePromptStore();
+  const serverState = { ...services, queryClient, session, connectivity };
+  const purchase = createPurchaseStore(serverState);
+
+  const viewItems = createViewItemStore({ ...services, ownerStore: owner });
+  const library = createLibraryStores({
+    services,
+    session,
+    connectivity,
+    upgradePrompt,
+    owner,
+    otherDataSources: [viewItems.getState()],
+  });
+
+  return {
+    ...library.stores,
+    connectivity,
+    owner,
+    purchase,
+    queryClient,
+    session,
+    settings,
+    toasts: createToastStore(),
+    upgradePrompt,
+    viewItems,
+
+    /** Loads what the first screen needs, without using the network. */
+    async restore(): Promise<void> {
+      await Promise.all([
+        settings.persist.rehydrate(),
+        session.getState().restore(),
+        restoreQueryCache(serverState),
+      ]);
+    },
+
+    /** Starts the background work, and returns the function that stops it. */
+    start(): () => void {
+      const stopFunctions = [
+        connectivity.getState().start(),
+        startQueryCache(serverState),
+        library.start(),
+        purchase.getState().start(),
+      ];
+      return () => {
+        for (const stop of stopFunctions) stop();
+      };
+    },
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;

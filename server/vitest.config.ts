@@ -14,7 +14,7 @@ export default defineConfig({
           name: 'default',
           include: ['{src,test}/**/*.test.ts'],
           exclude: [S3_TESTS],
-          globalSetup: ['test/support/template-database.setup.ts'],
+          globalSetup: ['test/support/template-database.setup.ts', 'test/support/bundles.setup.ts'],
         },
       },
       {
@@ -24,6 +24,7 @@ export default defineConfig({
           include: [`{src,test}/${S3_TESTS}`],
           globalSetup: [
             'test/support/template-database.setup.ts',
+            'test/support/bundles.setup.ts',
             'test/support/seaweedfs.setup.ts',
           ],
         },

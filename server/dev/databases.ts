@@ -15,6 +15,11 @@ export function createTemporaryDatabaseUrl(): string {
   );
 }
 
+/** Rejects with a message that says what to do when PostgreSQL is unreachable. */
+export function checkDatabaseConnection(databaseUrl: string): Promise<void> {
+  return useMaintenanceClient(databaseUrl, async () => {});
+}
+
 export async function createDatabaseIfMissing(
   databaseUrl: string,
   templateUrl?: string,

@@ -8,7 +8,10 @@ CREATE TABLE models (
   -- No foreign key: a phone may sync a model before its category.
   category_id text,
   source text NOT NULL CHECK (source IN ('scan', 'import', 'sample')),
-  source_unit text NOT NULL,
+  kind text NOT NULL,
+  sample_id text,
+  file_id text NOT NULL,
+  file_unit text NOT NULL,
   format text NOT NULL CHECK (format IN ('glb', 'usdz')),
   byte_length integer NOT NULL,
   width_cm double precision NOT NULL,
@@ -16,6 +19,10 @@ CREATE TABLE models (
   depth_cm double precision NOT NULL,
   scale double precision NOT NULL,
   notes text NOT NULL,
+  -- A declared replacement. Its fields are copied to the columns above when its upload completes.
+  pending_file jsonb,
+  -- The server cannot decode the original, so the share files need a converted GLB.
+  requires_glb boolean NOT NULL DEFAULT false,
   -- Both are 0 until the first upload, and increase whenever the content changes.
   file_version integer NOT NULL DEFAULT 0,
   thumbnail_version integer NOT NULL DEFAULT 0,
@@ -24,7 +31,6 @@ CREATE TABLE models (
   share_state text NOT NULL DEFAULT 'preparing' CHECK (share_state IN ('preparing', 'ready', 'failed')),
   share_failure_code text,
   change_number bigint NOT NULL,
-  registered_at timestamptz NOT NULL DEFAULT now(),
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   deleted_at timestamptz

@@ -1,5 +1,7 @@
 import { APPLE_ISSUER, AppleIdClient } from './apple/apple-id-client.js';
 import type { AppleIdentityProvider } from './apple/apple-identity-provider.js';
+import { createPurchaseVerifiers } from './billing/create-purchase-verifiers.js';
+import type { PurchaseVerifiers } from './billing/purchase-verifier.js';
 import type { Config } from './config/config.js';
 import { createFileStore } from './file-store/create-file-store.js';
 import type { FileStore } from './file-store/file-store.js';
@@ -12,6 +14,7 @@ export interface Dependencies {
   fileStore: FileStore;
   mailer: Mailer | null;
   appleIdentityProvider: AppleIdentityProvider | null;
+  purchaseVerifiers: PurchaseVerifiers;
 }
 
 export function createDependencies(config: Config): Dependencies {
@@ -21,6 +24,7 @@ export function createDependencies(config: Config): Dependencies {
     fileStore: createFileStore(config),
     mailer: SMTP_URL && MAIL_FROM ? new SmtpMailer(SMTP_URL, MAIL_FROM) : null,
     appleIdentityProvider: createAppleIdClient(config),
+    purchaseVerifiers: createPurchaseVerifiers(config),
   };
 }
 

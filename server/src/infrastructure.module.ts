@@ -1,5 +1,6 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AppleIdentityProvider } from './apple/apple-identity-provider.js';
+import { PurchaseVerifiers } from './billing/purchase-verifier.js';
 import { CONFIG } from './config/config.js';
 import { Database } from './database/database.js';
 import type { Dependencies } from './dependencies.js';
@@ -17,6 +18,7 @@ export class InfrastructureModule {
       { provide: FileStore, useValue: dependencies.fileStore },
       { provide: Mailer, useValue: dependencies.mailer },
       { provide: AppleIdentityProvider, useValue: dependencies.appleIdentityProvider },
+      { provide: PurchaseVerifiers, useValue: dependencies.purchaseVerifiers },
       Database,
       JobRunner,
       JobsRepository,

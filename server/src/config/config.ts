@@ -37,6 +37,20 @@ const settingsSchema = z.object({
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_PRIVATE_KEY: pemSchema.optional(),
+
+  APP_ID: z.string().default('app.roomwright'),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(',').map((fingerprint) => fingerprint.trim()))
+    .optional(),
+  APP_STORE_ROOT_CERTIFICATE: pemSchema.optional(),
+  APP_STORE_APP_ID: countSchema.min(1).optional(),
+  APP_STORE_ACCEPTS_SANDBOX: z.stringbool().default(false),
+  GOOGLE_PLAY_CLIENT_EMAIL: z.email().optional(),
+  GOOGLE_PLAY_PRIVATE_KEY: pemSchema.optional(),
+
+  SHARE_FILES_MEMORY_LIMIT_MB: countSchema.min(1).default(2048),
+  SHARE_FILES_TIMEOUT_MS: countSchema.min(1).default(180_000),
 });
 
 export type Config = z.output<typeof settingsSchema>;
@@ -46,6 +60,8 @@ const SETTING_GROUPS: (keyof Config)[][] = [
   ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   ['SMTP_URL', 'MAIL_FROM'],
   ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+  ['APP_STORE_ROOT_CERTIFICATE', 'APP_STORE_APP_ID'],
+  ['GOOGLE_PLAY_CLIENT_EMAIL', 'GOOGLE_PLAY_PRIVATE_KEY'],
 ];
 
 const configSchema = settingsSchema.superRefine((config, context) => {

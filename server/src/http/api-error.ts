@@ -3,6 +3,7 @@ import { z } from 'zod';
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   invalid_reset_code: 400,
+  purchase_invalid: 400,
   view_limit_too_low: 400,
   unauthorized: 401,
   invalid_credentials: 401,
@@ -14,19 +15,22 @@ const STATUS_BY_ERROR_CODE = {
   link_ended: 409,
   link_revoked: 409,
   model_not_uploaded: 409,
+  purchase_owned_by_another_account: 409,
   record_limit: 409,
   stale_delete: 409,
-  stale_file_version: 409,
+  stale_file: 409,
   record_deleted: 410,
   payload_too_large: 413,
   unsupported_format: 415,
   range_not_satisfiable: 416,
   file_incomplete: 422,
   file_mismatch: 422,
+  purchase_inactive: 422,
   rate_limited: 429,
   internal_error: 500,
   not_configured: 501,
   unavailable: 503,
+  billing_unavailable: 503,
 } as const;
 
 export const errorResponseSchema = z

@@ -22,11 +22,13 @@ export const modelSchema = z.object({
   source: z.enum(['scan', 'import', 'sample']),
   /** How the model shares floor space: a chair slides under a table, anything stands on a rug. */
   kind: z.enum(['rug', 'chair', 'table', 'other']),
+  /** The sample or favorite rug that the model was made from. */
   sampleId: z.string().nullable(),
   notes: modelNotesSchema,
 
   /** Identifies immutable file content. Replacing the file assigns a new one. */
   fileId: z.string().min(1),
+  isFileUploaded: z.boolean(),
   format: z.enum(MODEL_FORMATS),
   byteLength: z.number().int().positive(),
   /** The unit chosen for the file's coordinates. The three sides already include it. */

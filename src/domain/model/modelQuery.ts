@@ -1,4 +1,5 @@
 import type { Category } from '../category/category';
+import { normalizeSearchText } from '../searchText';
 import type { Model } from './model';
 
 export const MODEL_SORT_ORDERS = ['newest', 'oldest', 'name'] as const;
@@ -38,14 +39,4 @@ export function queryModels(
     .sort(
       (first, second) => COMPARATORS[sortOrder](first, second) || (first.id < second.id ? -1 : 1),
     );
-}
-
-/** Ignores case, diacritics, and the typographic quotes that phone keyboards substitute. */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .toLowerCase();
 }

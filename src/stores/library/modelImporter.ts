@@ -102,10 +102,10 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
   /** Moves the files into the library and then calls `writeRecord`, so no record lacks its file. */
   async function commitFile(
     staged: StagedModelFile,
-    fileUnit: ModelUnit,
+    { id, fileUnit }: Pick<Model, 'id' | 'fileUnit'>,
     writeRecord: (fileFields: ReturnType<typeof getFileFields>) => Promise<void>,
   ): Promise<void> {
-    const fileFields = getFileFields(staged, fileUnit, requireOwnerId(ownerStore));
+    const fileFields = getFileFields(staged, { id, fileUnit, ownerId: requireOwnerId(ownerStore) });
     const { path, thumbnailPath } = getStagingPaths(staged.fileId);
     await waitForCleanup(fileFields.ownerId);
     try {
@@ -114,7 +114,7 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
       await writeRecord(fileFields);
     } finally {
       const models = await getCollections(fileFields.ownerId).models.load();
-      const isReferenced = [...models.values()].some(({ fileId }) => fileId === staged.fileId);
+      const isReferenced = models.get(id)?.fileId === staged.fileId;
       if (!isReferenced) await fileStorage.delete(getFileDirectory(fileFields));
       await discardFile(staged);
     }
@@ -123,9 +123,8 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
   async function createModel(staged: StagedModelFile, fields: NewModelFields): Promise<Model> {
     const { models } = getCollections(requireOwnerId(ownerStore));
     const id = idGenerator.createId();
-    await commitFile(staged, fields.fileUnit ?? 'm', (fileFields) =>
+    await commitFile(staged, { id, fileUnit: fields.fileUnit ?? 'm' }, (fileFields) =>
       models.edit(id, () => ({
-        id,
         name: fields.name,
         source: fields.source,
         kind: fields.kind ?? 'other',
@@ -144,7 +143,7 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
   async function replaceFile(staged: StagedModelFile, modelId: string, fileUnit: ModelUnit) {
     const collections = getCollections(requireOwnerId(ownerStore));
     const previousModel = (await collections.models.load()).get(modelId);
-    await commitFile(staged, fileUnit, (fileFields) =>
+    await commitFile(staged, { id: modelId, fileUnit }, (fileFields) =>
       editModel(collections, modelId, (model) => ({
         ...model,
         ...fileFields,
@@ -189,16 +188,21 @@ export function getStagingPaths(fileId: string) {
   return { directory, path: `${directory}/original`, thumbnailPath: `${directory}/thumbnail.jpg` };
 }
 
-function getFileFields(staged: StagedModelFile, fileUnit: ModelUnit, ownerId: string) {
+function getFileFields(
+  staged: StagedModelFile,
+  { id, ownerId, fileUnit }: Pick<Model, 'id' | 'ownerId' | 'fileUnit'>,
+) {
   const { fileId, format, byteLength, sizeCm } = staged;
   return {
+    id,
     ownerId,
     fileId,
+    isFileUploaded: false,
     format,
     byteLength,
     fileUnit,
     ...scaleSize(sizeCm, UNIT_FACTORS[fileUnit]),
     scale: 1,
-    thumbnailPath: getThumbnailPath({ ownerId, fileId }),
+    thumbnailPath: getThumbnailPath({ id, ownerId, fileId }),
   };
 }

@@ -3,15 +3,20 @@ import type { ModelFormat } from '@/domain/modelFile/modelFormat';
 
 import { getOwnerDirectory } from '../records/owner';
 
-type FileKey = Pick<Model, 'ownerId' | 'fileId'>;
+type FileKey = Pick<Model, 'id' | 'ownerId' | 'fileId'>;
 
 export function getModelFilesDirectory(ownerId: string): string {
   return `${getOwnerDirectory(ownerId)}/model-files`;
 }
 
 /** Holds one original and everything derived from it, so a replaced file leaves no stale cache. */
-export function getFileDirectory({ ownerId, fileId }: FileKey): string {
-  return `${getModelFilesDirectory(ownerId)}/${fileId}`;
+export function getFileDirectory({ id, ownerId, fileId }: FileKey): string {
+  // An API client chooses its own `fileId`, which may hold any character and repeat across models.
+  const fileName = fileId.replace(
+    /[^\w-]/g,
+    (character) => `.${character.charCodeAt(0).toString(16)}`,
+  );
+  return `${getModelFilesDirectory(ownerId)}/${id}_${fileName}`;
 }
 
 export function getOriginalPath(model: FileKey & Pick<Model, 'format'>): string {

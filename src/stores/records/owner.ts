@@ -1,9 +1,22 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export const GUEST_OWNER_ID = 'guest';
+import type { SessionStore } from '../sessionStore';
 
 /** Whose records are shown: an account's ID, `GUEST_OWNER_ID`, or null while the session loads. */
 export type OwnerStore = StoreApi<{ ownerId: string | null }>;
+
+export function createOwnerStore(session: SessionStore): OwnerStore {
+  function getOwnerId(): string | null {
+    const { status, ownerId } = session.getState();
+    return status === 'loading' ? null : ownerId;
+  }
+  const store = createStore(() => ({ ownerId: getOwnerId() }));
+  session.subscribe(() => {
+    const ownerId = getOwnerId();
+    if (ownerId !== store.getState().ownerId) store.setState({ ownerId });
+  });
+  return store;
+}
 
 /** Everything below this directory is counted as the owner's and deleted with the account. */
 export function getOwnerDirectory(ownerId: string): string {

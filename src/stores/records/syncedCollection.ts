@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FileStorage } from '@/services/fileStorage';
 
-import { GUEST_OWNER_ID } from './owner';
+import { GUEST_OWNER_ID } from '../sessionStore';
 import {
   createLoadingState,
   createRecordCollection,
@@ -31,6 +31,8 @@ export interface SyncEntry<Value> {
   isPending: boolean;
   /** The server's `updatedAt` of the version that `record` derives from. */
   baseUpdatedAt: string | null;
+  /** Set in a tombstone. */
+  deletedAt?: string;
 }
 
 export interface SyncedCollection<Value> {
@@ -60,6 +62,7 @@ export function createSyncedCollection<Value extends SyncedRecord>(options: {
     record: type.schema.nullable(),
     isPending: z.boolean(),
     baseUpdatedAt: z.string().nullable(),
+    deletedAt: z.string().optional(),
   });
   const entries = createRecordCollection<SyncEntry<Value>>({
     fileStorage,
@@ -88,12 +91,15 @@ export function createSyncedCollection<Value extends SyncedRecord>(options: {
         const current = entry?.record ?? undefined;
         const draft = getNext(current);
         if (draft === current) return entry;
-        if (!draft && ownerId === GUEST_OWNER_ID) return undefined;
-        const record = draft
-          ? type.schema.parse({ ...draft, ownerId, updatedAt: getNextTimestamp(current) })
-          : null;
-        if (record) onBeforeWrite?.(record);
-        return { record, isPending: true, baseUpdatedAt: entry?.baseUpdatedAt ?? null };
+        const timestamp = getNextTimestamp(current);
+        const status = { isPending: true, baseUpdatedAt: entry?.baseUpdatedAt ?? null };
+        if (!draft) {
+          const isGuest = ownerId === GUEST_OWNER_ID;
+          return isGuest ? undefined : { ...status, record: null, deletedAt: timestamp };
+        }
+        const record = type.schema.parse({ ...draft, ownerId, updatedAt: timestamp });
+        onBeforeWrite?.(record);
+        return { ...status, record };
       }),
   };
 }

@@ -1,0 +1,75 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ListGroup, ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import type { Model } from '@/domain/model/model';
+
+import { useModelImport } from '../import/useModelImport';
+import { DeleteModelSheet } from './DeleteModelSheet';
+import { ExportSheet } from './ExportSheet';
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+export function ModelFileActions({ model }: { model: Model }) {
+  const { t } = useTranslation();
+  const { pickAndImport } = useModelImport();
+  const [openSheet, setOpenSheet] = useState<'export' | 'replace' | 'delete' | null>(null);
+  const fileSize =
+    model.byteLength < MEGABYTE
+      ? t('models.kilobytes', { value: Math.ceil(model.byteLength / KILOBYTE) })
+      : t('models.megabytes', { value: (model.byteLength / MEGABYTE).toFixed(1) });
+
+  function closeSheet() {
+    setOpenSheet(null);
+  }
+
+  return (
+    <Section title={t('models.detail.file')}>
+      <ListGroup>
+        <ListRow
+          icon={Share}
+          label={t('models.detail.export')}
+          description={`${model.format.toUpperCase()} · ${fileSize}`}
+          onPress={() => {
+            setOpenSheet('export');
+          }}
+        />
+        <ListRow
+          icon={RefreshCw}
+          label={t('models.detail.replace')}
+          description={t('models.detail.replaceHint')}
+          onPress={() => {
+            setOpenSheet('replace');
+          }}
+        />
+        <ListRow
+          icon={Trash}
+          label={t('models.detail.delete')}
+          isDestructive
+          onPress={() => {
+            setOpenSheet('delete');
+          }}
+        />
+      </ListGroup>
+      {openSheet === 'export' && <ExportSheet model={model} onClose={closeSheet} />}
+      {openSheet === 'delete' && <DeleteModelSheet model={model} onClose={closeSheet} />}
+      <ConfirmSheet
+        isVisible={openSheet === 'replace'}
+        title={t('models.detail.replaceTitle')}
+        message={t('models.detail.replaceMessage')}
+        confirmLabel={t('models.detail.replaceConfirm')}
+        onConfirm={() => {
+          closeSheet();
+          pickAndImport(model.id);
+        }}
+        onClose={closeSheet}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Notice } from '@/components/Notice';
+import { toFileName } from '@/domain/model/modelName';
+import { useServices, useStores } from '@/hooks/useAppContext';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useToast } from '@/hooks/useToast';
+import { TEMPORARY_DIRECTORY } from '@/services/fileStorage';
+import { PLAN_LIMIT_STATUS } from '@/stores/sync/modelSyncStatus';
+
+/** Everything above the grid that needs the user's attention. */
+export function LibraryNotices() {
+  return (
+    <>
+      <CorruptRecordsNotice />
+      <SyncFailureNotice />
+      <PlanLimitNotice />
+    </>
+  );
+}
+
+function CorruptRecordsNotice() {
+  const { t } = useTranslation();
+  const { fileStorage, sharing } = useServices();
+  const { models, categories, roomPlans } = useStores();
+  const toast = useToast();
+  const corruptPaths = [
+    ...useStore(models, (state) => state.corruptPaths),
+    ...useStore(categories, (state) => state.corruptPaths),
+    ...useStore(roomPlans, (state) => state.corruptPaths),
+  ];
+  if (corruptPaths.length === 0) return null;
+
+  async function exportCorruptRecords() {
+    const texts = await Promise.all(corruptPaths.map((path) => fileStorage.readText(path)));
+    const path = `${TEMPORARY_DIRECTORY}/${toFileName(t('models.corrupt.fileName'), 'txt')}`;
+    await fileStorage.writeText(path, texts.join('\n'));
+    await sharing.shareFile({ uri: fileStorage.getUri(path), mimeType: 'text/plain' });
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      title={t('models.corrupt.title', { count: corruptPaths.length })}
+      message={t('models.corrupt.message')}
+      action={{
+        label: t('models.corrupt.export'),
+        onPress: () => void exportCorruptRecords().catch(toast.showError),
+      }}
+    />
+  );
+}
+
+function SyncFailureNotice() {
+  const { t } = useTranslation();
+  const { sync } = useStores();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+  const hasFailedChanges = useStore(sync, (state) => state.failedCount > 0);
+  const pullError = useStore(sync, (state) => state.pullError);
+  // The offline banner already explains it.
+  if (!isOnline || (!hasFailedChanges && pullError === null)) return null;
+
+  return (
+    <Notice
+      tone="danger"
+      title={t(hasFailedChanges ? 'models.sync.failedTitle' : 'models.sync.pullFailedTitle')}
+      message={hasFailedChanges ? t('models.sync.failedMessage') : getErrorMessage(pullError)}
+      action={{ label: t('common.retry'), onPress: () => void sync.getState().syncNow() }}
+    />
+  );
+}
+
+function PlanLimitNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useStore(
+    useStores().sync,
+    ({ pendingModels }) =>
+      [...pendingModels.values()].filter((status) => status === PLAN_LIMIT_STATUS).length,
+  );
+  if (count === 0) return null;
+
+  return (
+    <Notice
+      tone="warning"
+      title={t('models.sync.planLimitTitle')}
+      message={t('models.sync.planLimitMessage', { count })}
+      action={{
+        label: t('models.sync.seePlans'),
+        onPress: () => {
+          navigation.navigate('Plans');
+        },
+      }}
+    />
+  );
+}

@@ -1,0 +1,151 @@
+import type { Model } from '@/domain/model/model';
+import { getLayout, roomPlanSchema } from '@/domain/roomPlan/roomPlan';
+
+import type { FileTransfer } from '../fileTransfer';
+import { readData, type ApiClient } from './apiClient';
+import { runAuthorizedTransfer } from './authorizedTransfer';
+import {
+  MODEL_MIME_TYPES,
+  type LibraryApi,
+  type RemoteModel,
+  type RemoteRoomPlan,
+  type TransferOptions,
+} from './libraryApi';
+import type { components } from './schema.generated';
+
+const KINDS_BY_TYPE = { model: 'models', category: 'categories', roomPlan: 'roomPlans' } as const;
+const PATHS_BY_KIND = {
+  models: '/models/{id}',
+  categories: '/categories/{id}',
+  roomPlans: '/room-plans/{id}',
+} as const;
+
+export function createLibraryApi(services: {
+  api: ApiClient;
+  fileTransfer: FileTransfer;
+}): LibraryApi {
+  const { api, fileTransfer } = services;
+  const { client } = api;
+
+  function upload(url: string, path: string, contentType: string, options: ByteTransferOptions) {
+    const headers = { 'Content-Type': contentType };
+    return runAuthorizedTransfer(api, fileTransfer.upload, { url, path, headers, ...options });
+  }
+
+  function download(url: string, path: string, options?: ByteTransferOptions) {
+    return runAuthorizedTransfer(api, fileTransfer.download, { url, path, ...options });
+  }
+
+  function declareModel(model: Model, signal: AbortSignal | undefined) {
+    const { id, source, sampleId, format, byteLength, createdAt } = model;
+    const body = { id, source, sampleId, format, byteLength, createdAt, ...getEdits(model) };
+    return readData(client.POST('/models', { body, signal }));
+  }
+
+  return {
+    async fetchChanges(cursor, signal) {
+      const params = { query: { cursor: cursor ?? undefined } };
+      const page = await readData(client.GET('/changes', { params, signal }));
+      return {
+        ...page,
+        roomPlans: page.roomPlans.flatMap((plan) => parseRoomPlan(plan).data ?? []),
+        tombstones: page.tombstones.map(({ type, id }) => ({ kind: KINDS_BY_TYPE[type], id })),
+      };
+    },
+
+    saveCategory: ({ id, name, color, updatedAt }, signal) =>
+      readData(
+        client.PUT('/categories/{id}', {
+          params: { path: { id } },
+          body: { name, color, updatedAt },
+          signal,
+        }),
+      ),
+
+    async saveRoomPlan(plan, save, signal) {
+      const { id, name, unit, areaM2, updatedAt } = plan;
+      const body = { name, unit, areaM2, updatedAt, layout: getLayout(plan), ...save };
+      const { roomPlan, conflictCopy } = await readData(
+        client.PUT('/room-plans/{id}', { params: { path: { id } }, body, signal }),
+      );
+      return {
+        roomPlan: requireRoomPlan(roomPlan),
+        conflictCopy: conflictCopy && requireRoomPlan(conflictCopy),
+      };
+    },
+
+    async deleteRecord({ kind, id, deletedAt }, signal) {
+      const params = { path: { id }, query: { deletedAt } };
+      await client.DELETE(PATHS_BY_KIND[kind], { params, signal });
+    },
+
+    async uploadOriginal(model, path, options) {
+      options.onProgress?.(0);
+      const { model: stored, uploadUrl } = await declareModel(model, options.signal);
+      const isStored = stored.fileId === model.fileId && stored.fileVersion > 0;
+      if (isStored) return;
+      if (Date.parse(stored.updatedAt) > Date.parse(model.updatedAt)) {
+        // The server ignored the declaration for a later edit. Keep that edit and the new file.
+        await declareModel({ ...model, ...getDetails(stored) }, options.signal);
+      }
+      await upload(uploadUrl, path, MODEL_MIME_TYPES[model.format], toByteOptions(model, options));
+    },
+
+    saveModel: (model, signal) =>
+      readData(
+        client.PATCH('/models/{id}', {
+          params: { path: { id: model.id } },
+          body: getEdits(model),
+          signal,
+        }),
+      ),
+
+    uploadThumbnail: (model, path, signal) =>
+      upload(getFileUrl(model, 'thumbnail'), path, 'image/jpeg', { signal }),
+    uploadGlb: (model, path, signal) =>
+      upload(getFileUrl(model, 'glb'), path, MODEL_MIME_TYPES.glb, { signal }),
+    downloadOriginal: (model, path, options) =>
+      download(getFileUrl(model, 'file'), path, toByteOptions(model, options)),
+    downloadThumbnail: (model, path, signal) =>
+      download(getFileUrl(model, 'thumbnail'), path, { signal }),
+
+    async fetchShareState(id, signal) {
+      const params = { path: { id } };
+      return (await readData(client.GET('/models/{id}', { params, signal }))).shareState;
+    },
+  };
+}
+
+interface ByteTransferOptions {
+  signal?: AbortSignal;
+  onProgress?: (transferredByteLength: number) => void;
+}
+
+function toByteOptions(model: Model, { signal, onProgress }: TransferOptions): ByteTransferOptions {
+  return { signal, onProgress: (byteLength) => onProgress?.(byteLength / model.byteLength) };
+}
+
+function getFileUrl({ id, fileId }: Model, kind: 'file' | 'glb' | 'thumbnail'): string {
+  return `/models/${id}/${kind}?fileId=${encodeURIComponent(fileId)}`;
+}
+
+/** Returns the fields that do not depend on the model's file. */
+function getDetails({ name, categoryId, kind, notes, updatedAt }: Model | RemoteModel) {
+  return { name, categoryId, kind, notes, updatedAt };
+}
+
+function getEdits(model: Model) {
+  const { fileId, fileUnit, widthCm, heightCm, depthCm, scale } = model;
+  return { ...getDetails(model), fileId, fileUnit, widthCm, heightCm, depthCm, scale };
+}
+
+/** The server stores `layout` unchecked. A pull skips a plan that this version cannot read. */
+function parseRoomPlan({ layout, ...fields }: components['schemas']['RoomPlan']) {
+  return roomPlanSchema.safeParse({ ...layout, ...fields });
+}
+
+function requireRoomPlan(plan: components['schemas']['RoomPlan']): RemoteRoomPlan {
+  const result = parseRoomPlan(plan);
+  if (!result.success) throw result.error;
+  return result.data;
+}

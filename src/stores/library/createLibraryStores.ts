@@ -1,0 +1,71 @@
+import { models as modelTexts } from '@/i18n/en/models';
+import { createLibraryApi } from '@/services/api/createLibraryApi';
+import type { Services } from '@/services/services';
+
+import type { ConnectivityStore } from '../connectivityStore';
+import type { OwnerDataSource, OwnerStore } from '../records/owner';
+import type { SessionStore } from '../sessionStore';
+import { createSyncStore } from '../sync/syncStore';
+import type { UpgradePromptStore } from '../upgradePromptStore';
+import { createCategoryStore } from './categoryStore';
+import { createFileCleanup } from './fileCleanup';
+import { createCollectionsGetter } from './libraryCollections';
+import { createLocalDataStore } from './localDataStore';
+import { createModelFileCache } from './modelFileCache';
+import { createModelImporter } from './modelImporter';
+import { createModelImportStore } from './modelImportStore';
+import { createModelStore } from './modelStore';
+import { createRoomPlanStore } from './roomPlanStore';
+
+interface LibraryDependencies {
+  services: Services;
+  session: SessionStore;
+  connectivity: ConnectivityStore;
+  upgradePrompt: UpgradePromptStore;
+  owner: OwnerStore;
+  otherDataSources: readonly OwnerDataSource[];
+}
+
+/** Creates the stores of models, categories and room plans, with their files and sync. */
+export function createLibraryStores({ services, owner, ...otherStores }: LibraryDependencies) {
+  const getCollections = createCollectionsGetter(services.fileStorage);
+  const waitForCleanup = createFileCleanup({ ...services, getCollections });
+  const libraryApi = createLibraryApi(services);
+  const shared = {
+    ...services,
+    ...otherStores,
+    ownerStore: owner,
+    getCollections,
+    waitForCleanup,
+    libraryApi,
+  };
+
+  const modelFiles = createModelFileCache(shared);
+  const modelImporter = createModelImporter(shared);
+  const { conflictCopySuffix } = modelTexts;
+  const sync = createSyncStore({ ...shared, modelFiles, conflictCopySuffix });
+  const localData = createLocalDataStore(shared);
+
+  return {
+    stores: {
+      models: createModelStore(shared),
+      categories: createCategoryStore(shared),
+      roomPlans: createRoomPlanStore(shared),
+      modelImport: createModelImportStore({ ownerStore: owner, modelImporter }),
+      modelImporter,
+      modelFiles,
+      libraryApi,
+      sync,
+      localData,
+    },
+    /** Starts sync and guest migration. Returns the function that stops them. */
+    start(): () => void {
+      const { ownerId } = owner.getState();
+      if (ownerId !== null) void waitForCleanup(ownerId);
+      const stopFunctions = [sync.getState().start(), localData.getState().start()];
+      return () => {
+        for (const stop of stopFunctions) stop();
+      };
+    },
+  };
+}

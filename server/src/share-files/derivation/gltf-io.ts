@@ -1,4 +1,4 @@
-import { type Document, type GLTF, Logger, NodeIO } from '@gltf-transform/core';
+import { type Document, type GLTF, Logger, NodeIO, VertexLayout } from '@gltf-transform/core';
 import { ALL_EXTENSIONS } from '@gltf-transform/extensions';
 import draco3d from 'draco3dgltf';
 import { MeshoptDecoder, MeshoptEncoder } from 'meshoptimizer';
@@ -23,6 +23,7 @@ export async function createGltfIo(): Promise<NodeIO> {
   await Promise.all([MeshoptDecoder.ready, MeshoptEncoder.ready]);
   return new NodeIO()
     .setLogger(new Logger(Logger.Verbosity.SILENT))
+    .setVertexLayout(VertexLayout.SEPARATE)
     .registerExtensions(ALL_EXTENSIONS)
     .registerDependencies({
       'draco3d.decoder': await draco3d.createDecoderModule(),

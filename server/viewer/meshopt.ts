@@ -1,0 +1,2 @@
+// Intentionally empty. model-viewer bundles the meshopt decoder, but enables it only after it has
+// loaded a script from `meshoptDecoderLocation`.

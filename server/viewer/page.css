@@ -1,0 +1,3 @@
+@import './base.css';
+@import './model-page.css';
+@import './dialog.css';

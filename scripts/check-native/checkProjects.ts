@@ -14,6 +14,8 @@ const IOS_PERMISSION_KEYS = [
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
+/** expo-dev-client adds this key to find Metro, and removes it from release builds. */
+const DEV_CLIENT_PERMISSION_KEY = 'NSLocalNetworkUsageDescription';
 const ALLOWED_ANDROID_PERMISSIONS = [
   'android.permission.CAMERA',
   'android.permission.INTERNET',
@@ -49,7 +51,7 @@ function checkInfoPlist(directory: string): Expectation[] {
     ]),
     ...permissionKeys.map((key): Expectation => [
       `Info.plist not to have ${key}`,
-      IOS_PERMISSION_KEYS.includes(key),
+      IOS_PERMISSION_KEYS.includes(key) || key === DEV_CLIENT_PERMISSION_KEY,
     ]),
     ['Info.plist to require arkit', plist.includes('<string>arkit</string>')],
     ['Info.plist to have a scene manifest', plist.includes('UIApplicationSceneManifest')],

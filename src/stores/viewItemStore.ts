@@ -24,10 +24,13 @@ import {
 import type { RecordsState } from './records/recordCollection';
 import { createRecordStore } from './records/recordStore';
 
-export interface ViewItemDraft extends ViewItemSize {
-  mode: ViewMode;
+export interface ViewPhoto {
   image: StoredImage;
   crop: Crop;
+}
+
+export interface ViewItemDraft extends ViewItemSize, ViewPhoto {
+  mode: ViewMode;
 }
 
 export interface ViewItemModelFile {
@@ -39,6 +42,9 @@ export interface ViewItemModelFile {
 /** `records` holds the current owner's favorites. Other items last until the app exits. */
 export interface ViewItemStoreState extends RecordsState<ViewItem>, OwnerDataSource {
   load: () => Promise<unknown>;
+  /** The photo of the item being edited, which the crop screen hands to the View tab. */
+  photo: ViewPhoto | null;
+  setPhoto: (photo: ViewPhoto) => void;
   /** Crops the draft's image to its shape. The item is not a favorite. */
   createItem: (draft: ViewItemDraft) => Promise<ViewItem>;
   findItem: (id: string) => Promise<ViewItem | undefined>;
@@ -85,9 +91,13 @@ export function createViewItemStore(options: ViewItemStoreOptions): ViewItemStor
     await fileStorage.delete(getImagePath(ownerId, id));
   }
 
-  const store = createStore<ViewItemStoreState>(() => ({
+  const store = createStore<ViewItemStoreState>((set) => ({
     ...selectRecords(favorites.getState()),
     load,
+    photo: null,
+    setPhoto(photo) {
+      set({ photo });
+    },
 
     async createItem({ mode, image, crop, widthCm, heightCm }) {
       const rect = roundCropRect(image, computeCropRect(image, widthCm / heightCm, crop));
@@ -134,6 +144,9 @@ export function createViewItemStore(options: ViewItemStoreOptions): ViewItemStor
 
   favorites.subscribe((state) => {
     store.setState(selectRecords(state));
+  });
+  ownerStore.subscribe(({ ownerId }, previous) => {
+    if (ownerId !== previous.ownerId) store.setState({ photo: null });
   });
   return store;
 }

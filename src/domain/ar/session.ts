@@ -40,8 +40,7 @@ export type ArSessionAction =
   | { type: 'rotate'; yawRad: number }
   | { type: 'scale'; userScale: number }
   | { type: 'setScaleLocked'; isScaleLocked: boolean }
-  | { type: 'setRoomKind'; kind: 'room' | 'tabletopRoom' }
-  | { type: 'restart' };
+  | { type: 'setRoomKind'; kind: 'room' | 'tabletopRoom' };
 
 export const INITIAL_SESSION: ArSession = {
   tracking: 'initializing',
@@ -84,9 +83,6 @@ export function reduceSession(session: ArSession, action: ArSessionAction): ArSe
       }));
     case 'setRoomKind':
       return setRoomKind(session, action.kind);
-    case 'restart':
-      // Poses are relative to the session that produced them, so none carries over.
-      return { ...INITIAL_SESSION, pendingItem: getActiveItem(session) };
   }
 }
 

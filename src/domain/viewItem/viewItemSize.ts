@@ -12,7 +12,7 @@ export type SideResult = { sideCm: number } | { error: 'not_a_length' | 'out_of_
 type PresetSides = readonly [width: number, height: number];
 
 /** Sizes that shops sell, in each unit's own round numbers. */
-const PRESETS: Record<LengthUnit, Record<ViewMode, readonly PresetSides[]>> = {
+const PRESETS: Record<LengthUnit, Record<ViewMode, readonly [PresetSides, ...PresetSides[]]>> = {
   cm: {
     rug: [
       [160, 230],
@@ -62,12 +62,17 @@ const PRESETS: Record<LengthUnit, Record<ViewMode, readonly PresetSides[]>> = {
 };
 
 /** The first preset is the default size. */
-export function getSizePresets(mode: ViewMode, unit: LengthUnit): ViewItemSize[] {
+export function getSizePresets(
+  mode: ViewMode,
+  unit: LengthUnit,
+): [ViewItemSize, ...ViewItemSize[]] {
   const cmPerUnit = unit === 'cm' ? 1 : CM_PER_INCH;
-  return PRESETS[unit][mode].map(([width, height]) => ({
+  const toSize = ([width, height]: PresetSides) => ({
     widthCm: width * cmPerUnit,
     heightCm: height * cmPerUnit,
-  }));
+  });
+  const [defaultSides, ...otherSides] = PRESETS[unit][mode];
+  return [toSize(defaultSides), ...otherSides.map(toSize)];
 }
 
 export function parseSide(text: string, unit: LengthUnit): SideResult {

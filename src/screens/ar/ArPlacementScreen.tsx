@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { CameraPermissionGate } from '@/components/CameraPermissionGate';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import type { ArSource } from '@/domain/ar/arSource';
+import { useServices } from '@/hooks/useAppContext';
+import type { RootNavigation } from '@/navigation/routes';
+import type { ArSessionErrorCode } from '@/services/ar';
+import { ColorSchemeContext } from '@/theme/useTheme';
+
+import { ArSessionView } from './ArSessionView';
+
+export function ArPlacementScreen({ source }: { source: ArSource }) {
+  const { t } = useTranslation();
+  const { ar } = useServices();
+  const navigation = useNavigation<RootNavigation>();
+  const [isSupported, setIsSupported] = useState<boolean>();
+  const [errorCode, setErrorCode] = useState<ArSessionErrorCode | null>(null);
+
+  useEffect(() => {
+    ar.isSupported().then(setIsSupported, () => {
+      setIsSupported(false);
+    });
+  }, [ar]);
+
+  const previewButton = (
+    <Button
+      label={t('ar.viewIn3d')}
+      variant={isSupported ? 'secondary' : 'primary'}
+      onPress={() => {
+        navigation.replace('ArPreview', { source });
+      }}
+    />
+  );
+
+  if (isSupported === undefined) return <Screen>{null}</Screen>;
+
+  if (!isSupported) {
+    return (
+      <Screen>
+        <EmptyState
+          icon={Rotate3d}
+          title={t('ar.unsupported.title')}
+          message={t('ar.unsupported.message')}
+        >
+          {previewButton}
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  if (errorCode !== null) {
+    return (
+      <Screen>
+        <EmptyState
+          icon={VideoOff}
+          title={t('ar.sessionError.title')}
+          message={t(`ar.sessionError.${errorCode}`)}
+        >
+          <Button
+            label={t('common.retry')}
+            onPress={() => {
+              setErrorCode(null);
+            }}
+          />
+          {previewButton}
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  return (
+    <CameraPermissionGate reason={t('ar.cameraReason')} alternative={previewButton}>
+      <ColorSchemeContext value="dark">
+        {/* A link that opens while AR is running changes `source`, which starts a new scene. */}
+        <ArSessionView key={JSON.stringify(source)} source={source} onSessionError={setErrorCode} />
+      </ColorSchemeContext>
+    </CameraPermissionGate>
+  );
+}

@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+export function useIsKeyboardVisible(): boolean {
+  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+}
+
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => {
+    for (const subscription of subscriptions) subscription.remove();
+  };
+}

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { env } from 'node:process';
 import { parseArgs } from 'node:util';
 
 import { CodedError } from '@/domain/errors';
@@ -24,7 +25,7 @@ async function inspectFiles(): Promise<void> {
   try {
     for (const file of files) {
       // npm runs a script from the project root, and sets INIT_CWD to the caller's directory.
-      const filePath = path.resolve(process.env.INIT_CWD ?? '.', file);
+      const filePath = path.resolve(env.INIT_CWD ?? '.', file);
       const result = await inspectFile(filePath).catch(describeRejection);
       console.log(JSON.stringify({ file, ...result }));
     }

@@ -14,7 +14,7 @@ export const UNIT_FACTORS: Readonly<Record<ModelUnit, number>> = {
 };
 
 const MIN_PLAUSIBLE_SIDE_CM = 1;
-const MAX_PLAUSIBLE_SIDE_CM = 2000;
+export const MAX_PLAUSIBLE_SIDE_CM = 2000;
 const MAX_SUGGESTED_SIDE_CM = 600;
 const SUGGESTION_ORDER = ['m', 'cm', 'mm'] as const;
 

@@ -5,7 +5,7 @@ import { CM_PER_METER, type SizeCm } from '@/domain/length';
 import type { StaticMesh } from '../scene/staticMesh';
 import { createMatteMaterial, mergeIntoMeshes } from './shapes';
 
-const CARDBOARD_COLOR = '#C49A6C';
+const CARDBOARD_COLOR = '#A9875F';
 const MAX_EDGE_RADIUS_METERS = 0.015;
 /** A scan reports no depth for some objects, such as a television. */
 const MIN_SIDE_CM = 0.1;

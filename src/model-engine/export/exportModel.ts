@@ -6,13 +6,14 @@ import { mergeVertices } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 import type { ModelFormat } from '@/domain/modelFile/modelFormat';
 
 import { bakeMatrix, copyAsFloat } from '../scene/geometry';
-import type { StaticMesh } from '../scene/staticMesh';
+import { countCorners, type StaticMesh } from '../scene/staticMesh';
 import { createEncodableMaterialConverter } from './encodableMaterial';
 import { memoize } from './memoize';
 import { adaptMeshesToUsd } from './usdMeshes';
 
 const MAX_TEXTURE_SIDE_PX = 4096;
 const EXPORTED_ATTRIBUTES = ['position', 'normal', 'tangent', 'color', 'uv', 'uv1', 'uv2', 'uv3'];
+const MAX_FACETED_TRIANGLE_COUNT = 20_000;
 const WELD_TOLERANCE = 1e-6;
 const SHEAR_TOLERANCE = 1e-5;
 
@@ -44,18 +45,24 @@ export async function exportModel(
 
 /** Returns indexed geometry with float attributes and normals. */
 function createPlainGeometry(source: BufferGeometry): BufferGeometry {
-  let geometry = new BufferGeometry().setIndex(source.index);
+  const geometry = new BufferGeometry().setIndex(source.index);
   for (const name of EXPORTED_ATTRIBUTES.filter((name) => source.hasAttribute(name))) {
     geometry.setAttribute(name, copyAsFloat(source.getAttribute(name)));
   }
   if (geometry.hasAttribute('normal')) {
     geometry.normalizeNormals();
-  } else {
-    // Both formats define a mesh with no normals as faceted.
-    if (geometry.index) geometry = geometry.toNonIndexed();
-    geometry.computeVertexNormals();
+    return geometry.index ? geometry : mergeVertices(geometry, WELD_TOLERANCE);
   }
-  return geometry.index ? geometry : mergeVertices(geometry, WELD_TOLERANCE);
+  // Both formats define a mesh with no normals as faceted. The facets of a dense scan are too small
+  // to see, and giving each its own vertices would triple the file.
+  if (countCorners(geometry) / 3 > MAX_FACETED_TRIANGLE_COUNT) {
+    const welded = geometry.index ? geometry : mergeVertices(geometry, WELD_TOLERANCE);
+    welded.computeVertexNormals();
+    return welded;
+  }
+  const faceted = geometry.index ? geometry.toNonIndexed() : geometry;
+  faceted.computeVertexNormals();
+  return mergeVertices(faceted, WELD_TOLERANCE);
 }
 
 /** Instances keep sharing `geometry`, unless their transform has a shear or a reflection. */

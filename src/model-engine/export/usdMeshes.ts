@@ -1,10 +1,6 @@
 import {
   BufferAttribute,
   DoubleSide,
-  FrontSide,
-  MeshBasicMaterial,
-  MeshPhysicalMaterial,
-  MeshStandardMaterial,
   type BufferGeometry,
   type Material,
   type Matrix3,
@@ -15,22 +11,14 @@ import { reverseWinding } from '../scene/geometry';
 import { createStaticMesh, type StaticMesh } from '../scene/staticMesh';
 import { listTextures, setTexture } from '../scene/textures';
 import { memoize } from './memoize';
+import { createUsdMaterial } from './usdMaterial';
 import { bakeVertexColors } from './vertexColors';
-
-/** The share of a sheen color that is seen across a curved surface. */
-const SHEEN_WEIGHT = 0.22;
-const MIN_GLASS_OPACITY = 0.25;
-
-interface UsdMaterial {
-  material: MeshStandardMaterial;
-  /** The texture transform that the material no longer applies, by UV attribute name. */
-  uvTransforms: Map<string, Matrix3>;
-}
 
 /** Approximates what `UsdPreviewSurface` and RealityKit lack, so that a model keeps its look. */
 export function adaptMeshesToUsd(meshes: readonly StaticMesh[]): StaticMesh[] {
   const toPartConverter = memoize((sourceMaterial: Material) => {
-    const { material, uvTransforms } = createUsdMaterial(sourceMaterial);
+    const material = createUsdMaterial(sourceMaterial);
+    const uvTransforms = extractUvTransforms(material);
     return memoize((sourceGeometry: BufferGeometry) => {
       const geometry = sourceGeometry.clone().deleteAttribute('tangent');
       for (const [name, transform] of uvTransforms) {
@@ -50,31 +38,9 @@ export function adaptMeshesToUsd(meshes: readonly StaticMesh[]): StaticMesh[] {
   });
 }
 
-function createUsdMaterial(source: Material): UsdMaterial {
-  const material = source instanceof MeshStandardMaterial ? source.clone() : convertUnlit(source);
-  material.side = FrontSide;
-  material.flatShading = false;
-  if (!material.transparent) material.opacity = 1;
-
-  if (material instanceof MeshPhysicalMaterial) {
-    material.color.add(material.sheenColor.clone().multiplyScalar(material.sheen * SHEEN_WEIGHT));
-    if (material.transmission > 0) {
-      material.transparent = true;
-      material.opacity *= Math.max(MIN_GLASS_OPACITY, 1 - material.transmission);
-    }
-  }
-  return { material, uvTransforms: extractUvTransforms(material) };
-}
-
-function convertUnlit(source: Material): MeshStandardMaterial {
-  if (!(source instanceof MeshBasicMaterial)) throw new Error(`Unexpected ${source.type}`);
-  const { color, map, opacity, transparent, alphaTest } = source;
-  return new MeshStandardMaterial({ color, map, opacity, transparent, alphaTest, roughness: 1 });
-}
-
 /**
  * Quick Look and the USD specification disagree about `UsdTransform2d`, so a transform that all
- * textures of a UV set share is moved into the UVs.
+ * textures of a UV set share is removed from `material` and returned by UV attribute name.
  */
 function extractUvTransforms(material: Material): Map<string, Matrix3> {
   const entries = listTextures(material);

@@ -78,7 +78,7 @@ export function OrbitPreview(props: OrbitPreviewProps) {
   }, [mode, insetTop, insetBottom]);
 
   return (
-    <div style={{ ...styles.fill, ...styles.fade, opacity: lines.length > 0 ? 1 : 0 }}>
+    <div style={styles.fill}>
       <div ref={containerRef} style={styles.fill} />
       {labels && <DimensionOverlay lines={lines} labels={labels} />}
     </div>
@@ -86,6 +86,5 @@ export function OrbitPreview(props: OrbitPreviewProps) {
 }
 
 const styles = {
-  fill: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  fade: { transition: 'opacity 180ms ease-out', WebkitUserSelect: 'none' },
+  fill: { position: 'absolute', inset: 0, overflow: 'hidden', WebkitUserSelect: 'none' },
 } satisfies Record<string, CSSProperties>;

@@ -9,7 +9,7 @@ import { DIMENSION_GAP, layOutDimensionLines, type DimensionLine } from './dimen
 
 const MAX_PIXEL_RATIO = 2;
 /** The share of the free area that the model and its dimension lines fill at first. */
-const FILL = { object: 0.82, room: 1 };
+const FILL = { object: 0.82, room: 0.98 };
 const MIN_ZOOM_DISTANCE = { object: 1, room: 0.5 };
 const MAX_POLAR_ANGLE_DEG = { object: 92, room: 80 };
 
@@ -47,7 +47,8 @@ export function createOrbitView(container: HTMLElement, options: OrbitViewOption
     // While damping continues, this emits `change`, which requests the next frame.
     controls.update();
     const cameraDirection = camera.position.clone().sub(controls.target);
-    if (applyCutaway(model.meshes, cameraDirection)) renderer.shadowMap.needsUpdate = true;
+    applyCutaway(model.meshes, cameraDirection);
+    studio.aimLights(cameraDirection);
     renderer.render(scene, camera);
     options.onLinesChange(layOutDimensionLines(model.bounds, camera, viewport));
   }

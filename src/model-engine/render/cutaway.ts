@@ -34,22 +34,18 @@ export function isRoom(meshes: readonly StaticMesh[]): boolean {
   return meshes.some((mesh) => 'cutaway' in mesh.userData);
 }
 
-/** Hides the walls that face `cameraDirection`. Returns whether any visibility changed. */
-export function applyCutaway(meshes: readonly StaticMesh[], cameraDirection: Vector3): boolean {
+/** Hides the walls that face `cameraDirection`. */
+export function applyCutaway(meshes: readonly StaticMesh[], cameraDirection: Vector3): void {
   const heading = cameraDirection.clone().setY(0).normalize();
-  let hasChanged = false;
   for (const mesh of meshes) {
     if (!('cutaway' in mesh.userData)) continue;
     const { data: cutaway } = cutawaySchema.safeParse(mesh.userData.cutaway);
     if (!cutaway) continue;
     const facing = cutaway.normalX * heading.x + cutaway.normalZ * heading.z;
-    const isVisible = cutaway.isExterior
+    mesh.visible = cutaway.isExterior
       ? facing < MIN_EXTERIOR_FACING
       : Math.abs(facing) < MIN_PARTITION_FACING;
-    hasChanged ||= mesh.visible !== isVisible;
-    mesh.visible = isVisible;
   }
-  return hasChanged;
 }
 
 export function computeRoomShadowOptions({ bounds, scale }: StagedModel): ContactShadowOptions {

@@ -4,7 +4,7 @@ import type { ContactShadowOptions } from './contactShadow';
 
 /** A long lens keeps the proportions of furniture, as in a catalog photograph. */
 const FIELD_OF_VIEW_DEG = 22;
-const AZIMUTH_DEG = 33;
+export const AZIMUTH_DEG = 33;
 const ELEVATION_DEG = 17;
 /** A rug or a room is unreadable from a low angle. */
 const OVERHEAD_ELEVATION_DEG = 48;

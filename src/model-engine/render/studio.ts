@@ -3,6 +3,7 @@ import {
   Color,
   DirectionalLight,
   Group,
+  MathUtils,
   NeutralToneMapping,
   PMREMGenerator,
   Scene,
@@ -20,6 +21,7 @@ import {
   type ContactShadow,
   type ContactShadowOptions,
 } from './contactShadow';
+import { AZIMUTH_DEG } from './framing';
 
 const ENVIRONMENT_RESOLUTION = 128;
 const ENVIRONMENT_INTENSITY = 0.75;
@@ -42,6 +44,8 @@ export interface Studio {
   /** Replaces the staged model. */
   stageModel(meshes: readonly StaticMesh[], bounds: Box3): StagedModel;
   addContactShadow(meshes: readonly StaticMesh[], options: ContactShadowOptions): ContactShadow;
+  /** Turns the lights with the camera, so that every side is lit like the three-quarter view. */
+  aimLights(cameraDirection: Vector3): void;
   /** Removes the staged model and frees its GPU memory. */
   clearStage(): void;
   dispose(): void;
@@ -51,11 +55,10 @@ export function createStudio(): Studio {
   const renderer = new WebGLRenderer({ antialias: true, alpha: true });
   renderer.toneMapping = NeutralToneMapping;
   renderer.shadowMap.enabled = true;
-  // The light and the model are fixed, so the shadow map is rendered once for each model.
-  renderer.shadowMap.autoUpdate = false;
 
   const stage = new Group();
-  const scene = new Scene().add(stage, createKeyLight());
+  const lightRig = new Group().add(createKeyLight());
+  const scene = new Scene().add(stage, lightRig);
   scene.background = new Color(MODEL_BACKDROP_COLOR);
   scene.environment = new PMREMGenerator(renderer).fromScene(
     new RoomEnvironment(),
@@ -73,7 +76,6 @@ export function createStudio(): Studio {
   function addToStage(mesh: StaticMesh): void {
     stage.add(mesh);
     stagedMeshes.push(mesh);
-    renderer.shadowMap.needsUpdate = true;
   }
 
   function clearStage(): void {
@@ -105,6 +107,10 @@ export function createStudio(): Studio {
       const shadow = bakeContactShadow(meshes, options);
       addToStage(shadow);
       return shadow;
+    },
+    aimLights({ x, z }) {
+      lightRig.rotation.y = Math.atan2(x, z) - MathUtils.degToRad(AZIMUTH_DEG);
+      scene.environmentRotation.y = lightRig.rotation.y;
     },
     clearStage,
     dispose() {

@@ -1,7 +1,7 @@
 import { OrthographicCamera, Vector3, type Camera } from 'three';
 
 import { countTriangles, visitVertices } from '../scene/staticMesh';
-import { createCanvasContext, type ImageMimeType } from '../scene/textures';
+import type { ImageMimeType } from '../scene/textures';
 import { applyCutaway, computeRoomShadowOptions, isRoom } from './cutaway';
 import {
   createStudioCamera,
@@ -66,9 +66,7 @@ function renderImage(
   if (renderer.getContext().isContextLost()) throw new Error('The WebGL context is lost');
 
   // `toBlob` waits for idle time, which a hidden page may not get; `toDataURL` is synchronous.
-  const context = createCanvasContext(width, height);
-  context.drawImage(renderer.domElement, 0, 0);
-  return fetch(context.canvas.toDataURL(mimeType, JPEG_QUALITY)).then((response) =>
+  return fetch(renderer.domElement.toDataURL(mimeType, JPEG_QUALITY)).then((response) =>
     response.blob(),
   );
 }

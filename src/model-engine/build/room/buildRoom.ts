@@ -16,7 +16,7 @@ import { buildWall, mergeParts } from './buildWall';
 import { extrudePolygon } from './extrudePolygon';
 import { createRoomMaterials, FLOOR_TILE_CM } from './roomMaterials';
 
-const DETECTED_OBJECT_COLOR = '#CFC6BA';
+const DETECTED_OBJECT_COLOR = '#A9A49C';
 const FLOOR_BOTTOM_CM = -FLOOR_THICKNESS_METERS * CM_PER_METER;
 /** Separates overlapping rugs, whose top faces would otherwise flicker. */
 const RUG_SPACING_CM = 0.1;

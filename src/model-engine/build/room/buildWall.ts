@@ -1,15 +1,21 @@
 import { Matrix4 } from 'three';
 
-import { computeDistance, getRightNormal } from '@/domain/roomPlan/geometry/point';
-import type { Polygon } from '@/domain/roomPlan/geometry/polygon';
-import { getSegmentLine, projectOntoLine } from '@/domain/roomPlan/geometry/segment';
+import { computeDistance, getRightNormal, type Point } from '@/domain/roomPlan/geometry/point';
+import { getPolygonEdges, type Polygon } from '@/domain/roomPlan/geometry/polygon';
+import {
+  computeSegmentDistance,
+  getMidpoint,
+  getSegmentLine,
+  projectOntoLine,
+  type Segment,
+} from '@/domain/roomPlan/geometry/segment';
 import type { WallBody, WallSlice } from '@/domain/roomPlan/wallBodies';
 
 import { setCutaway } from '../../render/cutaway';
 import type { StaticMesh } from '../../scene/staticMesh';
 import { createBoxGeometry, mergeIntoMeshes, type Interval } from '../shapes';
 import { buildOpening, type Part } from './buildOpening';
-import { extrudePolygon } from './extrudePolygon';
+import { extrudeEdge, extrudePolygon } from './extrudePolygon';
 import type { RoomMaterials } from './roomMaterials';
 
 /** The height of the part of a wall that stays visible when the rest is cut away. */
@@ -17,7 +23,8 @@ const BASE_HEIGHT_CM = 22;
 const SECTION_THICKNESS_CM = 0.6;
 const SKIRTING_HEIGHT_CM = 9;
 const SKIRTING_THICKNESS_CM = 1.2;
-const MIN_PART_HEIGHT_CM = 0.1;
+const THRESHOLD_HEIGHT_CM = 0.3;
+const TOLERANCE_CM = 0.01;
 
 export interface WallParts {
   /** Always visible, so the caller merges these across walls. */
@@ -28,37 +35,7 @@ export interface WallParts {
 /** Returns one wall in centimeters, with the floor at y = 0 and its foundation at `bottomCm`. */
 export function buildWall(body: WallBody, bottomCm: number, materials: RoomMaterials): WallParts {
   const { edge } = body;
-  const topCm = edge.wall.heightCm;
-  const cutCm = Math.min(BASE_HEIGHT_CM, topCm / 2);
-  const baseParts: Part[] = [];
-  const upperParts: Part[] = [];
-
-  for (const slice of body.slices) {
-    const { outline, opening } = slice;
-    const sillCm = Math.min(opening?.sillHeightCm ?? topCm, topCm);
-    const headCm = Math.min(sillCm + (opening?.heightCm ?? 0), topCm - SECTION_THICKNESS_CM);
-    const extrude = (material: Part[0], span: Interval) => extrudePart(material, outline, span);
-
-    if (sillCm >= cutCm) {
-      baseParts.push(...extrude('wall', [bottomCm, cutCm - SECTION_THICKNESS_CM]));
-      // While the upper part is visible it hides this section, which is inset from both faces.
-      baseParts.push(...extrudePart('section', insetOutline(outline), [0, cutCm]));
-      baseParts.push(...buildSkirting(body, slice));
-      const upperTopCm = Math.min(sillCm, topCm - SECTION_THICKNESS_CM);
-      upperParts.push(...extrude('wall', [cutCm - SECTION_THICKNESS_CM, upperTopCm]));
-    } else {
-      baseParts.push(...extrude('trim', [bottomCm, sillCm + 0.3]));
-    }
-    upperParts.push(...extrude('wall', [headCm, topCm - SECTION_THICKNESS_CM]));
-    upperParts.push(...extrude('section', [topCm - SECTION_THICKNESS_CM, topCm]));
-
-    if (opening && headCm - sillCm > MIN_PART_HEIGHT_CM) {
-      const z: Interval = [-body.leftCm, body.rightCm];
-      const parts = buildOpening(opening, { x: measureSlice(body, slice), y: [sillCm, headCm], z });
-      upperParts.push(...placeOnWall(parts, body));
-    }
-  }
-
+  const upperParts = body.slices.flatMap((slice) => buildUpperSlice(body, slice));
   const upperMeshes = mergeParts('Wall', upperParts, materials);
   const normal = getRightNormal(getSegmentLine(edge).direction);
   const outwardSign = edge.rightRoom ? -1 : 1;
@@ -69,7 +46,51 @@ export function buildWall(body: WallBody, bottomCm: number, materials: RoomMater
       isExterior: (edge.leftRoom === null) !== (edge.rightRoom === null),
     });
   }
+  const baseParts = body.slices.flatMap((slice) => buildBaseSlice(body, slice, bottomCm));
   return { baseParts, upperMeshes };
+}
+
+/** Returns the heights at which the wall over `slice` changes. A solid slice has its sill on top. */
+function getLevels({ edge }: WallBody, { opening }: WallSlice) {
+  const topCm = edge.wall.heightCm - SECTION_THICKNESS_CM;
+  const sillCm = Math.min(opening?.sillHeightCm ?? topCm, topCm);
+  const headCm = Math.min(sillCm + (opening?.heightCm ?? 0), topCm);
+  return { cutCm: Math.min(BASE_HEIGHT_CM, topCm / 2), sillCm, headCm, topCm };
+}
+
+function buildBaseSlice(body: WallBody, slice: WallSlice, bottomCm: number): Part[] {
+  const { cutCm, sillCm } = getLevels(body, slice);
+  if (sillCm < cutCm) {
+    return [['trim', extrudePolygon(slice.outline, [bottomCm, sillCm + THRESHOLD_HEIGHT_CM])]];
+  }
+  return [
+    ...buildFaces(getPolygonEdges(slice.outline), [bottomCm, cutCm]),
+    // This section is inset from the faces, so that the upper part hides it entirely.
+    ['section', extrudePolygon(insetOutline(slice.outline), [0, cutCm])],
+    ...buildSkirting(body, slice),
+  ];
+}
+
+function buildUpperSlice(body: WallBody, slice: WallSlice): Part[] {
+  const { outline, opening } = slice;
+  const { cutCm, sillCm, headCm, topCm } = getLevels(body, slice);
+  // A face between two slices would show as a seam, and an opening's frame covers its reveal.
+  const otherOutlines = body.slices
+    .filter((other) => other !== slice)
+    .map((other) => other.outline);
+  const faces = getPolygonEdges(outline).filter(
+    (face) => !otherOutlines.some((other) => isOnOutline(getMidpoint(face), other)),
+  );
+  const parts: Part[] = [
+    ...buildFaces(faces, [cutCm, sillCm]),
+    ...buildFaces(faces, [headCm, topCm]),
+    ['section', extrudePolygon(outline, [topCm, topCm + SECTION_THICKNESS_CM])],
+  ];
+  if (!opening || headCm - sillCm < TOLERANCE_CM) return parts;
+
+  const z: Interval = [-body.leftCm, body.rightCm];
+  const frame = buildOpening(opening, { x: measureSlice(body, slice), y: [sillCm, headCm], z });
+  return [...parts, ...placeOnWall(frame, body)];
 }
 
 /** Returns one mesh for each material that `parts` use. */
@@ -80,8 +101,17 @@ export function mergeParts(name: string, parts: readonly Part[], materials: Room
   });
 }
 
-function extrudePart(material: Part[0], outline: Polygon, span: Interval): Part[] {
-  return span[1] - span[0] < MIN_PART_HEIGHT_CM ? [] : [[material, extrudePolygon(outline, span)]];
+function buildFaces(edges: readonly Segment[], span: Interval): Part[] {
+  if (span[1] - span[0] < TOLERANCE_CM) return [];
+  return edges
+    .filter(({ start, end }) => computeDistance(start, end) > TOLERANCE_CM)
+    .map((edge) => ['wall', extrudeEdge(edge, span)]);
+}
+
+function isOnOutline(point: Point, outline: Polygon): boolean {
+  return getPolygonEdges(outline).some(
+    (edge) => computeSegmentDistance(point, edge) < TOLERANCE_CM,
+  );
 }
 
 /** Moves each point 3 mm toward the center on both axes. */

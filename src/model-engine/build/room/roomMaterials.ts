@@ -15,11 +15,11 @@ export type RoomMaterials = ReturnType<typeof createRoomMaterials>;
 export function createRoomMaterials() {
   return {
     floor: new MeshStandardMaterial({ map: createOakTexture(), roughness: 0.7 }),
-    wall: createMatteMaterial('#EDE5D8', 0.95),
+    wall: createMatteMaterial('#E2D6C4', 0.95),
     /** The top of a wall, dark like a section in a drawing. */
     section: createMatteMaterial('#3F3129', 1),
     trim: createMatteMaterial('#FBF8F2', 0.6),
-    door: createMatteMaterial('#9A6B45', 0.6),
+    door: createMatteMaterial('#86603F', 0.6),
     handle: createMatteMaterial('#26201C', 0.4),
     glass: new MeshStandardMaterial({
       color: '#B9DCEC',
@@ -58,7 +58,7 @@ function drawPlank(context: CanvasRenderingContext2D, plank: DOMRect, seed: numb
   const getRandom = (min: number, max: number) =>
     MathUtils.lerp(min, max, MathUtils.seededRandom());
 
-  context.fillStyle = `hsl(${String(getRandom(30, 34))} 40% ${String(getRandom(59, 67))}%)`;
+  context.fillStyle = `hsl(${String(getRandom(30, 34))} 33% ${String(getRandom(52, 60))}%)`;
   context.fillRect(x, y, width, height);
   for (let line = 0; line < GRAIN_LINES_PER_PLANK; line++) {
     const lineY = y + getRandom(3, height - 3);

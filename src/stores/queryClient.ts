@@ -74,7 +74,8 @@ export function startQueryCache({
       saveQueries();
     }),
     connectivity.subscribe(({ isOnline }, previous) => {
-      if (isOnline && !previous.isOnline) void queryClient.invalidateQueries();
+      if (isOnline && !previous.isOnline)
+        void queryClient.invalidateQueries({ queryKey: ['account'] });
     }),
   ];
   return () => {

@@ -42,6 +42,9 @@ export interface SessionState {
   signIn: (credentials: Credentials) => Promise<void>;
   /** Resolves with false when the user cancels Apple's sheet. */
   signInWithApple: () => Promise<boolean>;
+  requestPasswordReset: (email: string) => Promise<void>;
+  /** Sets the password with the emailed code, and signs in. */
+  resetPassword: (request: Credentials & { code: string }) => Promise<void>;
   completeGuestMigration: () => Promise<void>;
   signOut: () => Promise<void>;
   /** Deletes the account on the server and signs out. Resolves with the deleted owner ID. */
@@ -120,11 +123,18 @@ export function createSessionStore({
         const credential = await appleAuth.requestCredential(nonce);
         if (!credential) return false;
 
-        const session = await readData(
-          api.publicClient.POST('/auth/apple', { body: { ...credential, nonce } }),
-        );
+        const session = await readData(api.publicClient.POST('/auth/apple', { body: credential }));
         await startSession(session, session.isNewUser);
         return true;
+      },
+
+      async requestPasswordReset(email) {
+        await api.publicClient.POST('/auth/password-reset', { body: { email } });
+      },
+
+      async resetPassword(body) {
+        const call = api.publicClient.POST('/auth/password-reset/confirm', { body });
+        await startSession(await readData(call), false);
       },
 
       async completeGuestMigration() {

@@ -1,10 +1,14 @@
-import { getFootprintCorners } from '../footprint';
-import { getRightNormal, offsetPoint } from '../geometry/point';
-import { getSegmentLine, projectOntoLine } from '../geometry/segment';
-import { getDoorSwing, listWallOpenings, type WallOpening } from '../openings';
-import type { PlanBox } from '../roomPlan';
+import { getFootprintCorners, type Footprint } from '../footprint';
+import { getAngleDeg, getRightNormal, offsetPoint } from '../geometry/point';
+import { getMidpoint, getSegmentLine, projectOntoLine } from '../geometry/segment';
+import { getDoorSwing, getOpeningSegment, listWallOpenings, type WallOpening } from '../openings';
 import type { FloorTopology, PlanStructure, Room } from '../rooms';
-import { buildWallBodies, type WallBody, type WallSlice } from '../wallBodies';
+import {
+  buildWallBodies,
+  EXTERIOR_WALL_THICKNESS_CM,
+  type WallBody,
+  type WallSlice,
+} from '../wallBodies';
 import { createLine, createPolygon, type PlanShape } from './shapes';
 
 /** The parts of a drawing that do not depend on its scale, listed from bottom to top. */
@@ -56,16 +60,28 @@ export function drawRoom(room: Room): PlanShape {
   return { kind: 'polygon', points: room.shell, holes: room.holes };
 }
 
-export function drawFootprint(box: PlanBox): PlanShape {
+export function drawFootprint(box: Footprint): PlanShape {
   return createPolygon(getFootprintCorners(box));
 }
 
-export function drawDoorSwing(door: WallOpening): PlanShape {
+/** Returns an outline around the opening, and a door's leaf and swing. */
+export function drawOpeningSymbol(wallOpening: WallOpening): PlanShape[] {
+  const segment = getOpeningSegment(wallOpening);
+  const { kind, widthCm } = wallOpening.opening;
+  const rotationDeg = getAngleDeg(getSegmentLine(segment).direction);
+  const depthCm = EXTERIOR_WALL_THICKNESS_CM;
+  const outline = drawFootprint({ ...getMidpoint(segment), rotationDeg, widthCm, depthCm });
+  return kind === 'door'
+    ? [outline, drawDoorLeaf(wallOpening), drawDoorSwing(wallOpening)]
+    : [outline];
+}
+
+function drawDoorSwing(door: WallOpening): PlanShape {
   const { hinge, radiusCm, startDeg, endDeg } = getDoorSwing(door);
   return { kind: 'arc', center: hinge, radiusCm, startDeg, endDeg };
 }
 
-export function drawDoorLeaf(door: WallOpening): PlanShape {
+function drawDoorLeaf(door: WallOpening): PlanShape {
   const { hinge, openTip } = getDoorSwing(door);
   return createLine(hinge, openTip);
 }

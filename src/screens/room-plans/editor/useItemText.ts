@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatLength, formatSize } from '@/domain/length';
+import { formatRoomsArea } from '@/domain/roomPlan/drawing/annotations';
+import type { SelectedItem } from '@/domain/roomPlan/edit/selection';
+import { computeDistance } from '@/domain/roomPlan/geometry/point';
+import { getPolygonEdges } from '@/domain/roomPlan/geometry/polygon';
+import { findRoomLabel } from '@/domain/roomPlan/roomLabels';
+import { getWallLengthCm } from '@/domain/roomPlan/walls';
+
+import { useObjectName } from '../drawing/useObjectName';
+import { useEditorState } from './editorContext';
+
+/** Returns the function that words an item of the plan as a name and its measurements. */
+export function useItemText(): (item: SelectedItem) => { name: string; summary: string } {
+  const { t } = useTranslation();
+  const getObjectName = useObjectName();
+  const unit = useEditorState((state) => state.unit);
+  const roomLabels = useEditorState((state) => state.layout.roomLabels);
+  const format = (lengthCm: number) => formatLength(lengthCm, unit);
+
+  return (item) => {
+    switch (item.kind) {
+      case 'wall': {
+        const sizes = {
+          length: format(getWallLengthCm(item.wall)),
+          height: format(item.wall.heightCm),
+        };
+        return item.wall.kind === 'solid'
+          ? { name: t('roomPlans.items.wall'), summary: t('roomPlans.items.wallSummary', sizes) }
+          : {
+              name: t('roomPlans.items.virtualWall'),
+              summary: t('roomPlans.items.virtualSummary', sizes),
+            };
+      }
+      case 'opening': {
+        const { kind, widthCm, heightCm, sillHeightCm } = item.opening;
+        const summary = t('roomPlans.items.openingSummary', {
+          width: format(widthCm),
+          height: format(heightCm),
+        });
+        const sill = format(sillHeightCm);
+        return {
+          name: t(`roomPlans.items.${kind}`),
+          summary:
+            kind === 'window' ? t('roomPlans.items.sillSummary', { summary, sill }) : summary,
+        };
+      }
+      case 'placement': {
+        const { placement } = item;
+        const rotation = `${String(Math.round(placement.rotationDeg) % 360)}°`;
+        return { name: placement.name, summary: `${formatSize(placement, unit)} · ${rotation}` };
+      }
+      case 'detectedObject':
+        return {
+          name: getObjectName(item.object),
+          summary: t('roomPlans.items.detectedSummary', { size: formatSize(item.object, unit) }),
+        };
+      case 'corner':
+        return {
+          name: t('roomPlans.items.corner'),
+          summary: t('roomPlans.items.cornerSummary', {
+            x: format(item.point.x),
+            y: format(item.point.y),
+          }),
+        };
+      case 'room': {
+        const perimeterCm = getPolygonEdges(item.room.shell).reduce(
+          (sum, edge) => sum + computeDistance(edge.start, edge.end),
+          0,
+        );
+        return {
+          name: findRoomLabel(roomLabels, item.room)?.name ?? t('roomPlans.items.room'),
+          summary: t('roomPlans.items.roomSummary', {
+            area: formatRoomsArea([item.room], unit),
+            perimeter: format(perimeterCm),
+          }),
+        };
+      }
+    }
+  };
+}

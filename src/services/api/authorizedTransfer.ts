@@ -1,11 +1,12 @@
 import { FileStorageError } from '../fileStorage';
-import type { FileTransfer } from '../fileTransfer';
+import type { FileTransfer, TransferResponse } from '../fileTransfer';
 import type { ApiClient } from './apiClient';
 import { ApiError, parseApiError } from './apiError';
 import { REQUEST_TIMEOUT_MS } from './transport';
 
-export interface AuthorizedTransferRequest {
-  /** Absolute, or relative to the API's address. */
+type Transfer = FileTransfer[keyof FileTransfer];
+
+export interface TimedTransferRequest {
   url: string;
   path: string;
   headers?: Record<string, string>;
@@ -13,49 +14,57 @@ export interface AuthorizedTransferRequest {
   onProgress?: (transferredByteLength: number) => void;
 }
 
-/**
- * Runs an upload or download with the access token, refreshed once on a 401. It times out after
- * `REQUEST_TIMEOUT_MS` without progress, however long it takes in total. Rejects with an `ApiError`
- * or a `FileStorageError`.
- */
+/** Like `runTransfer`, with the access token. A `url` that starts with `/` is an API path. */
 export function runAuthorizedTransfer(
   api: ApiClient,
-  transfer: FileTransfer[keyof FileTransfer],
-  { path, headers, signal, onProgress, ...request }: AuthorizedTransferRequest,
+  transfer: Transfer,
+  request: TimedTransferRequest,
 ): Promise<void> {
   const url = request.url.startsWith('/') ? api.baseUrl + request.url : request.url;
+  return api.tokens.authorize((authorization) =>
+    runTransfer(transfer, { ...request, url, headers: { ...request.headers, ...authorization } }),
+  );
+}
 
-  return api.tokens.authorize(async (authorization) => {
-    if (signal?.aborted) throw new ApiError('cancelled', `The transfer of ${url} was cancelled`);
-    const controller = new AbortController();
-    const abort = () => {
-      controller.abort();
-    };
-    let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-    signal?.addEventListener('abort', abort);
+/**
+ * Runs an upload or download. It times out after `REQUEST_TIMEOUT_MS` without progress, however
+ * long it takes in total. Rejects with an `ApiError` or a `FileStorageError`.
+ */
+export async function runTransfer(
+  transfer: Transfer,
+  { url, path, headers = {}, signal, onProgress }: TimedTransferRequest,
+): Promise<void> {
+  if (signal?.aborted) throw new ApiError('cancelled', `The transfer of ${url} was cancelled`);
+  const controller = new AbortController();
+  const abort = () => {
+    controller.abort();
+  };
+  let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+  signal?.addEventListener('abort', abort);
 
-    const response = await transfer({
+  function reportProgress(transferredByteLength: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    onProgress?.(transferredByteLength);
+  }
+
+  let response: TransferResponse;
+  try {
+    response = await transfer({
       url,
       path,
-      headers: { ...headers, ...authorization },
+      headers,
       signal: controller.signal,
-      onProgress(transferredByteLength) {
-        clearTimeout(timer);
-        timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-        onProgress?.(transferredByteLength);
-      },
-    })
-      .catch((cause: unknown) => {
-        if (cause instanceof FileStorageError) throw cause;
-        const abortCode = signal?.aborted ? 'cancelled' : 'timeout';
-        const code = controller.signal.aborted ? abortCode : 'network_error';
-        throw new ApiError(code, `The transfer of ${url} did not complete`, { cause });
-      })
-      .finally(() => {
-        clearTimeout(timer);
-        signal?.removeEventListener('abort', abort);
-      });
-
-    if (response.status >= 300) throw parseApiError(response.status, response.body);
-  });
+      onProgress: reportProgress,
+    });
+  } catch (cause) {
+    if (cause instanceof FileStorageError) throw cause;
+    const abortCode = signal?.aborted ? 'cancelled' : 'timeout';
+    const code = controller.signal.aborted ? abortCode : 'network_error';
+    throw new ApiError(code, `The transfer of ${url} did not complete`, { cause });
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+  if (response.status >= 300) throw parseApiError(response.status, response.body);
 }

@@ -50,7 +50,10 @@ export function createRoomPlanStore(options: {
     ownSaves.add(plan);
   }
 
-  function subscribeToExternalChanges(id: string, listener: (plan: RoomPlan | undefined) => void) {
+  function subscribeToExternalChanges(
+    id: string,
+    listener: (plan: RoomPlan | undefined) => void,
+  ): () => void {
     return store.subscribe((state, previousState) => {
       const plan = state.records.get(id);
       const previousPlan = previousState.records.get(id);

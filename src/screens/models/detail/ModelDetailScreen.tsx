@@ -65,6 +65,7 @@ function ModelDetail({ model }: { model: Model }) {
 
   return (
     <ModelDetailLayout
+      contentKey={isEditing ? 'edit' : 'summary'}
       preview={
         <LibraryModelPreview
           key={model.fileId}

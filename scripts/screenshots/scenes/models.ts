@@ -1,0 +1,143 @@
+import type { Page } from 'playwright-core';
+
+import { createGlb } from '../../../dev/factories/glb';
+import { openTab, pressControl, setScenario } from '../../browser/openApp';
+import type { Scene } from '../scene';
+
+async function chooseFile(page: Page, buttonName: string, name: string, bytes: Uint8Array) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressControl(page, buttonName);
+  await (await fileChooser).setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
+}
+
+async function waitForPreview(page: Page) {
+  await page.getByLabel(/^3D preview of/).waitFor();
+  await page.getByRole('progressbar', { name: /3D/ }).waitFor({ state: 'detached' });
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'import',
+    launch: { account: 'free' },
+    async run({ page, capture }) {
+      await openTab(page, 'Models');
+      await page.getByText('No models yet').waitFor();
+      await capture('empty');
+      await pressControl(page, 'Add model');
+      await capture('menu');
+      await chooseFile(page, 'Import file', 'Catalog.pdf', Buffer.from('%PDF-1.7'));
+      await page.getByText('This is not a GLB or USDZ file').waitFor();
+      await capture('rejected');
+      const oversizedGlb = createGlb({ widthCm: 8000, heightCm: 9000, depthCm: 7000 });
+      await chooseFile(page, 'Choose another file', 'Planter_v3.glb', oversizedGlb);
+      await page.getByText('Which size is right?').waitFor();
+      await capture('unit');
+
+      await page.evaluate(() => {
+        window.roomwright.server.holdRequests('PUT /models/{id}/file');
+        window.roomwright.server.failRequests('PUT /models/{id}/file', 500);
+      });
+      await pressControl(page, 'Centimeters');
+      await page.getByRole('progressbar', { name: 'Upload progress' }).waitFor();
+      await capture('uploading');
+      await page
+        .getByText(/safe on this phone/)
+        .last()
+        .waitFor();
+      await capture('upload-failed');
+      await pressControl(page, 'Back');
+      await capture('list-upload-failed');
+
+      await page.evaluate(() => {
+        window.roomwright.services.modelEngine.inspectModel = (_request, options) => {
+          options?.onProgress?.(0.6);
+          return new Promise(() => undefined);
+        };
+      });
+      await pressControl(page, 'Add model');
+      await chooseFile(page, 'Import file', 'Oak bench.glb', createGlb());
+      await page.getByText('Measuring the model').waitFor();
+      await capture('progress');
+    },
+  },
+  {
+    name: 'list',
+    launch: { account: 'pro', seeds: ['seedModels'] },
+    async run({ page, capture }) {
+      await openTab(page, 'Models');
+      await capture('synced');
+      await pressControl(page, 'Sort models');
+      await capture('sort');
+      await pressControl(page, 'Name, A to Z');
+      await page.getByLabel('Search models').fill('piano');
+      await capture('no-match');
+      await pressControl(page, 'Show all models');
+      await setScenario(page, { isOnline: false });
+      await pressControl(page, 'Dining', 'radio');
+      await capture('offline');
+      await pressControl(page, 'Categories');
+      await capture('categories');
+      await pressControl(page, 'Dining');
+      await capture('edit-category');
+    },
+  },
+  {
+    name: 'notices',
+    launch: { account: 'free', seeds: ['seedModels', 'seedCorruptModel'] },
+    async run({ page, capture }) {
+      await openTab(page, 'Models');
+      await page.getByText('Your cloud storage is full').waitFor();
+      await capture('list');
+      await pressControl(page, 'Alder armchair');
+      await waitForPreview(page);
+      await capture('plan-limit');
+    },
+  },
+  {
+    name: 'detail',
+    launch: { account: 'pro', seeds: ['seedPlacedModel', 'seedModels'] },
+    async run({ page, capture }) {
+      await openTab(page, 'Models');
+      await pressControl(page, 'Halden sofa');
+      await waitForPreview(page);
+      await capture('summary');
+      await pressControl(page, 'Edit model');
+      await capture('edit');
+      await page.getByLabel('Width', { exact: true }).fill('5');
+      await page.getByLabel('Notes').focus();
+      await capture('edit-error');
+      await pressControl(page, 'File unit');
+      await capture('unit');
+      await pressControl(page, 'Close');
+      await page.getByLabel('Scale', { exact: true }).fill('1000');
+      await pressControl(page, 'Save');
+      await capture('large-size');
+      await pressControl(page, 'Keep editing');
+      await pressControl(page, 'Back');
+      await capture('unsaved');
+      await pressControl(page, 'Discard changes');
+
+      await pressControl(page, /^Marlo loveseat in/);
+      await waitForPreview(page);
+      await capture('long-name');
+      await page.getByText(/^Saved from Explore/).scrollIntoViewIfNeeded();
+      await capture('file-actions');
+      await pressControl(page, 'Export file');
+      await capture('export');
+      await pressControl(page, 'Close');
+      await pressControl(page, 'Replace file');
+      await capture('replace');
+      await pressControl(page, 'Close');
+      await pressControl(page, 'Delete model');
+      await capture('delete');
+    },
+  },
+  {
+    name: 'guest-data',
+    launch: { seeds: ['seedPlacedModel', 'seedModels', 'seedSignInAfterGuest'] },
+    async run({ page, capture }) {
+      await page.getByText('7 models').waitFor();
+      await capture('question');
+    },
+  },
+];

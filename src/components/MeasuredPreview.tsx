@@ -8,11 +8,12 @@ import { useServices } from '@/hooks/useAppContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLengthUnit } from '@/hooks/useLengthUnit';
 import type { EngineJobOptions } from '@/services/modelEngine';
-import { spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/useTheme';
+import { radius, spacing } from '@/theme/tokens';
+import { ColorSchemeContext, createThemedStyles } from '@/theme/useTheme';
 
 import { Notice } from './Notice';
 import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
 
 interface MeasuredPreviewProps {
   name: string;
@@ -99,21 +100,26 @@ function PreviewAttempt({
             contentFit="contain"
             style={StyleSheet.absoluteFill}
           />
-          {error === null ? (
-            <View style={styles.progress}>
-              <ProgressBar
-                label={t('explore.preview.loading')}
-                fraction={((path === null ? fileProgress : 1) + loadProgress) / 2}
+          <ColorSchemeContext value="dark">
+            {error === null ? (
+              <View style={styles.progress}>
+                <Text variant="captionStrong" aria-hidden>
+                  {t('explore.preview.loading')}
+                </Text>
+                <ProgressBar
+                  label={t('explore.preview.loading')}
+                  fraction={((path === null ? fileProgress : 1) + loadProgress) / 2}
+                />
+              </View>
+            ) : (
+              <Notice
+                tone="danger"
+                title={t('explore.preview.failed')}
+                message={getErrorMessage(error)}
+                action={{ label: t('common.retry'), onPress: onRetry }}
               />
-            </View>
-          ) : (
-            <Notice
-              tone="danger"
-              title={t('explore.preview.failed')}
-              message={getErrorMessage(error)}
-              action={{ label: t('common.retry'), onPress: onRetry }}
-            />
-          )}
+            )}
+          </ColorSchemeContext>
         </View>
       )}
     </View>
@@ -127,5 +133,11 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.md,
     backgroundColor: colors.modelBackdrop,
   },
-  progress: { alignSelf: 'center', width: 120 },
+  progress: {
+    alignSelf: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.overlay,
+  },
 }));

@@ -19,7 +19,7 @@ export const explore = {
   itemCount_other: '{{count}} items',
   noResults: {
     title: 'No matches',
-    message: 'Try another word, such as “sofa”, “oak” or “lamp”.',
+    message: 'Try “sofa”, “oak” or “lamp”.',
     otherCategories: 'Nothing in {{category}} matches, but other categories do.',
     showAll: 'Show everything',
     searchAll: 'Search all categories',

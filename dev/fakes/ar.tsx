@@ -1,10 +1,15 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import { Ray, Vector3 as ThreeVector3 } from 'three';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
-import type { ScreenPoint, Vector3 } from '@/domain/ar/geometry';
+import {
+  computeDistanceM,
+  computeDotProduct,
+  scaleVector,
+  type ScreenPoint,
+  type Vector3,
+} from '@/domain/ar/geometry';
 import type { SurfaceHit } from '@/domain/ar/surface';
 import type {
   ArEntity,
@@ -51,11 +56,11 @@ export function createFakeAr(options: {
     raycastSurface: (point) =>
       Promise.resolve(scenario.getState().isTrackingLost ? null : room.raycastSurface(point)),
     hitTestEntity(point) {
-      const { origin, direction } = room.createRay(point);
-      const ray = new Ray(toThreeVector(origin), toThreeVector(direction));
-      const entity = getEntities().find(
-        ({ position }) => ray.distanceToPoint(toThreeVector(position)) <= ENTITY_RADIUS_M,
-      );
+      const { direction } = room.createRay(point);
+      const entity = getEntities().find(({ position }) => {
+        const nearestPoint = scaleVector(direction, computeDotProduct(position, direction));
+        return computeDistanceM(nearestPoint, position) <= ENTITY_RADIUS_M;
+      });
       return Promise.resolve(entity?.id ?? null);
     },
     projectPoints: (positions) => Promise.resolve(positions.map(room.projectPoint)),
@@ -118,8 +123,4 @@ export function createFakeAr(options: {
       entityLoadError = errorMessage;
     },
   };
-}
-
-function toThreeVector({ x, y, z }: Vector3): ThreeVector3 {
-  return new ThreeVector3(x, y, z);
 }

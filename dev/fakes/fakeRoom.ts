@@ -1,7 +1,10 @@
-import { PerspectiveCamera, Raycaster, Vector2, Vector3 as ThreeVector3 } from 'three';
-
 import {
+  addVectors,
   computeDistanceM,
+  computeDotProduct,
+  computeYawRad,
+  rotateByYaw,
+  scaleVector,
   intersectRayWithPlane,
   UP,
   type Plane,
@@ -20,6 +23,7 @@ import {
 
 export const FAKE_VIEW_SIZE = { width: 390, height: 844 };
 
+const ORIGIN: Vector3 = { x: 0, y: 0, z: 0 };
 const ROOM_PLANES: Plane[] = [
   { point: SURFACE_POINTS.floor, normal: UP },
   { point: SURFACE_POINTS.ceiling, normal: { x: 0, y: -1, z: 0 } },
@@ -40,32 +44,36 @@ export interface FakeRoom {
 /** A pinhole camera in the simulated room. Like ARCore, it classifies no plane. */
 export function createFakeRoom(): FakeRoom {
   const { width, height } = FAKE_VIEW_SIZE;
-  const camera = new PerspectiveCamera(VERTICAL_FIELD_OF_VIEW_DEG, width / height);
-
-  function aimAt({ x, y, z }: Vector3): void {
-    camera.lookAt(x, y, z);
-    camera.updateMatrixWorld();
-  }
+  const focalLength = height / 2 / Math.tan((VERTICAL_FIELD_OF_VIEW_DEG * Math.PI) / 360);
+  let axes = computeCameraAxes(SURFACE_POINTS.floor);
 
   function createRay({ x, y }: ScreenPoint): Ray {
-    const raycaster = new Raycaster();
-    raycaster.setFromCamera(new Vector2((2 * x) / width - 1, 1 - (2 * y) / height), camera);
-    return raycaster.ray;
+    const offset = addVectors(
+      scaleVector(axes.right, x - width / 2),
+      scaleVector(axes.up, height / 2 - y),
+    );
+    const direction = addVectors(scaleVector(axes.forward, focalLength), offset);
+    return {
+      origin: ORIGIN,
+      direction: scaleVector(direction, 1 / computeDistanceM(direction, ORIGIN)),
+    };
   }
 
-  aimAt(SURFACE_POINTS.floor);
   return {
-    aimAt,
     createRay,
+    aimAt(position) {
+      axes = computeCameraAxes(position);
+    },
     projectPoint(position) {
-      const cameraSpace = new ThreeVector3().copy(position).applyMatrix4(camera.matrixWorldInverse);
-      if (cameraSpace.z >= 0) return null;
-      const { x, y } = cameraSpace.applyMatrix4(camera.projectionMatrix);
-      return { x: ((x + 1) * width) / 2, y: ((1 - y) * height) / 2 };
+      const depth = computeDotProduct(position, axes.forward);
+      if (depth <= 0) return null;
+      return {
+        x: width / 2 + (focalLength * computeDotProduct(position, axes.right)) / depth,
+        y: height / 2 - (focalLength * computeDotProduct(position, axes.up)) / depth,
+      };
     },
     raycastSurface(point) {
       const ray = createRay(point);
-      const cameraPosition = { x: 0, y: 0, z: 0 };
       const hits = [...ROOM_PLANES, TABLE_PLANE].flatMap((plane): SurfaceHit[] => {
         const position = intersectRayWithPlane(ray, plane);
         if (!position || (plane === TABLE_PLANE && !isOverTable(position))) return [];
@@ -74,12 +82,12 @@ export function createFakeRoom(): FakeRoom {
             position,
             normal: plane.normal,
             classification: 'unknown',
-            cameraPosition,
+            cameraPosition: ORIGIN,
             lowestPlaneY: ROOM.floorY,
           },
         ];
       });
-      const getDistanceM = ({ position }: SurfaceHit) => computeDistanceM(position, cameraPosition);
+      const getDistanceM = ({ position }: SurfaceHit) => computeDistanceM(position, ORIGIN);
       return hits.sort((a, b) => getDistanceM(a) - getDistanceM(b))[0] ?? null;
     },
   };
@@ -87,4 +95,15 @@ export function createFakeRoom(): FakeRoom {
 
 function isOverTable({ x, z }: Vector3): boolean {
   return x >= TABLE.minX && x <= TABLE.maxX && z >= TABLE.minZ && z <= TABLE.maxZ;
+}
+
+function computeCameraAxes(target: Vector3) {
+  const yawRad = computeYawRad(target);
+  const pitchRad = Math.atan2(target.y, Math.hypot(target.x, target.z));
+  const [sine, cosine] = [Math.sin(pitchRad), Math.cos(pitchRad)];
+  return {
+    forward: rotateByYaw({ x: 0, y: sine, z: cosine }, yawRad),
+    up: rotateByYaw({ x: 0, y: cosine, z: -sine }, yawRad),
+    right: rotateByYaw({ x: -1, y: 0, z: 0 }, yawRad),
+  };
 }

@@ -1,76 +1,81 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
-import type { ArService, ArViewProps } from '@/services/ar';
+import type { ArService, ArViewHandle, ArViewProps } from '@/services/ar';
+import { TEMPORARY_DIRECTORY, type FileStorage } from '@/services/fileStorage';
 
 import type { ScenarioStore } from '../scenario';
-import { SimulatedLabel } from './SimulatedLabel';
-import { createSimulatedSession, type SimulatedSession } from './simulatedSession';
+import type { SessionAnswer, SessionQuery } from './sessionQuery';
+import SimulatedRoomPage from './SimulatedRoomPage';
 
-declare global {
-  interface Window {
-    /** Lets a browser test aim the camera and measure the scene while an AR view is mounted. */
-    simulatedAr?: SimulatedSession;
+/** A three.js room that implements `ArView` in the browser, and on a device that has no AR. */
+export function createSimulatedAr(options: {
+  scenario: ScenarioStore;
+  fileStorage: FileStorage;
+}): ArService {
+  const { scenario, fileStorage } = options;
+  const queryStore = createStore<{ queries: (SessionQuery & { id: number })[] }>(() => ({
+    queries: [],
+  }));
+  const resolvers = new Map<number, (answer: SessionAnswer) => void>();
+  let queryCount = 0;
+
+  function sendQuery(query: SessionQuery): Promise<SessionAnswer> {
+    queryCount += 1;
+    const id = queryCount;
+    return new Promise((resolve) => {
+      resolvers.set(id, resolve);
+      queryStore.setState(({ queries }) => ({ queries: [...queries, { ...query, id }] }));
+    });
   }
-}
 
-const TURN_STEP_RAD = 0.04;
-const KEY_DIRECTIONS: Partial<Record<string, [left: number, up: number]>> = {
-  ArrowLeft: [1, 0],
-  ArrowRight: [-1, 0],
-  ArrowUp: [0, 1],
-  ArrowDown: [0, -1],
-};
+  function receiveAnswer(queryId: number, answer: SessionAnswer): void {
+    resolvers.get(queryId)?.(answer);
+    resolvers.delete(queryId);
+    queryStore.setState(({ queries }) => ({ queries: queries.filter(({ id }) => id !== queryId) }));
+  }
 
-/** A three.js room that implements `ArView` in the browser preview. */
-export function createSimulatedAr({ scenario }: { scenario: ScenarioStore }): ArService {
+  const handle: ArViewHandle = {
+    raycastSurface: async (point) =>
+      (await sendQuery({ method: 'raycastSurface', point })).hit ?? null,
+    hitTestEntity: async (point) =>
+      (await sendQuery({ method: 'hitTestEntity', point })).entityId ?? null,
+    projectPoints: async (positions) =>
+      (await sendQuery({ method: 'projectPoints', positions })).points ?? [],
+    async captureScreenshot() {
+      const { jpegBase64 = '' } = await sendQuery({ method: 'captureScreenshot' });
+      const path = `${TEMPORARY_DIRECTORY}/simulated-ar/${String(Date.now())}.jpg`;
+      await fileStorage.appendBase64(path, jpegBase64);
+      return fileStorage.getUri(path);
+    },
+  };
+
   function ArView({ ref, style, entities, reticleSurface, ...listeners }: ArViewProps) {
-    const containerRef = useRef<HTMLDivElement>(null);
     const isTrackingLost = useStore(scenario, (state) => state.isTrackingLost);
+    const queries = useStore(queryStore, (state) => state.queries);
     const onTrackingChange = useEffectEvent(listeners.onTrackingChange);
-    const onReticleChange = useEffectEvent(listeners.onReticleChange);
-    const onEntityLoad = useEffectEvent(listeners.onEntityLoad);
-
-    useEffect(() => {
-      if (!containerRef.current) return;
-      const session = createSimulatedSession(containerRef.current, {
-        onReticleChange,
-        onEntityLoad,
-      });
-      window.simulatedAr = session;
-      window.addEventListener('keydown', turnCamera);
-      return () => {
-        window.removeEventListener('keydown', turnCamera);
-        delete window.simulatedAr;
-        session.dispose();
-      };
-    }, []);
+    useImperativeHandle(ref, () => handle, []);
 
     useEffect(() => {
       onTrackingChange({ state: isTrackingLost ? 'lost' : 'tracking' });
     }, [isTrackingLost]);
 
-    useEffect(() => {
-      getSession().setInput({ entities, reticleSurface, isTrackingLost });
-    }, [entities, reticleSurface, isTrackingLost]);
-
-    useImperativeHandle(
-      ref,
-      () => ({
-        raycastSurface: (point) => querySession((session) => session.raycastSurface(point)),
-        hitTestEntity: (point) => querySession((session) => session.hitTestEntity(point)),
-        projectPoints: (positions) =>
-          querySession((session) => positions.map(session.projectPoint)),
-        captureScreenshot: () => querySession((session) => session.captureScreenshot()),
-      }),
-      [],
-    );
-
     return (
       <View style={style}>
-        <div ref={containerRef} style={{ position: 'absolute', inset: 0, overflow: 'hidden' }} />
-        <SimulatedLabel text="Simulated room · arrow keys to look" />
+        <SimulatedRoomPage
+          dom={{ scrollEnabled: false }}
+          entities={entities}
+          reticleSurface={reticleSurface}
+          isTrackingLost={isTrackingLost}
+          queries={queries}
+          readDataUri={readDataUri}
+          onAnswer={receiveAnswer}
+          onReticleChange={listeners.onReticleChange}
+          onEntityLoad={listeners.onEntityLoad}
+          onSessionError={listeners.onSessionError}
+        />
       </View>
     );
   }
@@ -82,17 +87,14 @@ export function createSimulatedAr({ scenario }: { scenario: ScenarioStore }): Ar
   };
 }
 
-function getSession(): SimulatedSession {
-  if (!window.simulatedAr) throw new Error('ArView is not mounted');
-  return window.simulatedAr;
-}
-
-function querySession<Result>(query: (session: SimulatedSession) => Result): Promise<Result> {
-  return Promise.resolve().then(() => query(getSession()));
-}
-
-function turnCamera(event: KeyboardEvent): void {
-  const direction = KEY_DIRECTIONS[event.key];
-  if (!direction || event.target instanceof HTMLInputElement) return;
-  getSession().turnCamera(direction[0] * TURN_STEP_RAD, direction[1] * TURN_STEP_RAD);
+// A WebView cannot read the app's files, so their bytes cross the bridge.
+async function readDataUri(fileUri: string): Promise<string> {
+  const blob = await (await fetch(fileUri)).blob();
+  const reader = new FileReader();
+  await new Promise((resolve) => {
+    reader.onloadend = resolve;
+    reader.readAsDataURL(blob);
+  });
+  if (typeof reader.result !== 'string') throw new Error(`Cannot read fileUri "${fileUri}"`);
+  return reader.result;
 }

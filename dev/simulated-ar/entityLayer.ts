@@ -23,6 +23,7 @@ export interface EntityLayer {
   setEntities: (entities: readonly ArEntity[]) => void;
   hitTest: (raycaster: Raycaster) => string | null;
   measureEntities: () => EntityMeasurement[];
+  dispose: () => void;
 }
 
 interface SceneEntry {
@@ -34,16 +35,18 @@ interface SceneEntry {
 /** Like the native views, it applies only a pose and a uniform scale to each file. */
 export function createEntityLayer(
   renderer: WebGLRenderer,
+  readDataUri: (fileUri: string) => Promise<string>,
   onLoad: (event: EntityLoadEvent) => void,
 ): EntityLayer {
   const root = new Group();
-  const loadModel = createModelLoader(renderer);
+  const modelLoader = createModelLoader(renderer);
   const entries = new Map<string, SceneEntry>();
 
   async function loadEntry(id: string, entry: SceneEntry): Promise<void> {
     let errorMessage: string | null = null;
     try {
-      entry.meshes = (await loadModel(await (await fetch(entry.fileUri)).arrayBuffer())).meshes;
+      const response = await fetch(await readDataUri(entry.fileUri));
+      entry.meshes = (await modelLoader.loadModel(await response.arrayBuffer())).meshes;
       for (const mesh of entry.meshes) {
         mesh.castShadow = !mesh.material.transparent;
         mesh.receiveShadow = true;
@@ -81,6 +84,10 @@ export function createEntityLayer(
         group.quaternion.set(x, y, z, w);
         group.scale.setScalar(entity.scale);
       }
+    },
+    dispose() {
+      entries.clear();
+      modelLoader.dispose();
     },
     hitTest(raycaster) {
       root.updateMatrixWorld(true);

@@ -26,7 +26,12 @@ export interface SessionInput {
   isTrackingLost: boolean;
 }
 
-export type SessionListeners = Pick<ArViewProps, 'onReticleChange' | 'onEntityLoad'>;
+export interface SessionHost extends Pick<
+  ArViewProps,
+  'onReticleChange' | 'onEntityLoad' | 'onSessionError'
+> {
+  readDataUri: (fileUri: string) => Promise<string>;
+}
 
 export interface SimulatedSession {
   setInput: (input: SessionInput) => void;
@@ -38,6 +43,8 @@ export interface SimulatedSession {
   measureEntities: () => EntityMeasurement[];
   /** Returns a data URI. */
   captureScreenshot: () => string;
+  /** Ends the session with an error. */
+  loseContext: () => void;
   dispose: () => void;
 }
 
@@ -46,7 +53,7 @@ const MAX_PITCH_RAD = 1.5;
 /** Renders the room into `container`, only after a change: WebGL may run in software. */
 export function createSimulatedSession(
   container: HTMLElement,
-  listeners: SessionListeners,
+  host: SessionHost,
 ): SimulatedSession {
   const renderer = new WebGLRenderer({ antialias: true });
   renderer.toneMapping = NeutralToneMapping;
@@ -59,9 +66,9 @@ export function createSimulatedSession(
   camera.lookAt(new ThreeVector3().copy(SURFACE_POINTS.floor));
   const room = buildRoom();
   const reticle = buildReticle();
-  const entityLayer = createEntityLayer(renderer, (event) => {
+  const entityLayer = createEntityLayer(renderer, host.readDataUri, (event) => {
     requestRender();
-    listeners.onEntityLoad(event);
+    host.onEntityLoad(event);
   });
   const scene = new Scene().add(room.root, entityLayer.root, reticle);
   scene.environment = new PMREMGenerator(renderer).fromScene(
@@ -128,7 +135,7 @@ export function createSimulatedSession(
     const planeKey = JSON.stringify([hit?.classification, hit?.normal]);
     if (planeKey !== aimedPlaneKey) {
       aimedPlaneKey = planeKey;
-      listeners.onReticleChange({ hit });
+      host.onReticleChange({ hit });
     }
     requestRender();
   }
@@ -141,6 +148,11 @@ export function createSimulatedSession(
     updateView();
   });
   resizeObserver.observe(container);
+
+  function reportContextLoss(): void {
+    host.onSessionError({ code: 'session_failed', message: 'The WebGL context was lost' });
+  }
+  renderer.domElement.addEventListener('webglcontextlost', reportContextLoss);
 
   return {
     raycastSurface,
@@ -171,10 +183,14 @@ export function createSimulatedSession(
       renderer.render(scene, camera);
       return renderer.domElement.toDataURL('image/jpeg', 0.9);
     },
+    loseContext() {
+      renderer.forceContextLoss();
+    },
     dispose() {
       resizeObserver.disconnect();
+      renderer.domElement.removeEventListener('webglcontextlost', reportContextLoss);
       cancelAnimationFrame(frameRequest);
-      entityLayer.setEntities([]);
+      entityLayer.dispose();
       renderer.dispose();
       renderer.forceContextLoss();
       renderer.domElement.remove();

@@ -16,13 +16,13 @@ import type { EngineJobOptions, ModelEngine } from '@/services/modelEngine';
 
 import {
   getOwnerDirectory,
-  GUEST_OWNER_ID,
   requireOwnerId,
   type OwnerDataSource,
   type OwnerStore,
 } from './records/owner';
 import type { RecordsState } from './records/recordCollection';
 import { createRecordStore } from './records/recordStore';
+import { GUEST_OWNER_ID } from './sessionStore';
 
 export interface ViewPhoto {
   image: StoredImage;

@@ -1,0 +1,102 @@
+import {
+  createArItem,
+  createFloorHit,
+  createTableHit,
+  createWallHit,
+} from '../../../../dev/factories/ar';
+import { getCoaching } from '../coaching';
+import { INITIAL_SESSION, reduceSession } from '../session';
+
+const runActions = (...actions) =>
+  actions.reduce(reduceSession, { ...INITIAL_SESSION, tracking: 'tracking' });
+const offer = (kind) => ({ type: 'setPendingItem', item: createArItem({ kind }) });
+const tap = (hit) => ({ type: 'tapSurface', hit });
+const place = (kind) => [offer(kind), tap(createFloorHit())];
+
+it.each([
+  ['rug', 'a wall', createWallHit(), 'floor'],
+  ['rug', 'a table top', createTableHit(), 'floor'],
+  ['rug', 'the ceiling', createFloorHit({ position: { x: 0, y: 1, z: -2 } }), 'floor'],
+  ['wallItem', 'the floor', createFloorHit(), 'wall'],
+  ['object', 'a wall', createWallHit(), 'horizontal'],
+  ['room', 'a table top', createTableHit(), 'floor'],
+  ['object', 'no surface', null, 'no_surface'],
+])('rejects a %s on %s', (kind, _surface, hit, rejection) => {
+  expect(runActions(offer(kind), tap(hit))).toMatchObject({ placements: [], rejection });
+});
+
+it('places nothing while tracking is lost', () => {
+  expect(
+    runActions({ type: 'setTracking', tracking: 'lost' }, ...place('object')).placements,
+  ).toEqual([]);
+});
+
+it('moves the selected item on a second tap', () => {
+  const position = { x: 1, y: -1.4, z: -3 };
+
+  const { placements } = runActions(...place('object'), tap(createFloorHit({ position })));
+
+  expect(placements).toMatchObject([{ contactPoint: position }]);
+});
+
+it('rotates only the selected item', () => {
+  const { placements } = runActions(...place('rug'), ...place('object'), {
+    type: 'rotate',
+    yawRad: 1,
+  });
+
+  expect(placements.map(({ yawRad }) => yawRad)).toEqual([0, 1]);
+});
+
+it('selects the remaining item when the selected one is removed', () => {
+  const session = runActions(...place('rug'), ...place('object'), {
+    type: 'remove',
+    id: 'placement-2',
+  });
+
+  expect(session.selectedId).toBe('placement-1');
+});
+
+it('never reuses the ID of a removed item', () => {
+  const session = runActions(
+    ...place('rug'),
+    { type: 'remove', id: 'placement-1' },
+    ...place('rug'),
+  );
+
+  expect(session.selectedId).toBe('placement-2');
+});
+
+it('picks up a placed room when its size changes', () => {
+  const session = runActions(...place('tabletopRoom'), { type: 'setRoomKind', kind: 'room' });
+
+  expect(session).toMatchObject({ placements: [], pendingItem: { kind: 'room' } });
+});
+
+it.each([
+  ['find_surface', 'no surface is in view', [offer('rug')]],
+  [
+    'find_surface',
+    'a rug is aimed at a table',
+    [offer('rug'), { type: 'aim', hit: createTableHit() }],
+  ],
+  [
+    'tap_to_place',
+    'a rug is aimed at the floor',
+    [offer('rug'), { type: 'aim', hit: createFloorHit() }],
+  ],
+  ['loading', 'a placed file is loading', place('rug')],
+  [
+    'adjust',
+    'a placed file has loaded',
+    [...place('rug'), { type: 'markLoaded', id: 'placement-1' }],
+  ],
+  [
+    'tracking_lost',
+    'a resumed session is relocalizing',
+    [...place('rug'), { type: 'setTracking', tracking: 'initializing' }],
+  ],
+  ['empty', 'the last item is removed', [...place('rug'), { type: 'remove', id: 'placement-1' }]],
+])('coaches %s when %s', (step, _condition, actions) => {
+  expect(getCoaching(runActions(...actions)).step).toBe(step);
+});

@@ -1,0 +1,55 @@
+import type { Footprint } from '../roomPlan/footprint';
+import { findMinimum } from '../roomPlan/geometry/findMinimum';
+import {
+  clamp,
+  getDirectionAtAngle,
+  getRightNormal,
+  offsetPoint,
+} from '../roomPlan/geometry/point';
+import { slicePolygon, type Polygon } from '../roomPlan/geometry/polygon';
+import { projectOntoLine, type Segment } from '../roomPlan/geometry/segment';
+import { CONTACT_TOLERANCE_CM } from './overlap';
+
+/** The gap from one side of a box (`start`) straight out to the nearest obstacle (`end`). */
+export interface Clearance extends Segment {
+  side: 'right' | 'front' | 'left' | 'back';
+  distanceCm: number;
+}
+
+const SIDES = ['right', 'front', 'left', 'back'] as const;
+
+/** Returns a clearance for each side of `box` that faces one of the convex `obstacles`. */
+export function measureClearances(box: Footprint, obstacles: readonly Polygon[]): Clearance[] {
+  return SIDES.flatMap((side, index) => {
+    const outward = getDirectionAtAngle(box.rotationDeg + 90 * index);
+    const [reachCm, sideLengthCm] =
+      index % 2 === 0 ? [box.widthCm / 2, box.depthCm] : [box.depthCm / 2, box.widthCm];
+    const sideCenter = offsetPoint(box, outward, reachCm);
+    const outwardAxis = { origin: sideCenter, direction: outward };
+    const sideAxis = { origin: sideCenter, direction: getRightNormal(outward) };
+    // Narrowed, so that a wall along a neighboring side does not count as facing this one.
+    const halfWidthCm = Math.max(sideLengthCm / 2 - CONTACT_TOLERANCE_CM, 0);
+
+    const facingPoints = obstacles
+      .flatMap((polygon) => slicePolygon(polygon, sideAxis, -halfWidthCm, halfWidthCm))
+      .map((point) => ({
+        distanceCm: projectOntoLine(point, outwardAxis),
+        lateralCm: projectOntoLine(point, sideAxis),
+      }))
+      .filter(({ distanceCm }) => distanceCm > -reachCm);
+    const nearest = findMinimum(facingPoints, ({ distanceCm }) => distanceCm);
+    if (!nearest) return [];
+
+    // A parallel wall is nearest along a stretch; the line is drawn at the point closest to the center.
+    const laterals = facingPoints
+      .filter(({ distanceCm }) => distanceCm - nearest.distanceCm < CONTACT_TOLERANCE_CM)
+      .map(({ lateralCm }) => lateralCm);
+    const start = offsetPoint(
+      sideCenter,
+      sideAxis.direction,
+      clamp(0, Math.min(...laterals), Math.max(...laterals)),
+    );
+    const distanceCm = Math.max(nearest.distanceCm, 0);
+    return [{ side, start, end: offsetPoint(start, outward, distanceCm), distanceCm }];
+  });
+}

@@ -1,0 +1,86 @@
+import { getFootprintCorners } from '../roomPlan/footprint';
+import { computeBounds } from '../roomPlan/geometry/bounds';
+import type { Polygon } from '../roomPlan/geometry/polygon';
+import { createSpatialSearch, type SpatialSearch } from '../roomPlan/geometry/spatialIndex';
+import { getDoorSwingPolygon, listWallOpenings } from '../roomPlan/openings';
+import type { DetectedObject, Opening, Placement, PlanLayout, Wall } from '../roomPlan/roomPlan';
+import type { FloorTopology, Room } from '../roomPlan/rooms';
+import { getPointOnWall, getWallLengthCm } from '../roomPlan/walls';
+
+export type Furniture = Placement | DetectedObject;
+
+/** A convex area that nothing taller than `undersideCm` can stand in. */
+export type Obstacle = { polygon: Polygon; undersideCm: number } & (
+  { kind: 'wall' } | { kind: 'doorSwing' } | { kind: 'furniture'; furniture: Furniture }
+);
+
+export interface PlanSpace {
+  topology: FloorTopology;
+  searchObstacles: SpatialSearch<Obstacle>;
+}
+
+/** Indexes what is in a plan once, for any number of checks. */
+export function createPlanSpace(layout: PlanLayout, topology: FloorTopology): PlanSpace {
+  const doorways = layout.openings.filter(({ kind }) => kind !== 'window');
+  const obstacles: Obstacle[] = [
+    ...layout.walls
+      .filter(({ kind }) => kind === 'solid')
+      .flatMap((wall) => createWallObstacles(wall, doorways)),
+    ...listWallOpenings(layout)
+      .filter(({ opening }) => opening.kind === 'door')
+      .map((door): Obstacle => ({
+        kind: 'doorSwing',
+        polygon: getDoorSwingPolygon(door),
+        undersideCm: 0,
+      })),
+    ...layout.placements
+      .filter(({ kind }) => kind !== 'rug')
+      .map((item) => createFurnitureObstacle(item, 0)),
+    ...layout.detectedObjects.map((object) => createFurnitureObstacle(object, object.elevationCm)),
+  ];
+  return {
+    topology,
+    searchObstacles: createSpatialSearch(obstacles, ({ polygon }) => computeBounds(polygon)),
+  };
+}
+
+/** Returns whether `obstacle` is in the way of `item`. A rug lies under doors and furniture. */
+export function isObstacleFor(
+  item: Pick<Placement, 'kind' | 'heightCm'>,
+  obstacle: Obstacle,
+): boolean {
+  if (item.kind === 'rug' && obstacle.kind !== 'wall') return false;
+  return item.heightCm >= obstacle.undersideCm;
+}
+
+/** The ceiling is at the top of the room's tallest wall; lower ones are knee walls or partitions. */
+export function getRoomHeightCm({ edges }: FloorTopology, room: Room): number {
+  const roomEdges = edges.filter((edge) => edge.leftRoom === room || edge.rightRoom === room);
+  return Math.max(...roomEdges.map((edge) => edge.wall.heightCm));
+}
+
+function createFurnitureObstacle(furniture: Furniture, undersideCm: number): Obstacle {
+  return { kind: 'furniture', furniture, polygon: getFootprintCorners(furniture), undersideCm };
+}
+
+/** Cuts the wall at its doorways, where only the part above the opening is in the way. */
+function createWallObstacles(wall: Wall, doorways: readonly Opening[]): Obstacle[] {
+  const obstacles: Obstacle[] = [];
+  let cursorCm = 0;
+  function addPart(endCm: number, undersideCm: number) {
+    if (endCm <= cursorCm) return;
+    const polygon = [getPointOnWall(wall, cursorCm), getPointOnWall(wall, endCm)];
+    obstacles.push({ kind: 'wall', polygon, undersideCm });
+    cursorCm = endCm;
+  }
+
+  const wallDoorways = doorways.filter(({ wallId }) => wallId === wall.id);
+  for (const { offsetCm, widthCm, heightCm } of wallDoorways.sort(
+    (a, b) => a.offsetCm - b.offsetCm,
+  )) {
+    addPart(offsetCm, 0);
+    addPart(offsetCm + widthCm, heightCm);
+  }
+  addPart(getWallLengthCm(wall), 0);
+  return obstacles;
+}

@@ -11,7 +11,12 @@ function createProject(platform, displayName, testMatch) {
     roots: ['src', 'dev', 'scripts', 'modules', 'plugins'].map((name) => `<rootDir>/${name}`),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
-    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The build that Metro bundles. The CommonJS entry only prints a deprecation warning for it.
+      '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+    },
     transform: {
       ...preset.transform,
       '\\.mjs$': preset.transform['\\.[jt]sx?$'],

@@ -11,7 +11,7 @@ const SEEDED_KEY = 'roomwright.isSeeded';
 export async function startBrowserPreview(): Promise<DevEnvironment> {
   const launch: LaunchOptions | undefined = window.roomwrightLaunch;
   const scenario = createScenarioStore();
-  const server = createMemoryServer({ scenario });
+  const server = createMemoryServer();
   const apiUrl = launch ? launch.apiUrl : process.env.EXPO_PUBLIC_API_URL;
   const services = await createBrowserServices({ scenario, server, apiUrl });
 

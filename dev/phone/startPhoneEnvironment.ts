@@ -20,5 +20,5 @@ export async function startPhoneEnvironment(): Promise<DevEnvironment> {
     ar: deviceAr && (await deviceAr.isSupported()) ? deviceAr : createSimulatedAr({ scenario }),
     billing: createFakeBilling({ scenario, approvalDelayMs: 8000 }),
   };
-  return { services, scenario, server: createMemoryServer({ scenario }), hasDevPanel: true };
+  return { services, scenario, server: createMemoryServer(), hasDevPanel: true };
 }

@@ -22,8 +22,12 @@ export async function renderApp({
   seeds = [],
   ...options
 }: RenderAppOptions = {}) {
+  // The whole app runs on real timers, with sync in the background, so React schedules its own
+  // updates as on a phone. Tests wait for them with `findBy` and `waitFor`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
   const scenario = createScenarioStore();
-  const server = createMemoryServer({ scenario });
+  const server = createMemoryServer();
   const services = Object.assign(createTestServices({ scenario, server }), options.services);
   await runSeeds({ services, scenario, server }, account, seeds);
   scenario.setState(options.scenario ?? {});

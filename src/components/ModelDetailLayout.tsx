@@ -14,6 +14,8 @@ interface ModelDetailLayoutProps {
   /** `overlay` icon buttons at the top right. */
   actions?: ReactNode;
   footer: ReactNode;
+  /** A change scrolls the details back to their start. */
+  contentKey?: string;
   children: ReactNode;
 }
 
@@ -23,7 +25,13 @@ const PREVIEW_HEIGHT_FRACTION = 0.44;
  * A full-bleed preview above scrolling details. The preview is outside the scroll view, so that a
  * drag on it always orbits, and it gives way to the keyboard.
  */
-export function ModelDetailLayout({ preview, actions, footer, children }: ModelDetailLayoutProps) {
+export function ModelDetailLayout({
+  preview,
+  actions,
+  footer,
+  contentKey,
+  children,
+}: ModelDetailLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION + radius.sheet;
@@ -39,7 +47,11 @@ export function ModelDetailLayout({ preview, actions, footer, children }: ModelD
         <View style={styles.actions}>{actions}</View>
       </View>
       <View style={styles.details}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          key={contentKey}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       </View>

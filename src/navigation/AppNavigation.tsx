@@ -10,6 +10,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useStores } from '@/hooks/useAppContext';
 import { useIncomingUrl } from '@/hooks/useIncomingUrl';
+import { ModelImportHost } from '@/screens/models/import/ModelImportHost';
+import { GuestDataSheet } from '@/screens/models/GuestDataSheet';
 import { useTheme } from '@/theme/useTheme';
 
 import { RootNavigator } from './RootNavigator';
@@ -61,5 +63,10 @@ function AppWideEvents() {
     [connectivity, t],
   );
 
-  return null;
+  return (
+    <>
+      <ModelImportHost />
+      <GuestDataSheet />
+    </>
+  );
 }

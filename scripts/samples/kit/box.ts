@@ -23,7 +23,13 @@ const FACE_AXES: readonly (readonly [Axis, Axis, Axis])[] = [
 
 /** Builds a box with rounded edges, centered on the origin, with grain along its longer sides. */
 export function buildBox(options: BoxOptions): Part {
-  const { size, material, radius = 0.4, segments = [1, 1, 1], deform = (point) => point } = options;
+  const {
+    size,
+    material,
+    radius = 0.4,
+    segments = [1, 1, 1],
+    deform = (point: Vector3) => point,
+  } = options;
   const innerExtent = new Vector3(...size).multiplyScalar(0.5).subScalar(radius);
   const innerMin = innerExtent.clone().negate();
   const edgeSegmentCount = Math.min(Math.ceil(radius / 2.5), 3);

@@ -8,9 +8,8 @@ const planLimitSchema = z.enum(['cloud_models', 'active_links', 'views_per_link'
 export type PlanLimit = z.infer<typeof planLimitSchema>;
 
 export interface UpgradePromptState {
-  isOpen: boolean;
-  /** The limit that the sheet explains. It outlasts `close`, for the closing animation. */
-  limit: PlanLimit;
+  /** The limit that the sheet explains, or null while it is closed. */
+  limit: PlanLimit | null;
   open: (limit: PlanLimit) => void;
   /** Opens the sheet when `error` is a `plan_limit` error, and returns whether it is one. */
   openForError: (error: unknown) => boolean;
@@ -21,11 +20,10 @@ export type UpgradePromptStore = StoreApi<UpgradePromptState>;
 
 export function createUpgradePromptStore(): UpgradePromptStore {
   return createStore<UpgradePromptState>((set, get) => ({
-    isOpen: false,
-    limit: 'active_links',
+    limit: null,
 
     open(limit) {
-      set({ isOpen: true, limit });
+      set({ limit });
     },
 
     openForError(error) {
@@ -35,7 +33,7 @@ export function createUpgradePromptStore(): UpgradePromptStore {
     },
 
     close() {
-      set({ isOpen: false });
+      set({ limit: null });
     },
   }));
 }

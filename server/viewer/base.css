@@ -156,6 +156,7 @@ svg {
 
 .notice p {
   max-width: 21rem;
+  text-wrap: balance;
 }
 
 .notice .button {

@@ -39,7 +39,8 @@ model-viewer,
   object-fit: contain;
 }
 
-.loading {
+.loading,
+.hint {
   position: absolute;
   inset: auto 0 16px;
   display: grid;
@@ -47,6 +48,7 @@ model-viewer,
   gap: 8px;
   color: var(--text-secondary);
   font-size: 0.8125rem;
+  pointer-events: none;
 }
 
 .dimension-lines {
@@ -84,6 +86,8 @@ model-viewer,
   opacity: 1;
 }
 
+body:not([data-load-state='loaded']) .hint,
+.embedded .hint,
 [data-load-state='loaded'] .loading,
 [data-load-state='failed'] .model,
 body:not([data-load-state='failed']) .load-failure {

@@ -21,6 +21,8 @@ async function loadViewer(): Promise<ModelViewerElement> {
   element.addEventListener('load', () => setLoadState('loaded'));
   element.addEventListener('error', () => setLoadState('failed'));
 
+  element.addEventListener('pointerdown', () => (getElement('.hint', HTMLElement).hidden = true));
+
   // model-viewer reads this global when it constructs the element.
   Object.assign(window, {
     ModelViewerElement: { meshoptDecoderLocation: getData(element, 'meshoptUrl') },

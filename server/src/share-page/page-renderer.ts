@@ -8,6 +8,7 @@ import type { EndReason } from './share-page.schemas.js';
 import type { Visit } from './share-page.service.js';
 import { ViewerAssets } from './viewer-assets.js';
 
+const ENDED_TITLE = 'This link is no longer available';
 const ENDED_MESSAGES: Record<EndReason, string> = {
   paused: 'Its owner has paused it. Try again later, or ask them for a new link.',
   expired: 'It has expired. Ask the person or shop that shared it for a new link.',
@@ -26,9 +27,10 @@ const NOTICES = {
     title: 'This model can’t be shown',
     message: 'Something is wrong with its file. Let the person or shop that shared it know.',
   },
+  // The links of a deleted account leave no row, so their printed QR codes end here.
   missing: {
-    title: 'We can’t find this link',
-    message: 'Check that you have the whole address, or ask for the link again.',
+    title: ENDED_TITLE,
+    message: 'It may have been removed, or part of the address may be missing.',
   },
   unavailable: {
     title: 'The page didn’t load',
@@ -71,7 +73,7 @@ export class PageRenderer {
         return ['./preview', { title: page.link.name, model: this.describeModel(page.link) }];
       case 'ended': {
         const message = ENDED_MESSAGES[page.reason];
-        return ['./notice', { title: 'This link is no longer available', message }];
+        return ['./notice', { title: ENDED_TITLE, message }];
       }
       case 'preparing':
       case 'failed':

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import type { ShareFileKind, StoredFile } from '../model-files/model-file.js';
 import type { EndReason } from './share-page.schemas.js';
+import { VISIT_LINK_SQL } from './visit-link.sql.js';
 
 /** A link with its model. The sizes include the model's scale. */
 export interface SharedLink {
@@ -16,16 +17,6 @@ export interface SharedLink {
   shareRevision: number;
   isAdmitted: boolean;
 }
-
-export const VISIT_LINK_SQL = `
-  SELECT slug, get_link_status(links) AS status, buy_url AS "buyUrl", name,
-         width_cm * scale AS "widthCm", height_cm * scale AS "heightCm",
-         depth_cm * scale AS "depthCm", share_state AS "shareState",
-         share_revision AS "shareRevision",
-         CASE WHEN share_state = 'ready' AND $2::uuid IS NOT NULL
-           THEN admit_visitor(links.id, $2::uuid) ELSE false END AS "isAdmitted"
-  FROM links JOIN models ON models.id = model_id
-  WHERE slug = $1`;
 
 const SELECT_LINK_FILE_SQL = `
   SELECT storage_key AS "storageKey", content_type AS "contentType",

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import {
   createLink,
@@ -68,9 +69,10 @@ it('shows a replaced file under the same link', async () => {
   const { modelId, slug } = await createModelWithLink();
   await server.runJobs();
   const slab = await editCube(({ node }) => node.setScale([1, 0.5, 1]));
-  const size = { widthCm: 100, heightCm: 50, depthCm: 100, updatedAt: new Date().toISOString() };
+  const updatedAt = new Date().toISOString();
+  const replacement = { id: modelId, fileId: randomUUID(), heightCm: 50, updatedAt };
 
-  await user.http.put(`/models/${modelId}/file`).query(size).send(Buffer.from(slab)).expect(200);
+  await createModel(user, { ...replacement, file: slab });
   await server.runJobs();
 
   expect(await measureShareFiles(slug)).toEqual(Array(3).fill([-500, 0, -500, 500, 500, 500]));

@@ -34,7 +34,7 @@ export async function encodeWebTextures(document: Document): Promise<void> {
   for (const texture of textures) {
     const isDetailed = isColorTexture(texture) || isNormalTexture(texture);
     const { image } = await decodeTexture(texture, isDetailed ? WEB_SIZE_PX : WEB_DATA_SIZE_PX);
-    const encoder = image.webp({ quality: 80, smartSubsample: true });
+    const encoder = image.webp({ quality: 72, smartSubsample: true });
     replaceImage(texture, await encoder.toBuffer(), 'image/webp');
   }
   if (textures.length > 0) document.createExtension(EXTTextureWebP).setRequired(true);

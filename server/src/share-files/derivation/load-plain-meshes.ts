@@ -13,8 +13,8 @@ import { GLTFLoader } from 'three/addons/loaders/GLTFLoader.js';
 
 export type PlainMesh = Mesh<BufferGeometry, MeshStandardMaterial>;
 
-/** The part of the sheen color that is added to the base color. Velvet is black without it. */
-const SHEEN_WEIGHT = 0.3;
+const SHEEN_DIFFUSE_WEIGHT = 0.3;
+const SHEEN_EMISSIVE_WEIGHT = 0.08;
 const GLASS_OPACITY = 0.3;
 
 /**
@@ -61,10 +61,7 @@ function createPlainMaterial(source: Material): MeshStandardMaterial {
     material.setValues({ color, map, opacity, transparent, alphaTest });
   }
   if (source instanceof MeshPhysicalMaterial) {
-    if (source.sheen > 0 && !source.sheenColorMap) {
-      material.color.add(source.sheenColor.clone().multiplyScalar(SHEEN_WEIGHT));
-      clampColor(material.color);
-    }
+    if (source.sheen > 0 && !source.sheenColorMap) approximateSheen(material, source.sheenColor);
     if (source.transmission > 0.5)
       material.setValues({ transparent: true, opacity: GLASS_OPACITY });
   }
@@ -90,6 +87,15 @@ function tintByVertexColors(
   return tintedMaterial;
 }
 
-function clampColor(color: Color): void {
+/** USDZ has no sheen, and velvet often has a black base color that only its sheen lightens. */
+function approximateSheen(material: MeshStandardMaterial, sheenColor: Color): void {
+  const { color, emissive } = material;
+  if (material.map) {
+    // The base color multiplies the texture, so it cannot lighten a black one.
+    if (!material.emissiveMap)
+      emissive.add(sheenColor.clone().multiplyScalar(SHEEN_EMISSIVE_WEIGHT));
+    return;
+  }
+  color.add(sheenColor.clone().multiplyScalar(SHEEN_DIFFUSE_WEIGHT));
   color.multiplyScalar(1 / Math.max(1, color.r, color.g, color.b));
 }

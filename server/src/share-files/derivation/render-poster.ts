@@ -141,7 +141,9 @@ function createShader({ geometry, material }: PlainMesh, texels: Buffer | null) 
     }
     const normal = interpolate('normal', corners, weights).normalize();
     const brightness = 0.4 + 0.75 * Math.max(0, normal.dot(LIGHT_DIRECTION));
-    return { color: color.multiply(material.color).multiplyScalar(brightness), alpha };
+    color.multiply(material.color).multiplyScalar(brightness);
+    if (!material.emissiveMap) color.add(material.emissive);
+    return { color, alpha };
   };
 }
 

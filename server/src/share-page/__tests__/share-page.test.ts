@@ -82,7 +82,7 @@ describe('the page', () => {
     const { status, text } = await getPage(slug);
 
     expect(status).toBe(404);
-    expect(text).toContain('find this link');
+    expect(text).toContain('part of the address may be missing');
   });
 
   it('says that a model is being prepared, and counts no view', async () => {

@@ -1,0 +1,167 @@
+import jsQR from 'jsqr';
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { PNG } from 'pngjs';
+
+import { createGlb } from '../dev/factories/glb';
+import { pressControl } from '../scripts/browser/openApp';
+import { serveShopPage } from '../scripts/browser/serveShopPage';
+import { USER_AGENTS } from '../scripts/browser/userAgents';
+import { createSharedLink } from '../scripts/support/createSharedLink';
+import { startDevServer } from '../scripts/support/startDevServer';
+import { setUpBrowser } from './support/setUpBrowser';
+
+const NAME = '</script><img src=x onerror=alert(1)>';
+const SIZE_CM = { widthCm: 127, heightCm: 254, depthCm: 50.8 };
+const LOADED_PAGE = 'body[data-load-state="loaded"]';
+
+const { getBrowser } = setUpBrowser();
+let server;
+let link;
+
+beforeAll(async () => {
+  server = await startDevServer();
+  link = await createSharedLink(server.url, {
+    name: NAME,
+    sizeCm: SIZE_CM,
+    glb: createGlb(SIZE_CM),
+  });
+  await link.waitUntilPrepared();
+});
+afterAll(() => server.close());
+
+async function createPage(options: BrowserContextOptions = {}): Promise<Page> {
+  const viewport = { width: 390, height: 664 };
+  const context = await getBrowser().newContext({ viewport, locale: 'en-GB', ...options });
+  context.setDefaultTimeout(120_000);
+  return context.newPage();
+}
+
+async function openLink(options: BrowserContextOptions = {}): Promise<Page> {
+  const page = await createPage(options);
+  await page.goto(link.url);
+  return page;
+}
+
+/** Rendering in software takes seconds, so a test that needs no model withholds the viewer. */
+async function createPageWithoutViewer(): Promise<Page> {
+  const page = await createPage();
+  await page.route('**/model-viewer-*.js', () => undefined);
+  return page;
+}
+
+/** Returns the URL that the page hands to the system's AR viewer, without following it. */
+async function launchAr(page: Page): Promise<string> {
+  await page.locator(LOADED_PAGE).waitFor();
+  await page.evaluate(() => {
+    HTMLAnchorElement.prototype.click = function () {
+      window.launchedUrl = this.href;
+    };
+  });
+  await pressControl(page, 'View in your space');
+  return (await page.waitForFunction(() => window.launchedUrl)).jsonValue();
+}
+
+it('loads the model at its true size', async () => {
+  const page = await openLink();
+  await page.locator(LOADED_PAGE).waitFor();
+
+  const size = await page.locator('model-viewer').evaluate((viewer) => viewer.getDimensions());
+
+  expect([size.x, size.y, size.z]).toEqual([1.27, 2.54, 0.508].map((m) => expect.closeTo(m, 2)));
+});
+
+it('downloads the model once, and contacts no other host', async () => {
+  const page = await createPage();
+  const urls: string[] = [];
+  page.on('request', (request) => urls.push(request.url()));
+
+  await page.goto(link.url);
+  await page.locator(LOADED_PAGE).waitFor();
+
+  expect(urls.filter((url) => url.endsWith('.glb'))).toHaveLength(1);
+  expect(urls.filter((url) => url.startsWith('http') && !url.startsWith(server.url))).toEqual([]);
+});
+
+it('shows markup in a name as text', async () => {
+  const page = await createPageWithoutViewer();
+
+  await page.goto(link.url, { waitUntil: 'domcontentloaded' });
+
+  expect(await page.getByRole('heading', { level: 1 }).textContent()).toBe(NAME);
+});
+
+it('switches the size to inches', async () => {
+  const page = await createPageWithoutViewer();
+  await page.goto(link.url, { waitUntil: 'domcontentloaded' });
+
+  await page.getByRole('radio', { name: 'in' }).check();
+
+  expect(await page.locator('dd').allTextContents()).toEqual(['50 in', '100 in', '20 in']);
+});
+
+it('loads the model on "Try again" after a failed download', async () => {
+  const page = await createPage();
+  await page.route('**/web.glb', (route) => route.abort());
+  await page.goto(link.url);
+  await page.getByRole('alert').waitFor();
+  await page.unroute('**/web.glb');
+
+  await pressControl(page, 'Try again');
+
+  await page.locator(LOADED_PAGE).waitFor();
+  expect(await page.getByRole('alert').isVisible()).toBe(false);
+});
+
+it('counts five reloads in a cross-site iframe that keeps no cookie as 1', async () => {
+  const shop = await serveShopPage(link.url);
+  const page = await createPageWithoutViewer();
+  const initialCount = await link.getViewCount();
+
+  for (let load = 0; load < 5; load++) {
+    await page.goto(shop.url, { waitUntil: 'domcontentloaded' });
+    await page.frameLocator('iframe').getByRole('heading', { level: 1 }).waitFor();
+    await page.context().clearCookies();
+  }
+  shop.close();
+
+  expect(await link.getViewCount()).toBe(initialCount + 1);
+});
+
+describe('"View in your space"', () => {
+  it('shows a QR code of the link on a desktop', async () => {
+    const page = await openLink({ userAgent: USER_AGENTS.desktopChrome });
+
+    await pressControl(page, 'View in your space');
+
+    const image = page.getByAltText('QR code of this link');
+    await image.evaluate((element) => element.decode());
+    const { data, width, height } = PNG.sync.read(await image.screenshot());
+    expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toBe(link.url);
+  });
+
+  it('opens the USDZ in Quick Look at a fixed scale on an iPhone', async () => {
+    const url = await launchAr(await openLink({ userAgent: USER_AGENTS.iphoneChrome }));
+
+    expect(url).toMatch(/\/model\.usdz#allowsContentScaling=0$/);
+  });
+
+  it('opens the compatible GLB in Scene Viewer at a fixed scale on Android', async () => {
+    const url = await launchAr(await openLink({ userAgent: USER_AGENTS.androidChrome }));
+
+    expect(Object.fromEntries(new URL(url).searchParams)).toEqual({
+      file: expect.stringMatching(/^http.+\/compatible\.glb$/),
+      title: NAME,
+      mode: 'ar_preferred',
+      resizable: 'false',
+    });
+  });
+
+  it('offers the system browser in an in-app browser', async () => {
+    const page = await openLink({ userAgent: USER_AGENTS.iphoneInstagram });
+
+    await pressControl(page, 'View in your space');
+
+    const browserLink = page.getByRole('link', { name: 'Open in browser' });
+    expect(await browserLink.getAttribute('href')).toBe(`x-safari-${link.url}`);
+  });
+});

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { ROOM, SURFACE_POINTS } from '../dev/simulated-ar/roomLayout';
-import { measureEntities, placeItemAt } from '../scripts/browser/arDriver';
+import { measureEntities, placeItemAt, projectPosition } from '../scripts/browser/arDriver';
 import { openTab, pressControl } from '../scripts/browser/openApp';
 import { setUpBrowser } from './support/setUpBrowser';
 
@@ -31,6 +31,27 @@ it('places a 200 × 300 cm rug that measures 2.00 × 3.00 m in the scene', async
   const [rug] = await measureEntities(page);
   expect(rug.size).toMatchObject({ x: expect.closeTo(2, 3), z: expect.closeTo(3, 3) });
   expect(rug.min.y).toBeCloseTo(ROOM.floorY, 3);
+});
+
+it('moves a rug that is dragged across the floor', async () => {
+  const page = await launchApp({ seeds: ['seedFavorites'] });
+  await openTab(page, 'View');
+  await pressControl(page, 'Place Rug, 160 × 230 cm');
+  await placeItemAt(page, SURFACE_POINTS.floor);
+  const target = { x: -0.6, y: ROOM.floorY, z: -2 };
+  const start = await projectPosition(page, SURFACE_POINTS.floor);
+  const end = await projectPosition(page, target);
+
+  await page.mouse.move(start.x, start.y);
+  await page.mouse.down();
+  await page.mouse.move(end.x, end.y, { steps: 4 });
+  await page.mouse.up();
+
+  await page.waitForFunction(({ x, z }) => {
+    const [{ min, max }] = window.simulatedAr.measureEntities();
+    return Math.hypot((min.x + max.x) / 2 - x, (min.z + max.z) / 2 - z) < 0.03;
+  }, target);
+  expect((await measureEntities(page))[0].min.y).toBeCloseTo(ROOM.floorY, 3);
 });
 
 it('hangs a painting upright and flush with the wall', async () => {

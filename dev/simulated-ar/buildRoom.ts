@@ -45,12 +45,12 @@ export function buildRoom(): SimulatedRoom {
   );
   ceiling.position.set(CENTER.x, ROOM.ceilingY, CENTER.z);
 
-  const windowWall = buildWall(DEPTH, '#e6ddcd', ROOM.minX, CENTER.z, Math.PI / 2).add(
+  const windowWall = buildWall(DEPTH, '#faf3e6', ROOM.minX, CENTER.z, Math.PI / 2).add(
     buildWindow(),
   );
   const walls = [
     windowWall,
-    buildWall(WIDTH, '#aebaa7', CENTER.x, ROOM.minZ, 0),
+    buildWall(WIDTH, '#bcc8b5', CENTER.x, ROOM.minZ, 0),
     buildWall(DEPTH, '#e6ddcd', ROOM.maxX, CENTER.z, -Math.PI / 2),
     buildWall(WIDTH, '#e6ddcd', CENTER.x, ROOM.maxZ, Math.PI),
   ];
@@ -130,8 +130,8 @@ function buildTable(): Mesh {
 }
 
 function createLights(): Object3D[] {
-  const daylight = new DirectionalLight('#fff3e2', 1.25);
-  daylight.position.set(CENTER.x - 1.6, 4, CENTER.z + 2.6);
+  const daylight = new DirectionalLight('#fff3e2', 1.5);
+  daylight.position.set(CENTER.x - 2.2, 4, CENTER.z + 0.7);
   daylight.target.position.set(CENTER.x, ROOM.floorY, CENTER.z);
   daylight.castShadow = true;
   daylight.shadow.mapSize.set(1024, 1024);
@@ -145,7 +145,7 @@ function createLights(): Object3D[] {
     near: 1,
     far: 11,
   });
-  return [daylight, daylight.target, new HemisphereLight('#ffffff', '#d9c3a5', 1.1)];
+  return [daylight, daylight.target, new HemisphereLight('#ffffff', '#e6d6c0', 1.0)];
 }
 
 type Triple = [number, number, number];

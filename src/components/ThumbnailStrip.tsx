@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 export interface ThumbnailTile {
   id: string;
   name: string;
+  /** A second line below a short `name`. */
+  caption?: string;
   source: ImageProps['source'];
   onPress: () => void;
 }
@@ -26,11 +28,15 @@ export function ThumbnailStrip({ tiles }: { tiles: readonly ThumbnailTile[] }) {
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.content}
-      renderItem={({ item: { name, source, onPress } }) => (
-        <Touchable label={name} onPress={onPress} style={styles.tile}>
+      renderItem={({ item: { name, caption, source, onPress } }) => (
+        <Touchable
+          label={caption === undefined ? name : `${name}, ${caption}`}
+          onPress={onPress}
+          style={styles.tile}
+        >
           <Thumbnail source={source} />
           <Text variant="caption" numberOfLines={2}>
-            {name}
+            {caption === undefined ? name : `${name}\n${caption}`}
           </Text>
         </Touchable>
       )}

@@ -58,6 +58,27 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'room',
+    launch: { account: 'guest', seeds: ['seedFurnishedFlat'] },
+    async run({ page, capture }) {
+      await openTab(page, 'Room Plan');
+      await pressControl(page, /^Garden flat/);
+      await pressControl(page, 'View in 3D/AR');
+      await pressControl(page, 'View in AR');
+      await placeItemAt(page, { x: -0.45, y: ROOM.floorY, z: -1.25 });
+      await aimAt(page, { x: -0.45, y: ROOM.floorY, z: -1.15 });
+      await pressControl(page, 'Show dimensions');
+      await capture('tabletop');
+      await pressControl(page, 'Hide dimensions');
+      await pressControl(page, 'True size', 'radio');
+      await aimAt(page, SURFACE_POINTS.floor);
+      await placeItemAt(page, SURFACE_POINTS.floor);
+      await capture('true-size');
+      await pressControl(page, 'Remove item');
+      await capture('empty');
+    },
+  },
+  {
     name: 'unavailable',
     launch: { account: 'guest', seeds: ['seedFavorites'], scenario: { isStorageFull: true } },
     async run({ page, capture }) {

@@ -86,8 +86,10 @@ export function reduceSession(session: ArSession, action: ArSessionAction): ArSe
   }
 }
 
-export function getSelectedPlacement({ placements, selectedId }: ArSession): ArPlacement | null {
-  return placements.find(({ id }) => id === selectedId) ?? null;
+/** Returns null while an item is pending, because gestures and controls then belong to that item. */
+export function getSelectedPlacement(session: ArSession): ArPlacement | null {
+  if (session.pendingItem) return null;
+  return session.placements.find(({ id }) => id === session.selectedId) ?? null;
 }
 
 /** Returns the item that a tap on a surface places or moves. */
@@ -101,7 +103,7 @@ function tapSurface(session: ArSession, hit: SurfaceHit | null): ArSession {
   if (!hit) return { ...session, rejection: 'no_surface' };
 
   const selection = getSelectedPlacement(session);
-  if (!session.pendingItem && selection) {
+  if (selection) {
     const moved = movePlacement(selection, hit);
     if (!moved) return { ...session, rejection: getMount(item) };
     return { ...updateSelection(session, () => moved), rejection: null };
@@ -132,9 +134,8 @@ function setRoomKind(session: ArSession, kind: 'room' | 'tabletopRoom'): ArSessi
   const item = getActiveItem(session);
   if (!item || !isRoomItem(item) || item.kind === kind) return session;
 
-  const { pendingItem, selectedId } = session;
-  const remaining =
-    pendingItem || selectedId === null ? session : removePlacement(session, selectedId);
+  const selection = getSelectedPlacement(session);
+  const remaining = selection ? removePlacement(session, selection.id) : session;
   return { ...remaining, pendingItem: { ...item, kind }, rejection: null };
 }
 
@@ -142,12 +143,13 @@ function updateSelection(
   session: ArSession,
   getNext: (placement: ArPlacement) => ArPlacement,
 ): ArSession {
-  return updatePlacement(session, session.selectedId, getNext);
+  const selection = getSelectedPlacement(session);
+  return selection ? updatePlacement(session, selection.id, getNext) : session;
 }
 
 function updatePlacement(
   session: ArSession,
-  id: string | null,
+  id: string,
   getNext: (placement: ArPlacement) => ArPlacement,
 ): ArSession {
   const placements = session.placements.map((placement) =>

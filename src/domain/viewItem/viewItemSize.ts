@@ -12,52 +12,17 @@ export type SideResult = { sideCm: number } | { error: 'not_a_length' | 'out_of_
 type PresetSides = readonly [width: number, height: number];
 
 /** Sizes that shops sell, in each unit's own round numbers. */
+// prettier-ignore
 const PRESETS: Record<LengthUnit, Record<ViewMode, readonly [PresetSides, ...PresetSides[]]>> = {
   cm: {
-    rug: [
-      [160, 230],
-      [200, 300],
-      [120, 170],
-      [80, 250],
-      [250, 350],
-    ],
-    clock: [
-      [30, 30],
-      [25, 25],
-      [40, 40],
-      [60, 60],
-      [80, 80],
-    ],
-    painting: [
-      [50, 70],
-      [30, 40],
-      [70, 100],
-      [60, 60],
-      [120, 80],
-    ],
+    rug: [[160, 230], [200, 300], [250, 350], [120, 170], [80, 250]],
+    clock: [[30, 30], [40, 40], [50, 50], [60, 60], [80, 80]],
+    painting: [[50, 70], [70, 100], [120, 80], [60, 60], [30, 40]],
   },
   in: {
-    rug: [
-      [60, 96],
-      [96, 120],
-      [48, 72],
-      [30, 96],
-      [108, 144],
-    ],
-    clock: [
-      [12, 12],
-      [10, 10],
-      [16, 16],
-      [24, 24],
-      [30, 30],
-    ],
-    painting: [
-      [18, 24],
-      [11, 14],
-      [24, 36],
-      [24, 24],
-      [48, 32],
-    ],
+    rug: [[60, 96], [96, 120], [108, 144], [48, 72], [30, 96]],
+    clock: [[12, 12], [16, 16], [20, 20], [24, 24], [30, 30]],
+    painting: [[18, 24], [24, 36], [48, 32], [24, 24], [11, 14]],
   },
 };
 

@@ -33,6 +33,7 @@ export const view = {
     title: 'Pick from Models',
     search: 'Search models',
     empty: 'No models yet. Scan or import one, and its picture appears here.',
+    openModels: 'Go to Models',
     noMatches: 'No model matches that search.',
   },
   camera: {

@@ -9,8 +9,9 @@ import { Text } from '@/components/Text';
 import { ThumbnailStrip, type ThumbnailTile } from '@/components/ThumbnailStrip';
 import type { ArSource } from '@/domain/ar/arSource';
 import { normalizeSearchText } from '@/domain/searchText';
+import { formatViewItemSize } from '@/domain/viewItem/viewItemSize';
 import { useServices, useStores } from '@/hooks/useAppContext';
-import { useViewItemLabel } from '@/hooks/useViewItemLabel';
+import { useLengthUnit } from '@/hooks/useLengthUnit';
 import { SAMPLES } from '@/services/sampleCatalog';
 import { sortFavorites } from '@/stores/viewItemStore';
 
@@ -25,7 +26,7 @@ export function AddItemSheet({ onChoose, onClose }: AddItemSheetProps) {
   const stores = useStores();
   const favorites = useStore(stores.viewItems, (state) => state.records);
   const models = useStore(stores.models, (state) => state.records);
-  const getItemLabel = useViewItemLabel();
+  const unit = useLengthUnit();
   const [searchText, setSearchText] = useState('');
 
   const searchTerm = normalizeSearchText(searchText).trim();
@@ -49,12 +50,13 @@ export function AddItemSheet({ onChoose, onClose }: AddItemSheetProps) {
   const sections = [
     {
       title: t('ar.add.favorites'),
-      tiles: sortFavorites(favorites).map((item) =>
-        createTile(item.id, getItemLabel(item), getImageSource(item.imageUri), {
+      tiles: sortFavorites(favorites).map((item) => ({
+        ...createTile(item.id, t(`view.modes.${item.mode}`), getImageSource(item.imageUri), {
           kind: 'viewItem',
           viewItemId: item.id,
         }),
-      ),
+        caption: formatViewItemSize(item.mode, item, unit),
+      })),
     },
     {
       title: t('ar.add.models'),

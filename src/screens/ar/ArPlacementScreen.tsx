@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useState } from 'react';
@@ -20,6 +20,7 @@ export function ArPlacementScreen({ source }: { source: ArSource }) {
   const { t } = useTranslation();
   const { ar } = useServices();
   const navigation = useNavigation<RootNavigation>();
+  const isFocused = useIsFocused();
   const [isSupported, setIsSupported] = useState<boolean>();
   const [errorCode, setErrorCode] = useState<ArSessionErrorCode | null>(null);
 
@@ -39,7 +40,8 @@ export function ArPlacementScreen({ source }: { source: ArSource }) {
     />
   );
 
-  if (isSupported === undefined) return <Screen>{null}</Screen>;
+  // A screen that covers this one ends the session, which releases the camera.
+  if (isSupported === undefined || !isFocused) return <Screen>{null}</Screen>;
 
   if (!isSupported) {
     return (

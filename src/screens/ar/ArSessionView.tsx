@@ -51,7 +51,7 @@ export function ArSessionView({ source, onSessionError }: ArSessionViewProps) {
   const session = useStore(controller.store);
   const loader = useArItemLoader(source, ar.modelFormat, offerItem);
 
-  const selection = session.pendingItem ? null : getSelectedPlacement(session);
+  const selection = getSelectedPlacement(session);
   const loadState = entityFailure
     ? ({ status: 'failed', error: entityFailure.error } as const)
     : loader.state;

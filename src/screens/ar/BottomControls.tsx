@@ -3,7 +3,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -13,6 +13,7 @@ import { SHUTTER_SIZE } from '@/components/ShutterButton';
 import { acceptsSurface } from '@/domain/ar/arItem';
 import { getActiveItem, getSelectedPlacement } from '@/domain/ar/session';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
+import { createThemedStyles } from '@/theme/useTheme';
 
 import type { ArController } from './arController';
 import { ScalePanel } from './ScalePanel';
@@ -29,11 +30,12 @@ const ROOM_KINDS = ['tabletopRoom', 'room'] as const;
 
 export function BottomControls({ controller, onPlaceAtReticle, onAdd }: BottomControlsProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { dispatch, store } = controller;
   const session = useStore(store);
   const { pendingItem, aimedSurface, placements } = session;
   const item = getActiveItem(session);
-  const selection = pendingItem ? null : getSelectedPlacement(session);
+  const selection = getSelectedPlacement(session);
   const isScaleLocked = selection?.isScaleLocked ?? true;
 
   return (
@@ -85,12 +87,14 @@ export function BottomControls({ controller, onPlaceAtReticle, onAdd }: BottomCo
           )}
         </View>
         {pendingItem ? (
-          <Button
-            label={t('ar.placeHere')}
-            isDisabled={aimedSurface === null || !acceptsSurface(pendingItem, aimedSurface)}
-            onPress={onPlaceAtReticle}
-            style={styles.placeButton}
-          />
+          <View style={styles.placeBackdrop}>
+            <Button
+              label={t('ar.placeHere')}
+              isDisabled={aimedSurface === null || !acceptsSurface(pendingItem, aimedSurface)}
+              onPress={onPlaceAtReticle}
+              style={styles.placeButton}
+            />
+          </View>
         ) : (
           <ScreenshotButton controller={controller} isDisabled={placements.length === 0} />
         )}
@@ -104,7 +108,7 @@ export function BottomControls({ controller, onPlaceAtReticle, onAdd }: BottomCo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   controls: { gap: spacing.sm, pointerEvents: 'box-none' },
   roomKinds: { alignSelf: 'center', width: 240 },
   row: {
@@ -116,5 +120,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   side: { width: MIN_TOUCH_SIZE },
-  placeButton: { flexShrink: 1, minWidth: 168, borderRadius: radius.pill },
-});
+  // A disabled button is translucent, and would be unreadable on the camera image.
+  placeBackdrop: { flexShrink: 1, borderRadius: radius.pill, backgroundColor: colors.background },
+  placeButton: { minWidth: 168, borderRadius: radius.pill },
+}));

@@ -42,7 +42,9 @@ export function CoachingBanner({ coaching }: { coaching: Coaching }) {
 
   return (
     <View role="status" style={[styles.banner, isWarning && styles.warning]}>
-      <Icon icon={icon} color={isWarning ? 'background' : 'textPrimary'} size={18} />
+      <View>
+        <Icon icon={icon} color={isWarning ? 'background' : 'textPrimary'} size={18} />
+      </View>
       <Text
         variant="bodyStrong"
         color={isWarning ? 'background' : 'textPrimary'}

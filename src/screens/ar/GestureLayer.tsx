@@ -46,14 +46,14 @@ function createGesture(controller: ArController) {
   const rotation = Gesture.Rotation()
     .withTestId('ar-rotate')
     .runOnJS(true)
-    .onBegin(controller.beginTransform)
+    .onStart(controller.startRotation)
     .onUpdate((event) => {
       controller.rotate(event.rotation);
     });
   const pinch = Gesture.Pinch()
     .withTestId('ar-pinch')
     .runOnJS(true)
-    .onBegin(controller.beginTransform)
+    .onStart(controller.startPinch)
     .onUpdate((event) => {
       controller.pinch(event.scale);
     });

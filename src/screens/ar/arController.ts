@@ -22,9 +22,11 @@ export interface ArController {
   /** Records the touch, which may still become a tap or a two-finger gesture. */
   prepareDrag: (point: ScreenPoint) => void;
   drag: (point: ScreenPoint) => Promise<void>;
-  beginTransform: () => void;
-  /** Both values are relative to `beginTransform`. */
+  startRotation: () => void;
+  /** `clockwiseRad` is the total since `startRotation`. */
   rotate: (clockwiseRad: number) => void;
+  startPinch: () => void;
+  /** `factor` is the total since `startPinch`. */
   pinch: (factor: number) => void;
 }
 
@@ -38,7 +40,8 @@ export function createArController({ haptics }: { haptics: Haptics }): ArControl
   const store = createStore<ArSession>(() => INITIAL_SESSION);
   let view: ArViewHandle | null = null;
   let dragState: DragState | null = null;
-  let transformStart = { yawRad: 0, userScale: 1 };
+  let startYawRad = 0;
+  let startUserScale = 1;
 
   function dispatch(action: ArSessionAction): void {
     store.setState((session) => reduceSession(session, action));
@@ -98,14 +101,17 @@ export function createArController({ haptics }: { haptics: Haptics }): ArControl
       if (hit) dispatch({ type: 'drag', hit });
     },
 
-    beginTransform() {
-      transformStart = getSelectedPlacement(store.getState()) ?? transformStart;
+    startRotation() {
+      startYawRad = getSelectedPlacement(store.getState())?.yawRad ?? 0;
     },
     rotate(clockwiseRad) {
-      dispatch({ type: 'rotate', yawRad: transformStart.yawRad - clockwiseRad });
+      dispatch({ type: 'rotate', yawRad: startYawRad - clockwiseRad });
+    },
+    startPinch() {
+      startUserScale = getSelectedPlacement(store.getState())?.userScale ?? 1;
     },
     pinch(factor) {
-      dispatch({ type: 'scale', userScale: transformStart.userScale * factor });
+      dispatch({ type: 'scale', userScale: startUserScale * factor });
     },
   };
 }

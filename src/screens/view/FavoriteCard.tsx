@@ -11,8 +11,9 @@ import type { ViewItem } from '@/domain/viewItem/viewItem';
 import { formatViewItemSize } from '@/domain/viewItem/viewItemSize';
 import { useServices } from '@/hooks/useAppContext';
 import { useLengthUnit } from '@/hooks/useLengthUnit';
-import { useViewItemLabel } from '@/hooks/useViewItemLabel';
 import { radius, spacing } from '@/theme/tokens';
+
+import { useViewItemLabel } from './useViewItemLabel';
 
 interface FavoriteCardProps {
   item: ViewItem;

@@ -11,11 +11,11 @@ import { Text } from '@/components/Text';
 import type { ViewItem } from '@/domain/viewItem/viewItem';
 import { useStores } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
-import { useViewItemLabel } from '@/hooks/useViewItemLabel';
 import { sortFavorites } from '@/stores/viewItemStore';
 import { radius, spacing } from '@/theme/tokens';
 
 import { FAVORITE_CARD_HEIGHT, FavoriteCard } from './FavoriteCard';
+import { useViewItemLabel } from './useViewItemLabel';
 
 export function FavoritesStrip({ onPlace }: { onPlace: (item: ViewItem) => void }) {
   const { t } = useTranslation();

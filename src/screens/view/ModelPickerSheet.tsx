@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/Button';
 import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -17,6 +19,7 @@ interface ModelPickerSheetProps {
 export function ModelPickerSheet({ onPick, onClose }: ModelPickerSheetProps) {
   const { t } = useTranslation();
   const { fileStorage } = useServices();
+  const navigation = useNavigation();
   const stores = useStores();
   const models = useStore(stores.models, (state) => state.records);
   const categories = useStore(stores.categories, (state) => state.records);
@@ -52,6 +55,15 @@ export function ModelPickerSheet({ onPick, onClose }: ModelPickerSheetProps) {
         <Text color="textSecondary">
           {t(searchText ? 'view.modelPicker.noMatches' : 'view.modelPicker.empty')}
         </Text>
+      )}
+      {models.size === 0 && (
+        <Button
+          label={t('view.modelPicker.openModels')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('Tabs', { screen: 'Models' });
+          }}
+        />
       )}
     </Sheet>
   );

@@ -48,6 +48,15 @@ it('rotates only the selected item', () => {
   expect(placements.map(({ yawRad }) => yawRad)).toEqual([0, 1]);
 });
 
+it('leaves placed items alone while another is pending', () => {
+  const { placements } = runActions(...place('rug'), offer('object'), {
+    type: 'rotate',
+    yawRad: 1,
+  });
+
+  expect(placements[0].yawRad).toBe(0);
+});
+
 it('selects the remaining item when the selected one is removed', () => {
   const session = runActions(...place('rug'), ...place('object'), {
     type: 'remove',

@@ -14,7 +14,7 @@ export const PLAN_COLORS = {
   detectedObject: 'rgba(255, 253, 249, 0.86)',
   labelBorder: 'rgba(107, 87, 64, 0.3)',
   selection: '#B9491B',
-  selectionFill: 'rgba(232, 132, 92, 0.2)',
+  selectionFill: 'rgba(232, 132, 92, 0.14)',
   onSelection: '#FFFFFF',
   guide: '#2F7594',
   danger: '#A3312A',

@@ -102,6 +102,13 @@ export const roomPlans = {
     openingSummary: '{{width}} wide · {{height}} high',
     sillSummary: '{{summary}} · sill {{sill}}',
     cornerSummary: '{{x}} across · {{y}} down',
+    rectangleSummary: '{{size}} · {{area}} · {{perimeter}} around',
+    wallSides: {
+      left: '{{room}}, left side',
+      up: '{{room}}, top side',
+      down: '{{room}}, bottom side',
+      right: '{{room}}, right side',
+    },
     roomSummary: '{{area}} · {{perimeter}} around',
     detectedSummary: '{{size}} · found by the scan',
   },

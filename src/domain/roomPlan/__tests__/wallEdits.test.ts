@@ -60,6 +60,14 @@ describe('setWallLength', () => {
     expect(setWallLength(createLayout({ walls }), 'wall-0', 600)).toBeNull();
   });
 
+  it('pushes openings together, not over each other, in a wall that shrinks', () => {
+    const openings = [createOpening(), createOpening({ id: 'opening-1', offsetCm: 300 })];
+
+    const layout = setWallLength(createLayout({ openings }), 'wall-0', 200);
+
+    expect(layout.openings.map(({ offsetCm }) => offsetCm)).toEqual([20, 110]);
+  });
+
   it('keeps a door inside a wall that shrinks', () => {
     expect(setWallLength(roomWithDoor, 'wall-0', 200).openings[0]).toMatchObject({
       offsetCm: 110,
@@ -87,6 +95,16 @@ describe('moveWall', () => {
     const layout = moveWall(split, { wallId: 'half', distanceCm: -100 }, createId);
 
     expect(getAreas(layout)).toEqual([22]);
+  });
+
+  it('keeps the room closed when half of a split wall moves 1 cm at a time', () => {
+    let layout = splitWall(room, 'wall-0', 'half');
+
+    for (let step = 0; step < 20; step++) {
+      layout = moveWall(layout, { wallId: 'half', distanceCm: -1 }, createId);
+    }
+
+    expect(computeAreaM2(layout)).toBeCloseTo(20.4);
   });
 
   it('leaves a door in place when the start of its wall moves', () => {

@@ -8,7 +8,7 @@ import {
   subtractPoints,
   type Point,
 } from '../geometry/point';
-import { intersectLines, type Line } from '../geometry/segment';
+import { findClosestPoint, intersectLines, type Line } from '../geometry/segment';
 import type { PlanLayout, Wall } from '../roomPlan';
 import {
   getWallEnds,
@@ -48,15 +48,19 @@ export function moveWall(
 
   const moves = getWallEnds(wall).map((corner) => {
     const neighbors = findWallsAt(layout.walls, corner).filter((other) => other !== wall);
-    const isStep = neighbors.some(isCollinear);
+    const continuation = neighbors.find(isCollinear);
     const guide = neighbors.find((other) => !isCollinear(other));
     const slidCorner =
       guide && intersectLines({ ...getWallLine(guide), origin: corner }, targetLine);
     const target = slidCorner ?? offsetPoint(corner, normal, distanceCm);
     const isBridged = neighbors.some((other) => isOnSegment(target, getWallSegment(other)));
     // At a step or where the wall ends on a longer run of wall, the other walls stay.
-    const isAnchored = isStep || neighbors.length > 1;
-    return { corner, target, isAnchored, needsBridge: isAnchored && !isBridged };
+    const isAnchored = continuation !== undefined || neighbors.length > 1;
+    // Earlier steps within the join tolerance may have left `corner` just off its continuation.
+    const bridgeStart = continuation
+      ? findClosestPoint(corner, getWallSegment(continuation))
+      : corner;
+    return { corner, target, bridgeStart, isAnchored, needsBridge: isAnchored && !isBridged };
   });
 
   const reshaped = reshapeWalls(layout, (end, owner) => {
@@ -66,8 +70,8 @@ export function moveWall(
   });
   const bridges = moves
     .filter((move) => move.needsBridge)
-    .map(({ corner, target }) =>
-      setWallSegment({ ...wall, id: createId() }, { start: corner, end: target }),
+    .map(({ bridgeStart, target }) =>
+      setWallSegment({ ...wall, id: createId() }, { start: bridgeStart, end: target }),
     );
   return { ...reshaped, walls: [...reshaped.walls, ...bridges] };
 }

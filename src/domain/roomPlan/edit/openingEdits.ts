@@ -35,6 +35,34 @@ export function fitOpeningToWall(opening: Opening, wall: Wall): Opening {
   };
 }
 
+/**
+ * Fits all the openings of one wall into it. Those that stick out push their neighbors along, and
+ * they narrow in proportion only when the wall is shorter than their sum.
+ */
+export function packOpenings(openings: readonly Opening[], wall: Wall): Opening[] {
+  const lengthCm = getWallLengthCm(wall);
+  const isInside = ({ offsetCm, widthCm }: Opening) =>
+    offsetCm >= 0 && offsetCm + widthCm <= lengthCm;
+  if (openings.every(isInside)) return [...openings];
+
+  const totalWidthCm = openings.reduce((sum, opening) => sum + opening.widthCm, 0);
+  const widthFactor = Math.min(1, lengthCm / totalWidthCm);
+  let minOffsetCm = 0;
+  let remainingWidthCm = totalWidthCm * widthFactor;
+  return [...openings]
+    .sort((a, b) => a.offsetCm - b.offsetCm)
+    .map((opening) => {
+      const widthCm = opening.widthCm * widthFactor;
+      const offsetCm = Math.max(
+        minOffsetCm,
+        Math.min(opening.offsetCm, lengthCm - remainingWidthCm),
+      );
+      minOffsetCm = offsetCm + widthCm;
+      remainingWidthCm -= widthCm;
+      return { ...opening, offsetCm, widthCm };
+    });
+}
+
 /** Returns the stretches of `wall` that no opening but `ignoredOpeningId` occupies. */
 export function findFreeSpans(
   layout: PlanLayout,

@@ -1,3 +1,4 @@
+import { findById } from '../byId';
 import { computeBounds, doBoundsOverlap, expandBounds } from '../geometry/bounds';
 import {
   addPoints,
@@ -22,7 +23,7 @@ import {
   JOIN_TOLERANCE_CM,
   setWallSegment,
 } from '../walls';
-import { fitOpeningToWall } from './openingEdits';
+import { packOpenings } from './openingEdits';
 
 interface WallChange {
   before: Segment;
@@ -80,11 +81,13 @@ export function reshapeWalls(
     return isCollapsed ? [] : after;
   });
 
-  const openings = layout.openings.flatMap((opening) => {
-    const change = wallChanges.get(opening.wallId);
-    if (!change) return opening;
-    return change.after ? carryOpening(opening, change.before, change.after) : [];
+  const carriedOpenings = [...wallChanges.values()].flatMap(({ before, after }) => {
+    const wallOpenings = layout.openings.filter((opening) => opening.wallId === before.id);
+    return after ? carryOpenings(wallOpenings, before, after) : [];
   });
+  const openings = layout.openings.flatMap((opening) =>
+    wallChanges.has(opening.wallId) ? (findById(carriedOpenings, opening.id) ?? []) : opening,
+  );
   return { ...layout, walls, openings };
 }
 
@@ -111,14 +114,17 @@ function followHost(end: Point, stem: Wall, changes: readonly WallChange[]): Poi
   return Math.hypot(shift.x, shift.y) < 0.001 ? undefined : addPoints(end, shift);
 }
 
-/** Keeps the opening's distance from whichever end of the wall moved less. */
-function carryOpening(opening: Opening, before: Wall, after: Wall): Opening {
+/** Keeps each opening's distance from whichever end of the wall moved less. */
+function carryOpenings(openings: readonly Opening[], before: Wall, after: Wall): Opening[] {
   const { direction } = getWallLine(before);
   const [oldStart, oldEnd] = getWallEnds(before);
   const [newStart, newEnd] = getWallEnds(after);
   const startShiftCm = Math.abs(computeDot(subtractPoints(newStart, oldStart), direction));
   const endShiftCm = Math.abs(computeDot(subtractPoints(newEnd, oldEnd), direction));
   const growthCm = getWallLengthCm(after) - getWallLengthCm(before);
-  const offsetCm = opening.offsetCm + (startShiftCm > endShiftCm ? growthCm : 0);
-  return fitOpeningToWall({ ...opening, offsetCm }, after);
+  const shiftCm = startShiftCm > endShiftCm ? growthCm : 0;
+  return packOpenings(
+    openings.map((opening) => ({ ...opening, offsetCm: opening.offsetCm + shiftCm })),
+    after,
+  );
 }

@@ -12,6 +12,7 @@ import { PLAN_COLORS } from '@/theme/planColors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { FitMessages } from '../fit/FitMessages';
 import { PlanCanvas } from './canvas/PlanCanvas';
 import { useEditorSession, useEditorState } from './editorContext';
 import { Toolbar } from './Toolbar';
@@ -40,6 +41,7 @@ export function EditorStage({ roomPlanId }: { roomPlanId: string }) {
       <View style={styles.messages}>
         <SaveErrorNotice />
         <OpenEndsHint />
+        <FitMessages />
       </View>
       <View style={styles.controls}>
         <Toolbar roomPlanId={roomPlanId} />

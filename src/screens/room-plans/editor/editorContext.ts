@@ -11,6 +11,8 @@ import type { PictureSource } from '../drawing/useTopView';
 export type EditorSheetName =
   | 'menu'
   | 'items'
+  | 'share'
+  | 'addBox'
   | 'renamePlan'
   | 'ceilingHeight'
   | 'newWall'

@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatLength, formatSize } from '@/domain/length';
+import { formatLength, formatLengthValue, formatSize } from '@/domain/length';
 import { formatRoomsArea } from '@/domain/roomPlan/drawing/annotations';
 import type { SelectedItem } from '@/domain/roomPlan/edit/selection';
+import { computeBounds } from '@/domain/roomPlan/geometry/bounds';
 import { computeDistance } from '@/domain/roomPlan/geometry/point';
 import { getPolygonEdges } from '@/domain/roomPlan/geometry/polygon';
 import { findRoomLabel } from '@/domain/roomPlan/roomLabels';
+import { CM2_PER_M2 } from '@/domain/roomPlan/rooms';
 import { getWallLengthCm } from '@/domain/roomPlan/walls';
 
 import { useObjectName } from '../drawing/useObjectName';
 import { useEditorState } from './editorContext';
+
+const MAX_RECTANGLE_DEFICIT_M2 = 0.02;
 
 /** Returns the function that words an item of the plan as a name and its measurements. */
 export function useItemText(): (item: SelectedItem) => { name: string; summary: string } {
@@ -69,12 +73,20 @@ export function useItemText(): (item: SelectedItem) => { name: string; summary: 
           (sum, edge) => sum + computeDistance(edge.start, edge.end),
           0,
         );
+        const { minX, minY, maxX, maxY } = computeBounds(item.room.shell);
+        const boundsAreaM2 = ((maxX - minX) * (maxY - minY)) / CM2_PER_M2;
+        const isRectangle = boundsAreaM2 - item.room.areaM2 < MAX_RECTANGLE_DEFICIT_M2;
+        const size = `${formatLengthValue(maxX - minX, unit)} × ${format(maxY - minY)}`;
         return {
           name: findRoomLabel(roomLabels, item.room)?.name ?? t('roomPlans.items.room'),
-          summary: t('roomPlans.items.roomSummary', {
-            area: formatRoomsArea([item.room], unit),
-            perimeter: format(perimeterCm),
-          }),
+          summary: t(
+            isRectangle ? 'roomPlans.items.rectangleSummary' : 'roomPlans.items.roomSummary',
+            {
+              size,
+              area: formatRoomsArea([item.room], unit),
+              perimeter: format(perimeterCm),
+            },
+          ),
         };
       }
     }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +16,7 @@ import { useServices, useStores } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
 
 import { RenamePlanSheet } from '../forms/RenamePlanSheet';
+import { ProjectShareSheet } from '../share/ProjectShareSheet';
 
 interface PlanSheetProps {
   plan: RoomPlan;
@@ -26,7 +28,7 @@ export function PlanOptionsSheet({ plan, onClose }: PlanSheetProps) {
   const { idGenerator } = useServices();
   const { roomPlans } = useStores();
   const { showSuccess, showError } = useToast();
-  const [step, setStep] = useState<'menu' | 'rename' | 'delete'>('menu');
+  const [step, setStep] = useState<'menu' | 'share' | 'rename' | 'delete'>('menu');
 
   async function duplicatePlan() {
     onClose();
@@ -36,11 +38,13 @@ export function PlanOptionsSheet({ plan, onClose }: PlanSheetProps) {
     showSuccess(t('roomPlans.list.duplicated'));
   }
 
+  if (step === 'share') return <ProjectShareSheet plan={plan} onClose={onClose} />;
   if (step === 'rename') return <RenamePlanSheet plan={plan} onClose={onClose} />;
   if (step === 'delete') return <DeletePlanSheet plan={plan} onClose={onClose} />;
   return (
     <Sheet title={plan.name} onClose={onClose}>
       <ListGroup>
+        <ListRow icon={Share} label={t('fit.share.title')} onPress={() => setStep('share')} />
         <ListRow
           icon={Pencil}
           label={t('roomPlans.list.rename')}

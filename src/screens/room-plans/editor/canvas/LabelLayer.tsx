@@ -2,6 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import type { PlanLabel } from '@/domain/roomPlan/drawing/labels';
+import { computeFootprintDistance } from '@/domain/roomPlan/footprint';
+import type { Placement } from '@/domain/roomPlan/roomPlan';
 import type { Viewport } from '@/domain/roomPlan/viewport';
 import { PLAN_COLORS } from '@/theme/planColors';
 import { fontFamily, radius } from '@/theme/tokens';
@@ -10,21 +12,26 @@ import { getBoxStyle } from '../../drawing/PlacementPicture';
 
 interface LabelLayerProps {
   labels: readonly PlanLabel[];
+  placements: readonly Placement[];
   viewport: Viewport;
 }
 
 /** Leaves out the names of placements, which show their picture or name themselves. */
-export const LabelLayer = memo(function LabelLayer({ labels, viewport }: LabelLayerProps) {
+export const LabelLayer = memo(function LabelLayer({
+  labels,
+  placements,
+  viewport,
+}: LabelLayerProps) {
+  const needsBackground = (label: PlanLabel) =>
+    label.role === 'dimension' ||
+    placements.some((placement) => computeFootprintDistance(placement, label) < label.depthCm / 2);
+
   return labels
     .filter((label) => label.role !== 'placement')
     .map((label) => (
       <View
         key={`${label.role}-${label.targetId}`}
-        style={[
-          getBoxStyle(label, viewport),
-          styles.box,
-          label.role === 'dimension' && styles.tappableBox,
-        ]}
+        style={[getBoxStyle(label, viewport), styles.box, needsBackground(label) && styles.pill]}
       >
         {/* The layout that keeps labels apart assumes this size, and zooming enlarges the plan. */}
         <Text
@@ -42,7 +49,7 @@ const secondaryText = { fontFamily: fontFamily.sans, color: PLAN_COLORS.textSeco
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },
-  tappableBox: {
+  pill: {
     borderRadius: radius.pill,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: PLAN_COLORS.labelBorder,

@@ -6,6 +6,7 @@ import { PLAN_COLORS } from '@/theme/planColors';
 
 import { PlacementPicture } from '../../drawing/PlacementPicture';
 import { PlanSvg, Shapes, type PlanWindow } from '../../drawing/PlanSvg';
+import { FitMarks } from '../../fit/FitMarks';
 import { useEditorSession, useEditorState, useLiveItem } from '../editorContext';
 import { DragReadouts } from './DragReadouts';
 import { PointHandle, SelectionShapes } from './SelectionShapes';
@@ -31,6 +32,7 @@ export function LiveLayer({ window }: { window: PlanWindow }) {
           source={trayDrag?.placementId === item.placement.id ? trayDrag.picture : null}
         />
       )}
+      <FitMarks window={window} />
       <PlanSvg window={window}>
         {draft && preview && (
           <>

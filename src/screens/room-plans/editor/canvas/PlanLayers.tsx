@@ -78,7 +78,11 @@ export const PlanLayers = memo(function PlanLayers({ window, annotations }: Plan
             />
           ))}
         </PlanSvg>
-        <LabelLayer labels={annotations.labels} viewport={viewport} />
+        <LabelLayer
+          labels={annotations.labels}
+          placements={layout.placements}
+          viewport={viewport}
+        />
       </View>
     </>
   );

@@ -55,7 +55,18 @@ function Highlight({ item, pointsPerCm }: SelectionShapesProps) {
     case 'opening':
       return <Shapes {...outline} shapes={drawOpeningSymbol(item)} />;
     case 'placement':
-      return <Shapes {...outline} shapes={[drawFootprint(item.placement)]} />;
+      // The light edge keeps the outline visible over a rug of any color.
+      return (
+        <>
+          <Shapes
+            {...outline}
+            shapes={[drawFootprint(item.placement)]}
+            stroke={PLAN_COLORS.onSelection}
+            strokeWidthPt={4.5}
+          />
+          <Shapes {...outline} shapes={[drawFootprint(item.placement)]} />
+        </>
+      );
     case 'detectedObject':
       return <Shapes {...outline} shapes={[drawFootprint(item.object)]} fill={fill} />;
     case 'room':
@@ -99,7 +110,9 @@ function RotationHandle({
         cx={point.x}
         cy={point.y}
         r={ROTATION_HANDLE_RADIUS_PT / pointsPerCm}
-        fill={PLAN_COLORS.selection}
+        fill={PLAN_COLORS.wall}
+        stroke={PLAN_COLORS.onSelection}
+        strokeWidth={2 / pointsPerCm}
       />
       <Path
         d={ROTATION_GLYPH}

@@ -8,6 +8,7 @@ import { useToast } from '@/hooks/useToast';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { BoxTile } from '../../fit/BoxTile';
 import { useEditorSession } from '../editorContext';
 import { createTrayController } from './trayController';
 import { TrayTile } from './TrayTile';
@@ -70,6 +71,7 @@ export function Tray({ tab, onChangeTab }: { tab: TrayTab; onChangeTab: (tab: Tr
           key={tab}
           horizontal
           data={items}
+          ListHeaderComponent={BoxTile}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.items}
           renderItem={({ item }) => <TrayTile item={item} controller={controller} />}

@@ -6,9 +6,12 @@ import { findRoomLabel } from '@/domain/roomPlan/roomLabels';
 import { MAX_ROOM_NAME_LENGTH, type RoomPlan } from '@/domain/roomPlan/roomPlan';
 import type { Room } from '@/domain/roomPlan/rooms';
 
+import { AddBoxSheet } from '../../fit/AddBoxSheet';
 import { NameSheet } from '../../forms/NameSheet';
 import { RenamePlanSheet } from '../../forms/RenamePlanSheet';
+import { ProjectShareSheet } from '../../share/ProjectShareSheet';
 import { useEditorSession, useEditorState } from '../editorContext';
+import { placeModel } from '../panel/trayController';
 import { ItemsSheet } from './ItemsSheet';
 import { MenuSheet } from './MenuSheet';
 import { AddOpeningSheet, OpeningSizeSheet } from './OpeningSheets';
@@ -17,7 +20,8 @@ import { CeilingHeightSheet, NewWallSheet, WallSizeSheet } from './WallSheets';
 const SUGGESTED_ROOMS = ['livingRoom', 'kitchen', 'bedroom', 'bathroom', 'hall', 'study'] as const;
 
 export function EditorSheets({ plan }: { plan: RoomPlan }) {
-  const { ui, closeSheet } = useEditorSession();
+  const session = useEditorSession();
+  const { ui, closeSheet } = session;
   const sheet = useStore(ui, (state) => state.sheet);
   const item = useEditorState((state) => state.selectedItem);
 
@@ -28,6 +32,16 @@ export function EditorSheets({ plan }: { plan: RoomPlan }) {
       return <MenuSheet planName={plan.name} />;
     case 'items':
       return <ItemsSheet />;
+    case 'share':
+      return <ProjectShareSheet plan={plan} onClose={closeSheet} />;
+    case 'addBox':
+      return (
+        <AddBoxSheet
+          unit={plan.unit}
+          onAdded={(model) => placeModel(session, model)}
+          onClose={closeSheet}
+        />
+      );
     case 'renamePlan':
       return <RenamePlanSheet plan={plan} onClose={closeSheet} />;
     case 'ceilingHeight':

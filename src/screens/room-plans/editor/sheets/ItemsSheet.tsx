@@ -8,11 +8,13 @@ import { Text } from '@/components/Text';
 import type { ItemKind, PlanTarget } from '@/domain/roomPlan/edit/planTargets';
 import { isSameCorner } from '@/domain/roomPlan/edit/reshapeWalls';
 import { resolveTarget } from '@/domain/roomPlan/edit/selection';
+import { getDirection, getRightNormal } from '@/domain/roomPlan/geometry/point';
 import { findRoomCenter } from '@/domain/roomPlan/roomLabels';
-import type { PlanLayout } from '@/domain/roomPlan/roomPlan';
+import type { PlanLayout, Wall } from '@/domain/roomPlan/roomPlan';
 import type { Room } from '@/domain/roomPlan/rooms';
 import { getWallEnds } from '@/domain/roomPlan/walls';
 
+import { getNearestDirectionName } from '../directions';
 import { useEditorSession, useEditorState } from '../editorContext';
 import { useItemText } from '../useItemText';
 
@@ -25,13 +27,28 @@ export function ItemsSheet() {
   const { t } = useTranslation();
   const { editor, closeSheet } = useEditorSession();
   const layout = useEditorState((state) => state.layout);
-  const rooms = useEditorState((state) => state.topology.rooms);
+  const { rooms, edges } = useEditorState((state) => state.topology);
   const getItemText = useItemText();
   const [group, setGroup] = useState<Group>('walls');
 
+  /** Says which side of which room `wall` is, for someone who cannot see the drawing. */
+  function describePosition(wall: Wall): string[] {
+    const edge = edges.find((candidate) => candidate.wall.id === wall.id);
+    const room = edge?.rightRoom ?? edge?.leftRoom;
+    if (!edge || !room) return [];
+    const [start, end] = edge.rightRoom ? [edge.end, edge.start] : [edge.start, edge.end];
+    const side = getNearestDirectionName(getRightNormal(getDirection(start, end)));
+    return [
+      t(`roomPlans.items.wallSides.${side}`, { room: getItemText({ kind: 'room', room }).name }),
+    ];
+  }
+
   const rows = listTargets(group, layout, rooms).flatMap((target) => {
     const item = resolveTarget(layout, rooms, target);
-    return item ? { target, ...getItemText(item) } : [];
+    if (!item) return [];
+    const { name, summary } = getItemText(item);
+    const position = 'wall' in item ? describePosition(item.wall) : [];
+    return { target, name, summary: [...position, summary].join(' · ') };
   });
 
   return (

@@ -11,13 +11,17 @@ import {
 } from '@/domain/roomPlan/edit/limits';
 import { setWallLength } from '@/domain/roomPlan/edit/moveWalls';
 import { addWall, updateWalls } from '@/domain/roomPlan/edit/wallEdits';
-import { findMinimum } from '@/domain/roomPlan/geometry/findMinimum';
-import { computeDot, offsetPoint } from '@/domain/roomPlan/geometry/point';
+import { getRightNormal, offsetPoint } from '@/domain/roomPlan/geometry/point';
 import { DEFAULT_WALL_HEIGHT_CM, type Wall } from '@/domain/roomPlan/roomPlan';
 import { getWallLengthCm, getWallLine, getWallSegment } from '@/domain/roomPlan/walls';
 import { commitNewWall } from '@/stores/planEditor/drafts';
 
-import { DIRECTION_NAMES, DIRECTIONS, type DirectionName } from '../directions';
+import {
+  DIRECTION_NAMES,
+  DIRECTIONS,
+  getNearestDirectionName,
+  type DirectionName,
+} from '../directions';
 import { useEditorSession, useEditorState } from '../editorContext';
 import { LengthSheet } from './LengthSheet';
 
@@ -122,11 +126,6 @@ export function NewWallSheet() {
 
 /** People measure their way around a room, so the next wall most often turns the same way. */
 function suggestDirection(lastWall: Wall | undefined): DirectionName {
-  const lastDirection =
-    lastWall &&
-    findMinimum(
-      DIRECTION_NAMES,
-      (name) => -computeDot(DIRECTIONS[name].vector, getWallLine(lastWall).direction),
-    );
-  return lastDirection ? DIRECTIONS[lastDirection].clockwiseNext : 'right';
+  if (!lastWall) return 'right';
+  return getNearestDirectionName(getRightNormal(getWallLine(lastWall).direction));
 }

@@ -1,0 +1,308 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { EMPTY_LAYOUT } from '@/domain/roomPlan/roomPlan';
+
+import {
+  createDetectedObject,
+  createLayout,
+  createOpening,
+  createPlacement,
+  createRoomPlan,
+  createWall,
+} from '../../../../dev/factories/roomPlan';
+import { createPlanEditorDriver, fireGesture } from '../../../../dev/testing/planEditorDriver';
+import { readStoredRecords } from '../../../../dev/testing/readStoredRecords';
+import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+
+const HIDDEN = { includeHiddenElements: true };
+const { walls } = createLayout();
+
+async function openEditor(overrides = {}, seeds = []) {
+  const plan = createRoomPlan(overrides);
+  const app = await renderApp({
+    seeds: [({ stores }) => stores.roomPlans.getState().saveRoomPlan(plan), ...seeds],
+  });
+  await openTab('Room Plan');
+  await pressControl(/^Living room,/);
+  const expectStoredPlan = (expected) =>
+    waitFor(async () => {
+      expect((await readStoredRecords(app.services)).roomPlans[0]).toMatchObject(expected);
+    });
+  return { ...app, ...(await createPlanEditorDriver(plan)), expectStoredPlan };
+}
+
+async function submitField(label, text, submitLabel = 'Save') {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await pressControl(submitLabel);
+}
+
+describe('walls', () => {
+  const TOP_DIMENSION = [200, -37];
+
+  it('resizes the room to a typed dimension', async () => {
+    const { tap } = await openEditor();
+
+    await tap(TOP_DIMENSION);
+    await submitField('Length', '412');
+
+    expect(await screen.findByText('Area 20.6 m²')).toBeOnTheScreen();
+  });
+
+  it('explains a length that it cannot read', async () => {
+    const { tap } = await openEditor();
+
+    await tap(TOP_DIMENSION);
+    await submitField('Length', 'four');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Type a length/);
+  });
+
+  it('keeps the exact length when only the height is edited in inches', async () => {
+    const { tap, expectStoredPlan } = await openEditor({ unit: 'in' });
+
+    await tap(TOP_DIMENSION);
+    await submitField('Wall height', "10'");
+
+    await expectStoredPlan({ walls: walls.with(0, createWall({ heightCm: 304.8 })) });
+  });
+
+  it('switches units without changing the geometry', async () => {
+    const { expectStoredPlan } = await openEditor();
+
+    await pressControl('Plan options');
+    await pressControl('Inches', 'radio');
+
+    expect(screen.getByText('Area 215.3 ft²', HIDDEN)).toBeOnTheScreen();
+    await expectStoredPlan({ unit: 'in', walls });
+  });
+
+  it('undoes a whole drag in one step', async () => {
+    const { drag } = await openEditor();
+    await drag([400, 100], [300, 100]);
+    expect(screen.getByText('Area 15.0 m²')).toBeOnTheScreen();
+
+    await pressControl('Undo');
+
+    expect(screen.getByText('Area 20.0 m²')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  it('marks the open ends after a wall is deleted', async () => {
+    const { tap } = await openEditor();
+
+    await tap([400, 100]);
+    await pressControl('Delete');
+
+    expect(screen.getByText('Area —')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('open-end', HIDDEN)).toHaveLength(2);
+  });
+
+  it('draws a room by tapping corner after corner', async () => {
+    const { tap } = await openEditor(EMPTY_LAYOUT);
+
+    for (const corner of [
+      [0, 0],
+      [300, 5],
+      [305, 400],
+      [-4, 396],
+      [3, 3],
+    ])
+      await tap(corner);
+
+    expect(screen.getByText('Area 12.0 m²')).toBeOnTheScreen();
+  });
+
+  it('names a room', async () => {
+    const { tap } = await openEditor();
+
+    await tap([200, 250]);
+    await pressControl('Rename');
+    await submitField('Name', ' Nursery ');
+
+    expect(screen.getByText('Nursery')).toBeOnTheScreen();
+  });
+});
+
+describe('openings', () => {
+  it('adds a window where the wall is tapped', async () => {
+    const { tap, expectStoredPlan } = await openEditor();
+
+    await pressControl('Window', 'radio');
+    await tap([405, 200]);
+
+    await expectStoredPlan({ openings: [{ kind: 'window', wallId: 'wall-1', offsetCm: 140 }] });
+  });
+
+  it('slides a door along its wall', async () => {
+    const { drag, expectStoredPlan } = await openEditor({ openings: [createOpening()] });
+
+    await drag([145, 0], [245, 30]);
+
+    await expectStoredPlan({ openings: [{ offsetCm: 200 }] });
+  });
+
+  it('measures a typed position from the left, whichever way the wall runs', async () => {
+    const openings = [createOpening({ wallId: 'wall-2' })];
+    const { tap, expectStoredPlan } = await openEditor({ openings });
+
+    await tap([255, 500]);
+    await pressControl('Size');
+    await submitField('From left corner', '20');
+
+    await expectStoredPlan({ openings: [{ offsetCm: 290 }] });
+  });
+
+  it('refuses a position past the end of the wall', async () => {
+    const { tap } = await openEditor({ openings: [createOpening()] });
+
+    await tap([145, 0]);
+    await pressControl('Size');
+    await submitField('From left corner', '350');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/This wall is 400 cm long/);
+  });
+});
+
+describe('furniture', () => {
+  const placements = [createPlacement()];
+
+  it('shows the footprint of a model that is not on this phone', async () => {
+    await openEditor({ placements });
+
+    expect(screen.getByText('Sofa', HIDDEN)).toBeOnTheScreen();
+  });
+
+  it('snaps a dragged item flush with a wall', async () => {
+    const { drag, expectStoredPlan } = await openEditor({ placements });
+
+    await drag([200, 250], [200, 58]);
+
+    await expectStoredPlan({ placements: [{ x: 200, y: 47.5 }] });
+  });
+
+  it('turns the selected item with two fingers', async () => {
+    const { tap, getTouch, expectStoredPlan } = await openEditor({ placements });
+    await tap([200, 250]);
+    const { x: anchorX, y: anchorY } = getTouch([200, 250]);
+
+    await fireGesture(
+      'plan-rotation',
+      [0, 0.2, 0.8].map((rotation) => ({ anchorX, anchorY, rotation })),
+    );
+
+    await expectStoredPlan({ placements: [{ rotationDeg: 45 }] });
+  });
+
+  it('makes one model from a sample that is dropped twice', async () => {
+    const { dragFromTray, services, expectStoredPlan } = await openEditor();
+
+    await dragFromTray('alder-armchair', [100, 150]);
+    await pressControl('Done');
+    await dragFromTray('alder-armchair', [300, 350]);
+
+    await expectStoredPlan({ placements: [{ x: 100 }, { x: 300 }] });
+    expect((await readStoredRecords(services)).models).toHaveLength(1);
+  });
+
+  it('makes one model from a favorite rug that is added twice', async () => {
+    async function seedRug({ stores, services }) {
+      await services.fileStorage.writeText('rug.jpg', 'image');
+      const rug = { id: 'rug', mode: 'rug', imageUri: 'rug.jpg', widthCm: 200, heightCm: 300 };
+      await stores.viewItems.getState().addFavorite({ ...rug, lastUsedAt: '2027-01-01T00:00:00Z' });
+    }
+    const { services, expectStoredPlan } = await openEditor({}, [seedRug]);
+    await pressControl('Rugs', 'tab');
+
+    await pressControl('Add Rug 200 × 300');
+    await pressControl('Done');
+    await pressControl('Add Rug 200 × 300');
+
+    await expectStoredPlan({ placements: [{ kind: 'rug' }, { kind: 'rug' }] });
+    expect((await readStoredRecords(services)).models).toHaveLength(1);
+  });
+
+  it('adds nothing when an item is dropped back on the tray', async () => {
+    const { dragFromTray, services } = await openEditor();
+
+    await dragFromTray('alder-armchair', [200, 700]);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+    expect((await readStoredRecords(services)).models).toEqual([]);
+  });
+});
+
+describe('without dragging', () => {
+  it('draws a room from typed lengths', async () => {
+    await openEditor(EMPTY_LAYOUT);
+
+    for (const length of ['400', '5 m', '400', '500']) {
+      await pressControl('Type a length');
+      await submitField('Length', length, 'Add wall');
+    }
+
+    expect(await screen.findByText('Area 20.0 m²')).toBeOnTheScreen();
+  });
+
+  it('selects a wall from the list and moves it', async () => {
+    await openEditor();
+
+    await pressControl('Plan options');
+    await pressControl('Everything in this plan');
+    expect(screen.getByText(/^Room, right side · 500 cm/)).toBeOnTheScreen();
+    await pressControl('Wall 2');
+    await pressControl('Move');
+    await pressControl('Move right');
+
+    expect(screen.getByText('Area 20.5 m²')).toBeOnTheScreen();
+  });
+});
+
+describe('a scanned plan', () => {
+  it('loses its approximate area when the dashed walls are removed', async () => {
+    await openEditor({ walls: walls.with(0, createWall({ kind: 'virtual' })) });
+    expect(screen.getByText('Area ≈ 20.0 m²')).toBeOnTheScreen();
+
+    await pressControl('Plan options');
+    await pressControl('Remove dashed walls');
+
+    expect(screen.getByText('Area —')).toBeOnTheScreen();
+  });
+
+  it('removes a detected object', async () => {
+    const { tap, expectStoredPlan } = await openEditor({
+      detectedObjects: [createDetectedObject()],
+    });
+
+    await tap([200, 250]);
+    await pressControl('Delete');
+
+    await expectStoredPlan({ detectedObjects: [] });
+  });
+});
+
+describe('a failed save', () => {
+  async function editWithFullStorage() {
+    const editor = await openEditor();
+    act(() => editor.scenario.setState({ isStorageFull: true }));
+    await editor.drag([400, 100], [300, 100]);
+    await screen.findByText('Your last changes aren’t saved');
+    return editor;
+  }
+
+  it('is stored by a retry', async () => {
+    const { scenario, expectStoredPlan } = await editWithFullStorage();
+
+    act(() => scenario.setState({ isStorageFull: false }));
+    await pressControl('Try again');
+
+    await expectStoredPlan({ areaM2: 15 });
+  });
+
+  it('asks before leaving', async () => {
+    await editWithFullStorage();
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Leave without saving' })).toBeOnTheScreen();
+  });
+});

@@ -15,6 +15,7 @@ export function createModel(overrides: Partial<Model> = {}): Model {
     notes: '',
     fileId: '22222222-2222-4222-8222-222222222222',
     isFileUploaded: false,
+    isThumbnailUploaded: false,
     format: 'glb',
     byteLength: 1024,
     fileUnit: 'm',

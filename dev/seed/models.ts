@@ -3,7 +3,9 @@ import type { Model } from '@/domain/model/model';
 import { getPlacementDetails } from '@/domain/model/modelPlacementDetails';
 import { findSample } from '@/services/sampleCatalog';
 import type { Stores } from '@/stores/createStores';
+import { getOriginalPath } from '@/stores/library/modelPaths';
 import { getOwnerDirectory } from '@/stores/records/owner';
+import { getCursorPath } from '@/stores/sync/pullChanges';
 
 import { createPlacement, createRoomPlan } from '../factories/roomPlan';
 import { TEST_PASSWORD, type Seed } from './seed';
@@ -51,7 +53,7 @@ export const seedCorruptModel: Seed = ({ stores, services }) => {
 export const seedPlacedModel: Seed = async ({ stores, services }) => {
   const model = await saveSampleModel(stores, 'marlo-loveseat');
   await stores.models.getState().updateModel(model.id, {
-    name: 'Marlo loveseat in moss bouclé with oiled oak legs, showroom',
+    name: 'Marlo loveseat in rust velvet with oiled oak legs, showroom',
     notes: 'Floor model, second row. Delivery takes four weeks.',
   });
   for (const name of ['Showroom', 'Loft living room']) {
@@ -65,3 +67,18 @@ export const seedPlacedModel: Seed = async ({ stores, services }) => {
 /** Signs in after the other seeds have run as the guest, which leads to the guest data question. */
 export const seedSignInAfterGuest: Seed = ({ stores }) =>
   stores.session.getState().signIn({ email: 'pro@roomwright.test', password: TEST_PASSWORD });
+
+/** A synced model whose file is not on this phone, and which the server failed to prepare for links. */
+export const seedRemoteModel: Seed = async ({ stores, services, server }) => {
+  const model = await saveSampleModel(stores, 'alder-armchair');
+  await stores.sync.getState().flush();
+  await services.fileStorage.delete(getOriginalPath(model));
+  server.setShareState(model.id, { shareState: 'failed', shareFailureCode: 'invalid_model' });
+};
+
+/** A phone that is still waiting for the account's library. */
+export const seedPendingFirstPull: Seed = async ({ stores, services, server }) => {
+  await stores.sync.getState().flush();
+  await services.fileStorage.delete(getCursorPath(stores.session.getState().ownerId));
+  server.holdRequests('GET /changes');
+};

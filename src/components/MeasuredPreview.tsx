@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatLength, type SizeCm } from '@/domain/length';
-import { useServices } from '@/hooks/useAppContext';
+import { useServices, useStores } from '@/hooks/useAppContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLengthUnit } from '@/hooks/useLengthUnit';
+import { isConnectionError } from '@/services/api/apiError';
 import type { EngineJobOptions } from '@/services/modelEngine';
 import { radius, spacing } from '@/theme/tokens';
 import { ColorSchemeContext, createThemedStyles } from '@/theme/useTheme';
@@ -51,6 +52,7 @@ function PreviewAttempt({
   const unit = useLengthUnit();
   const getErrorMessage = useErrorMessage();
   const { ModelPreview } = useServices().modelEngine;
+  const { connectivity } = useStores();
   const [path, setPath] = useState<string | null>(null);
   const [fileProgress, setFileProgress] = useState(0);
   const [loadProgress, setLoadProgress] = useState(0);
@@ -72,6 +74,14 @@ function PreviewAttempt({
       controller.abort();
     };
   }, [getPath]);
+
+  // A download that failed offline starts again with the connection.
+  useEffect(() => {
+    if (!isConnectionError(error)) return undefined;
+    return connectivity.subscribe((state, previousState) => {
+      if (state.isOnline && !previousState.isOnline) onRetry();
+    });
+  }, [connectivity, error, onRetry]);
 
   return (
     <View style={styles.container}>

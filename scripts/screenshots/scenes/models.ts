@@ -33,13 +33,16 @@ export const scenes: Scene[] = [
       await page.getByText('Which size is right?').waitFor();
       await capture('unit');
 
-      await page.evaluate(() => {
-        window.roomwright.server.holdRequests('PUT /models/{id}/file');
+      const releaseUpload = await page.evaluateHandle(() => {
         window.roomwright.server.failRequests('PUT /models/{id}/file', 500);
+        return window.roomwright.server.holdRequests('PUT /models/{id}/file');
       });
       await pressControl(page, 'Centimeters');
       await page.getByRole('progressbar', { name: 'Upload progress' }).waitFor();
       await capture('uploading');
+      await releaseUpload.evaluate((release) => {
+        release();
+      });
       await page
         .getByText(/safe on this phone/)
         .last()
@@ -47,6 +50,9 @@ export const scenes: Scene[] = [
       await capture('upload-failed');
       await pressControl(page, 'Back');
       await capture('list-upload-failed');
+      await pressControl(page, 'Categories');
+      await capture('no-categories');
+      await pressControl(page, 'Back');
 
       await page.evaluate(() => {
         window.roomwright.services.modelEngine.inspectModel = (_request, options) => {
@@ -88,6 +94,9 @@ export const scenes: Scene[] = [
       await openTab(page, 'Models');
       await page.getByText('Your cloud storage is full').waitFor();
       await capture('list');
+      await pressControl(page, 'See what you can do');
+      await capture('corrupt');
+      await pressControl(page, 'Close');
       await pressControl(page, 'Alder armchair');
       await waitForPreview(page);
       await capture('plan-limit');
@@ -104,7 +113,8 @@ export const scenes: Scene[] = [
       await pressControl(page, 'Edit model');
       await capture('edit');
       await page.getByLabel('Width', { exact: true }).fill('5');
-      await page.getByLabel('Notes').focus();
+      await page.getByLabel('Depth', { exact: true }).focus();
+      await page.getByLabel('Scale', { exact: true }).scrollIntoViewIfNeeded();
       await capture('edit-error');
       await pressControl(page, 'File unit');
       await capture('unit');
@@ -130,6 +140,40 @@ export const scenes: Scene[] = [
       await pressControl(page, 'Close');
       await pressControl(page, 'Delete model');
       await capture('delete');
+    },
+  },
+  {
+    name: 'second-phone',
+    launch: { account: 'pro', seeds: ['seedRemoteModel'], scenario: { isOnline: false } },
+    async run({ page, capture }) {
+      await openTab(page, 'Models');
+      await pressControl(page, 'Alder armchair');
+      await page.getByRole('button', { name: 'Try again' }).waitFor();
+      await capture('not-downloaded');
+      await setScenario(page, { isOnline: true });
+      await page.getByText('Links cannot show this model').waitFor();
+      await waitForPreview(page);
+      await capture('share-failed');
+
+      await page.evaluate(async () => {
+        const { services, scenario } = window.roomwright;
+        const { data } = await services.api.client.GET('/models');
+        for (const { id } of data?.items ?? []) {
+          await services.api.client.DELETE('/models/{id}', { params: { path: { id } } });
+        }
+        scenario.setState({ isForeground: false });
+        scenario.setState({ isForeground: true });
+      });
+      await page.getByText('This model is gone').waitFor();
+      await capture('deleted');
+    },
+  },
+  {
+    name: 'first-pull',
+    launch: { account: 'pro', seeds: ['seedPendingFirstPull'] },
+    async run({ page, capture }) {
+      await openTab(page, 'Models');
+      await capture('loading');
     },
   },
   {

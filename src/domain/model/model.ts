@@ -29,6 +29,7 @@ export const modelSchema = z.object({
   /** Identifies immutable file content. Replacing the file assigns a new one. */
   fileId: z.string().min(1),
   isFileUploaded: z.boolean(),
+  isThumbnailUploaded: z.boolean(),
   format: z.enum(MODEL_FORMATS),
   byteLength: z.number().int().positive(),
   /** The unit chosen for the file's coordinates. The three sides already include it. */

@@ -10,8 +10,6 @@ export const models = {
   allCategories: 'All',
   count_one: '{{count}} model',
   count_other: '{{count}} models',
-  megabytes: '{{value}} MB',
-  kilobytes: '{{value}} KB',
   empty: {
     title: 'No models yet',
     message: 'Scan something around you or bring in a 3D file, and see it at true size.',
@@ -32,7 +30,13 @@ export const models = {
     title_one: '{{count}} saved item cannot be read',
     title_other: '{{count}} saved items cannot be read',
     message: 'Nothing was deleted. Anything that was synced comes back from your account.',
+    review: 'See what you can do',
+    sheetTitle: 'Damaged items',
+    recover: 'Recover what is left',
+    recoverHint: 'Adds their 3D files as new models and clears this notice',
+    recoveredName: 'Recovered model',
     export: 'Export the damaged data',
+    exportHint: 'A text file that may help to rebuild a room plan',
     fileName: 'Roomwright damaged data',
   },
   sync: {
@@ -54,7 +58,6 @@ export const models = {
   },
   categories: {
     title: 'Categories',
-    manage: 'Categories',
     create: 'New category',
     edit: 'Edit category',
     name: 'Category name',
@@ -165,7 +168,7 @@ export const models = {
     replaceConfirm: 'Choose the new file',
     delete: 'Delete model',
     missingTitle: 'This model is gone',
-    missingMessage: 'It was deleted, perhaps on another phone.',
+    missingMessage: 'It was deleted, or it is not part of this account.',
     backToModels: 'Go back',
     shareFailedTitle: 'Links cannot show this model',
     shareFailedMessage:

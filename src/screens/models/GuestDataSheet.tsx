@@ -1,5 +1,5 @@
 import Box from 'lucide-react-native/icons/box';
-import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +48,7 @@ export function GuestDataSheet() {
         {modelCount > 0 && <ListRow icon={Box} label={t('models.count', { count: modelCount })} />}
         {roomPlanCount > 0 && (
           <ListRow
-            icon={LayoutDashboard}
+            icon={DraftingCompass}
             label={t('models.guestData.roomPlans', { count: roomPlanCount })}
           />
         )}

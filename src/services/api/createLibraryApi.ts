@@ -3,6 +3,7 @@ import { getLayout, roomPlanSchema } from '@/domain/roomPlan/roomPlan';
 
 import type { FileTransfer } from '../fileTransfer';
 import { readData, type ApiClient } from './apiClient';
+import { ApiError } from './apiError';
 import { runAuthorizedTransfer } from './authorizedTransfer';
 import {
   MODEL_MIME_TYPES,
@@ -34,6 +35,10 @@ export function createLibraryApi(services: {
 
   function download(url: string, path: string, options?: ByteTransferOptions) {
     return runAuthorizedTransfer(api, fileTransfer.download, { url, path, ...options });
+  }
+
+  function fetchModel(id: string, signal: AbortSignal | undefined) {
+    return readData(client.GET('/models/{id}', { params: { path: { id } }, signal }));
   }
 
   function declareModel(model: Model, signal: AbortSignal | undefined) {
@@ -82,13 +87,16 @@ export function createLibraryApi(services: {
     async uploadOriginal(model, path, options) {
       options.onProgress?.(0);
       const { model: stored, uploadUrl } = await declareModel(model, options.signal);
-      const isStored = stored.fileId === model.fileId && stored.fileVersion > 0;
-      if (isStored) return;
+      if (hasUploadedFile(stored, model)) return;
       if (Date.parse(stored.updatedAt) > Date.parse(model.updatedAt)) {
         // The server ignored the declaration for a later edit. Keep that edit and the new file.
         await declareModel({ ...model, ...getDetails(stored) }, options.signal);
       }
       await upload(uploadUrl, path, MODEL_MIME_TYPES[model.format], toByteOptions(model, options));
+      // A Wi-Fi sign-in page also answers an upload with 200.
+      if (!hasUploadedFile(await fetchModel(model.id, options.signal), model)) {
+        throw new ApiError('unexpected_response', `The server lacks fileId "${model.fileId}"`);
+      }
     },
 
     saveModel: (model, signal) =>
@@ -109,10 +117,7 @@ export function createLibraryApi(services: {
     downloadThumbnail: (model, path, signal) =>
       download(getFileUrl(model, 'thumbnail'), path, { signal }),
 
-    async fetchShareState(id, signal) {
-      const params = { path: { id } };
-      return (await readData(client.GET('/models/{id}', { params, signal }))).shareState;
-    },
+    fetchShareState: async (id, signal) => (await fetchModel(id, signal)).shareState,
   };
 }
 
@@ -123,6 +128,10 @@ interface ByteTransferOptions {
 
 function toByteOptions(model: Model, { signal, onProgress }: TransferOptions): ByteTransferOptions {
   return { signal, onProgress: (byteLength) => onProgress?.(byteLength / model.byteLength) };
+}
+
+function hasUploadedFile(stored: components['schemas']['Model'], model: Model): boolean {
+  return stored.fileId === model.fileId && stored.fileVersion > 0;
 }
 
 function getFileUrl({ id, fileId }: Model, kind: 'file' | 'glb' | 'thumbnail'): string {

@@ -10,7 +10,10 @@ export const MODEL_MIME_TYPES: Record<ModelFormat, string> = {
 
 export type RemoteCategory = Omit<Category, 'ownerId'>;
 export type RemoteRoomPlan = Omit<RoomPlan, 'ownerId'>;
-export interface RemoteModel extends Omit<Model, 'ownerId' | 'isFileUploaded' | 'thumbnailPath'> {
+export interface RemoteModel extends Omit<
+  Model,
+  'ownerId' | 'isFileUploaded' | 'isThumbnailUploaded' | 'thumbnailPath'
+> {
   hasThumbnail: boolean;
   /** True while the server cannot decode the original and has no converted GLB. */
   needsGlb: boolean;

@@ -8,6 +8,7 @@ import type { SessionStore } from '../sessionStore';
 import { createSyncStore } from '../sync/syncStore';
 import type { UpgradePromptStore } from '../upgradePromptStore';
 import { createCategoryStore } from './categoryStore';
+import { createCorruptRecords } from './corruptRecords';
 import { createFileCleanup } from './fileCleanup';
 import { createCollectionsGetter } from './libraryCollections';
 import { createLocalDataStore } from './localDataStore';
@@ -52,6 +53,7 @@ export function createLibraryStores({ services, owner, ...otherStores }: Library
       categories: createCategoryStore(shared),
       roomPlans: createRoomPlanStore(shared),
       modelImport: createModelImportStore({ ownerStore: owner, modelImporter }),
+      corruptRecords: createCorruptRecords(shared),
       modelImporter,
       modelFiles,
       libraryApi,

@@ -198,6 +198,7 @@ function getFileFields(
     ownerId,
     fileId,
     isFileUploaded: false,
+    isThumbnailUploaded: false,
     format,
     byteLength,
     fileUnit,

@@ -1,5 +1,6 @@
 import type { Model } from '@/domain/model/model';
-import type { ModelFormat } from '@/domain/modelFile/modelFormat';
+import { MODEL_FORMATS, type ModelFormat } from '@/domain/modelFile/modelFormat';
+import type { FileStorage } from '@/services/fileStorage';
 
 import { getOwnerDirectory } from '../records/owner';
 
@@ -33,4 +34,21 @@ export function getTopViewPath(model: FileKey): string {
 
 export function getDerivedPath(model: Model, format: ModelFormat): string {
   return `${getFileDirectory(model)}/derived-from-${model.fileUnit}.${format}`;
+}
+
+/** Returns the stored originals of a model whose record cannot be read. */
+export async function findOriginalPaths(
+  fileStorage: FileStorage,
+  { id, ownerId }: Pick<Model, 'id' | 'ownerId'>,
+): Promise<string[]> {
+  const directory = getModelFilesDirectory(ownerId);
+  const paths: string[] = [];
+  for (const name of await fileStorage.listNames(directory)) {
+    if (!name.startsWith(`${id}_`)) continue;
+    for (const format of MODEL_FORMATS) {
+      const path = `${directory}/${name}/original.${format}`;
+      if (await fileStorage.exists(path)) paths.push(path);
+    }
+  }
+  return paths;
 }

@@ -33,6 +33,8 @@ export interface RecordCollection<Value> {
    * at a time, and `store` shows one only after it is on disk.
    */
   change: (id: string, getNext: (current: Value | undefined) => Value | undefined) => Promise<void>;
+  /** Renames one of `corruptPaths`, so that it is kept but no longer read or reported. */
+  quarantine: (path: string) => Promise<void>;
   /** Deletes every file of the collection. */
   clear: () => Promise<void>;
 }
@@ -88,11 +90,16 @@ export function createRecordCollection<Value>(options: {
     return store.getState().records;
   }
 
+  async function quarantineFile(path: string): Promise<void> {
+    const { corruptPaths } = store.getState();
+    if (!corruptPaths.includes(path)) return;
+    await fileStorage.move(path, `${path}.${String(Date.now())}.corrupt`);
+    store.setState({ corruptPaths: corruptPaths.filter((corruptPath) => corruptPath !== path) });
+  }
+
   async function writeRecord(path: string, record: Value): Promise<void> {
     const file = fileSchema.parse({ schemaVersion: type.schemaVersion, record });
-    if (store.getState().corruptPaths.includes(path) && (await fileStorage.exists(path))) {
-      await fileStorage.move(path, `${path}.${String(Date.now())}.corrupt`);
-    }
+    await quarantineFile(path);
     await fileStorage.writeText(path, JSON.stringify(file));
   }
 
@@ -110,14 +117,9 @@ export function createRecordCollection<Value>(options: {
         const records = new Map(store.getState().records);
         if (next === undefined) records.delete(id);
         else records.set(id, next);
-        const { corruptPaths } = store.getState();
-        store.setState({
-          records,
-          corruptPaths: corruptPaths.includes(path)
-            ? corruptPaths.filter((corruptPath) => corruptPath !== path)
-            : corruptPaths,
-        });
+        store.setState({ records });
       }),
+    quarantine: (path) => runExclusive(() => quarantineFile(path)),
     clear: () =>
       runExclusive(async () => {
         await fileStorage.delete(directory);

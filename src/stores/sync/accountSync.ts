@@ -151,7 +151,8 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
   const downloadThumbnails = coalesceRuns(async () => {
     for (const model of models.store.getState().records.values()) {
       const key = `thumbnail/${model.fileId}`;
-      if (model.thumbnailPath !== null || !canRun() || !retries.isDue(key)) continue;
+      const isMissing = model.isThumbnailUploaded && model.thumbnailPath === null;
+      if (!isMissing || !canRun() || !retries.isDue(key)) continue;
       await modelFiles.fetchThumbnail(model, { signal }).catch((error: unknown) => {
         retries.recordFailure(key, error);
       });

@@ -64,7 +64,8 @@ export function applyModel(context: SyncContext, remote: RemoteModel, pushed?: M
   return changeModel(context, remote.id, (entry) => {
     const local = entry?.record;
     const thumbnailPath = local?.fileId === remote.fileId ? local.thumbnailPath : null;
-    const model = modelSchema.parse({ ...remote, ownerId, thumbnailPath, isFileUploaded: true });
+    const uploads = { isFileUploaded: true, isThumbnailUploaded: remote.hasThumbnail };
+    const model = modelSchema.parse({ ...remote, ...uploads, ownerId, thumbnailPath });
     return mergeEntry(entry, model, pushed);
   });
 }

@@ -4,20 +4,20 @@ import { getOwnerDirectory } from '../records/owner';
 import { applyCategory, applyDeletion, applyModel, applyRoomPlan } from './applyRemote';
 import type { SyncContext } from './syncContext';
 
-function getCursorPath({ collections }: SyncContext): string {
-  return `${getOwnerDirectory(collections.ownerId)}/sync-cursor.txt`;
+export function getCursorPath(ownerId: string): string {
+  return `${getOwnerDirectory(ownerId)}/sync-cursor.txt`;
 }
 
 /** Returns where the last pull ended, or null when the next pull must fetch everything. */
-export async function readCursor(context: SyncContext): Promise<string | null> {
-  const { models, categories, roomPlans } = context.collections;
+export async function readCursor({ collections, fileStorage }: SyncContext) {
+  const { ownerId, models, categories, roomPlans } = collections;
   // A full pull restores the server's copy of a corrupt record.
   const hasCorruptRecords = [models, categories, roomPlans].some(
     ({ store }) => store.getState().corruptPaths.length > 0,
   );
-  const path = getCursorPath(context);
-  if (hasCorruptRecords || !(await context.fileStorage.exists(path))) return null;
-  return context.fileStorage.readText(path);
+  const path = getCursorPath(ownerId);
+  if (hasCorruptRecords || !(await fileStorage.exists(path))) return null;
+  return fileStorage.readText(path);
 }
 
 /** Applies the server's changes after `startCursor`, and resolves with where to start next time. */
@@ -38,7 +38,7 @@ export async function pullChanges(
     await applyPage(context, page);
     // Written last, so that an interrupted page is fetched again.
     if (canAdvance && page.cursor !== savedCursor) {
-      await fileStorage.writeText(getCursorPath(context), page.cursor);
+      await fileStorage.writeText(getCursorPath(context.collections.ownerId), page.cursor);
       savedCursor = page.cursor;
     }
   } while (page.hasMore);

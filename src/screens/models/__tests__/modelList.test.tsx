@@ -3,7 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ModelCard } from '@/components/ModelCard';
 
 import { createModel } from '../../../../dev/factories/model';
-import { seedCorruptModel, seedModels, seedSignInAfterGuest } from '../../../../dev/seed/models';
+import {
+  saveSampleModel,
+  seedCorruptModel,
+  seedModels,
+  seedSignInAfterGuest,
+} from '../../../../dev/seed/models';
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 
 async function openModels(options) {
@@ -53,6 +58,20 @@ it('reports a corrupt record', async () => {
   await openModels({ seeds: [seedModels, seedCorruptModel] });
 
   expect(screen.getByText('1 saved item cannot be read')).toBeOnTheScreen();
+});
+
+it('recovers the 3D file of a corrupt model record', async () => {
+  async function seedOverwrittenRecord({ stores, services }) {
+    const { id } = await saveSampleModel(stores, 'sol-rug');
+    await services.fileStorage.writeText(`owners/guest/models/${id}.json`, '');
+  }
+  await openModels({ seeds: [seedModels, seedOverwrittenRecord] });
+
+  await pressControl('See what you can do');
+  await pressControl('Recover what is left');
+
+  expect(await screen.findByRole('button', { name: 'Recovered model' })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/cannot be read/)).not.toBeOnTheScreen());
 });
 
 describe('categories', () => {

@@ -26,14 +26,16 @@ import { useModelForm } from './useModelForm';
 export function ModelDetailScreen({ modelId }: { modelId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { models } = useStores();
+  const { models, localData } = useStores();
   const model = useStore(models, (state) => state.records.get(modelId));
   const isLoading = useStore(models, (state) => state.status === 'loading');
+  // A guest's model reappears when it has moved to the account.
+  const isMigrating = useStore(localData, (state) => state.guestMigration.status !== 'idle');
 
   if (model) return <ModelDetail key={model.id} model={model} />;
   return (
     <Screen>
-      {isLoading ? (
+      {isLoading || isMigrating ? (
         <Skeleton style={styles.skeleton} />
       ) : (
         <EmptyState

@@ -7,23 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
+import { formatByteLength } from '@/domain/byteLength';
 import type { Model } from '@/domain/model/model';
 
 import { useModelImport } from '../import/useModelImport';
 import { DeleteModelSheet } from './DeleteModelSheet';
 import { ExportSheet } from './ExportSheet';
 
-const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
-
 export function ModelFileActions({ model }: { model: Model }) {
   const { t } = useTranslation();
   const { pickAndImport } = useModelImport();
   const [openSheet, setOpenSheet] = useState<'export' | 'replace' | 'delete' | null>(null);
-  const fileSize =
-    model.byteLength < MEGABYTE
-      ? t('models.kilobytes', { value: Math.ceil(model.byteLength / KILOBYTE) })
-      : t('models.megabytes', { value: (model.byteLength / MEGABYTE).toFixed(1) });
 
   function closeSheet() {
     setOpenSheet(null);
@@ -35,7 +29,7 @@ export function ModelFileActions({ model }: { model: Model }) {
         <ListRow
           icon={Share}
           label={t('models.detail.export')}
-          description={`${model.format.toUpperCase()} · ${fileSize}`}
+          description={`${model.format.toUpperCase()} · ${formatByteLength(model.byteLength)}`}
           onPress={() => {
             setOpenSheet('export');
           }}

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/Notice';
-import { toFileName } from '@/domain/model/modelName';
-import { useServices, useStores } from '@/hooks/useAppContext';
+import { useStores } from '@/hooks/useAppContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useToast } from '@/hooks/useToast';
-import { TEMPORARY_DIRECTORY } from '@/services/fileStorage';
 import { PLAN_LIMIT_STATUS } from '@/stores/sync/modelSyncStatus';
+
+import { CorruptRecordsNotice } from './CorruptRecordsNotice';
 
 /** Everything above the grid that needs the user's attention. */
 export function LibraryNotices() {
@@ -19,38 +18,6 @@ export function LibraryNotices() {
       <SyncFailureNotice />
       <PlanLimitNotice />
     </>
-  );
-}
-
-function CorruptRecordsNotice() {
-  const { t } = useTranslation();
-  const { fileStorage, sharing } = useServices();
-  const { models, categories, roomPlans } = useStores();
-  const toast = useToast();
-  const corruptPaths = [
-    ...useStore(models, (state) => state.corruptPaths),
-    ...useStore(categories, (state) => state.corruptPaths),
-    ...useStore(roomPlans, (state) => state.corruptPaths),
-  ];
-  if (corruptPaths.length === 0) return null;
-
-  async function exportCorruptRecords() {
-    const texts = await Promise.all(corruptPaths.map((path) => fileStorage.readText(path)));
-    const path = `${TEMPORARY_DIRECTORY}/${toFileName(t('models.corrupt.fileName'), 'txt')}`;
-    await fileStorage.writeText(path, texts.join('\n'));
-    await sharing.shareFile({ uri: fileStorage.getUri(path), mimeType: 'text/plain' });
-  }
-
-  return (
-    <Notice
-      tone="warning"
-      title={t('models.corrupt.title', { count: corruptPaths.length })}
-      message={t('models.corrupt.message')}
-      action={{
-        label: t('models.corrupt.export'),
-        onPress: () => void exportCorruptRecords().catch(toast.showError),
-      }}
-    />
   );
 }
 

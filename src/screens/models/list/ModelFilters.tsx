@@ -46,34 +46,36 @@ export function ModelFilters({ query, onChange }: ModelFiltersProps) {
             setIsSortOpen(true);
           }}
         />
-      </View>
-      <ChipRow>
-        <Chip
-          label={t('models.allCategories')}
-          isSelected={query.categoryId === null}
-          onPress={() => {
-            onChange({ categoryId: null });
-          }}
-        />
-        {categories.map(({ id, name, color }) => (
-          <Chip
-            key={id}
-            label={name}
-            dotColor={CATEGORY_COLOR_VALUES[color]}
-            isSelected={query.categoryId === id}
-            onPress={() => {
-              onChange({ categoryId: id });
-            }}
-          />
-        ))}
-        <Chip
-          label={t('models.categories.manage')}
+        <IconButton
           icon={Tags}
+          label={t('models.categories.title')}
           onPress={() => {
             navigation.navigate('Categories');
           }}
         />
-      </ChipRow>
+      </View>
+      {categories.length > 0 && (
+        <ChipRow>
+          <Chip
+            label={t('models.allCategories')}
+            isSelected={query.categoryId === null}
+            onPress={() => {
+              onChange({ categoryId: null });
+            }}
+          />
+          {categories.map(({ id, name, color }) => (
+            <Chip
+              key={id}
+              label={name}
+              dotColor={CATEGORY_COLOR_VALUES[color]}
+              isSelected={query.categoryId === id}
+              onPress={() => {
+                onChange({ categoryId: id });
+              }}
+            />
+          ))}
+        </ChipRow>
+      )}
       <ActionSheet
         isVisible={isSortOpen}
         title={t('models.sort.title')}

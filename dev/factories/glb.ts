@@ -61,7 +61,7 @@ export function createGlb({ byteLength = 0, json, ...size }: GlbOptions = {}): U
     buffers: [{ byteLength: geometry.byteLength }],
     ...json,
   };
-  return packGlb(strToU8(JSON.stringify(document)), geometry, byteLength);
+  return packGlb(document, geometry, byteLength);
 }
 
 /** Returns a valid USDZ of a box with 12 triangles, 80 × 90 × 70 cm by default. */
@@ -112,7 +112,8 @@ function listBoxCorners({ widthCm, heightCm, depthCm }: SizeCm, metersPerUnit: n
   );
 }
 
-function packGlb(json: Uint8Array, binary: Uint8Array, minByteLength: number): Uint8Array {
+export function packGlb(document: object, binary: Uint8Array, minByteLength = 0): Uint8Array {
+  const json = strToU8(JSON.stringify(document));
   const jsonByteLength = alignTo4(json.byteLength);
   const binaryOffset = GLB_OVERHEAD_BYTE_LENGTH + jsonByteLength;
   const bytes = new Uint8Array(alignTo4(Math.max(minByteLength, binaryOffset + binary.byteLength)));

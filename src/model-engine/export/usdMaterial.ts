@@ -4,7 +4,6 @@ import {
   MeshBasicMaterial,
   MeshPhysicalMaterial,
   MeshStandardMaterial,
-  SRGBColorSpace,
   TextureSource,
   type Material,
   type Texture,
@@ -14,6 +13,9 @@ import { createCanvasContext } from '../scene/textures';
 
 /** The share of a sheen color that is seen across a curved surface. */
 const SHEEN_WEIGHT = 0.2;
+const MIN_OCCLUSION_STRENGTH = 0.4;
+/** A material that is mostly opaque, such as a frame and its pane in one texture, stays opaque. */
+const MIN_GLASS_TRANSMISSION = 0.4;
 const MIN_GLASS_OPACITY = 0.25;
 const MAX_GLASS_OPACITY = 0.9;
 
@@ -23,6 +25,9 @@ export function createUsdMaterial(source: Material): MeshStandardMaterial {
   material.side = FrontSide;
   material.flatShading = false;
   if (!material.transparent) material.opacity = 1;
+  // The exporter multiplies the occlusion texture by its strength, so a weak one would turn black.
+  if (material.aoMapIntensity < MIN_OCCLUSION_STRENGTH) material.aoMap = null;
+  material.aoMapIntensity = 1;
   if (material instanceof MeshPhysicalMaterial) {
     foldSheenIntoColor(material);
     foldTransmissionIntoOpacity(material);
@@ -57,9 +62,12 @@ function foldSheenIntoColor(material: MeshPhysicalMaterial): void {
 
 /** Darker glass passes less light, so it becomes more opaque. */
 function foldTransmissionIntoOpacity(material: MeshPhysicalMaterial): void {
-  if (material.transmission === 0) return;
+  const { transmissionMap } = material;
+  const transmission =
+    material.transmission * (transmissionMap ? readMeanColor(transmissionMap).r : 1);
+  if (transmission < MIN_GLASS_TRANSMISSION) return;
   const { r, g, b } = material.color;
-  const opacity = 1 - (material.transmission * (r + g + b)) / 3;
+  const opacity = 1 - (transmission * (r + g + b)) / 3;
   material.transparent = true;
   material.opacity *= Math.min(MAX_GLASS_OPACITY, Math.max(MIN_GLASS_OPACITY, opacity));
 }
@@ -67,7 +75,7 @@ function foldTransmissionIntoOpacity(material: MeshPhysicalMaterial): void {
 function readMeanColor(texture: Texture): Color {
   const { data } = drawTexture(texture, 1, 1).getImageData(0, 0, 1, 1);
   const [r = 0, g = 0, b = 0] = data;
-  return new Color().setRGB(r / 255, g / 255, b / 255, SRGBColorSpace);
+  return new Color().setRGB(r / 255, g / 255, b / 255, texture.colorSpace);
 }
 
 /** `recolor` works in linear color and must treat each channel independently. */

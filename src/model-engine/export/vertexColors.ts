@@ -61,12 +61,13 @@ function paintAtlas(cornerColors: readonly Color[]) {
   for (let triangle = 0; triangle < cornerColors.length / 3; triangle++) {
     const left = 2 * (triangle % columnCount);
     const top = 2 * Math.floor(triangle / columnCount);
+    // With this fourth texel, which extrapolates the corners, the filter is linear in the triangle.
     const oppositeColor = new Color(0, 0, 0);
     CORNER_TEXELS.forEach(([x, y], corner) => {
       const color = cornerColors[3 * triangle + corner] ?? oppositeColor;
       paintTexel(left + x, top + y, color);
       uvs.setXY(3 * triangle + corner, (left + x + 0.5) / side, (top + y + 0.5) / side);
-      if (corner > 0) oppositeColor.add(color.clone().multiplyScalar(0.5));
+      oppositeColor.add(color.clone().multiplyScalar(corner === 0 ? -1 : 1));
     });
     paintTexel(left + 1, top + 1, oppositeColor);
   }

@@ -15,11 +15,6 @@ import { InfrastructureModule } from './infrastructure.module.js';
 import { serveApiReference } from './openapi.js';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
-// Node's default of 5 minutes would end a 200 MB upload on a slow connection.
-const REQUEST_TIMEOUT_MS = 60 * 60_000;
-const IDLE_SOCKET_TIMEOUT_MS = 2 * 60_000;
-// Above the 60 s that load balancers commonly keep an idle connection, so that they close it first.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface AppOptions {
   logger?: LoggerService | false;
@@ -55,10 +50,5 @@ export async function createApp(
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   app.useGlobalFilters(new ErrorFilter());
   serveApiReference(app);
-
-  const httpServer = app.getHttpServer();
-  httpServer.requestTimeout = REQUEST_TIMEOUT_MS;
-  httpServer.timeout = IDLE_SOCKET_TIMEOUT_MS;
-  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   return app;
 }

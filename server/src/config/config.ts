@@ -54,6 +54,7 @@ const settingsSchema = z.object({
 });
 
 export type Config = z.output<typeof settingsSchema>;
+export const SETTING_NAMES = settingsSchema.keyof().options;
 
 /** Each group configures one feature, and is either complete or absent. */
 const SETTING_GROUPS: (keyof Config)[][] = [

@@ -8,15 +8,6 @@ export const clientTimestampSchema = z.iso
   .datetime({ offset: true })
   .transform((text) => new Date(Math.max(0, Math.min(Date.parse(text), Date.now()))).toISOString());
 
-/** Counts code points, so that an emoji is one character. */
 export function createNameSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .min(1)
-    .refine(
-      (name) => Array.from(name).length <= maxLength,
-      `Too big: expected at most ${maxLength} characters`,
-    )
-    .meta({ maxLength });
+  return z.string().trim().min(1).max(maxLength);
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   type BeforeApplicationShutdown,
   Injectable,
@@ -18,13 +19,16 @@ import {
 import { type Config, InjectConfig } from '../config/config.js';
 import type { JobDefinition } from './job-definition.js';
 
+const RESTART_DELAY_MS = 2000;
+
 /** Runs queued and scheduled jobs. Services register their handlers in `onModuleInit`. */
 @Injectable()
 export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly logger = new Logger(JobRunner.name);
   private readonly taskList: TaskList = {};
   private readonly cronItems: CronItem[] = [];
-  private runner: Runner | undefined;
+  private readonly shutdown = new AbortController();
+  private supervision: Promise<void> | undefined;
 
   constructor(@InjectConfig() private readonly config: Config) {}
 
@@ -48,16 +52,55 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    if (this.config.WORKER_CONCURRENCY === 0) return;
-    this.runner = await run({
+    if (this.config.WORKER_CONCURRENCY > 0)
+      this.supervision = this.superviseRunner(await this.startRunner());
+  }
+
+  /** Waits for the running jobs to finish. */
+  async beforeApplicationShutdown(): Promise<void> {
+    this.shutdown.abort();
+    await this.supervision;
+  }
+
+  private startRunner(): Promise<Runner> {
+    return run({
       ...this.createRunnerOptions(),
       concurrency: this.config.WORKER_CONCURRENCY,
       parsedCronItems: parseCronItems(this.cronItems),
+      // Without batching, a failure to record a result is an unhandled rejection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
   }
 
-  async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
+  /** graphile-worker stops for good when it cannot record a job's result, as during an outage. */
+  private async superviseRunner(firstRunner: Runner): Promise<void> {
+    let runner: Runner | undefined = firstRunner;
+    while (runner) {
+      await this.waitUntilStopped(runner);
+      runner = await this.restartRunner();
+    }
+  }
+
+  private async waitUntilStopped(runner: Runner): Promise<void> {
+    // stop() rejects when the runner has already stopped itself.
+    const stopRunner = () => void runner.stop().catch(() => {});
+    if (this.shutdown.signal.aborted) stopRunner();
+    this.shutdown.signal.addEventListener('abort', stopRunner);
+    await runner.promise;
+    this.shutdown.signal.removeEventListener('abort', stopRunner);
+  }
+
+  /** Retries until the database is back. Returns undefined on shutdown. */
+  private async restartRunner(): Promise<Runner | undefined> {
+    while (!this.shutdown.signal.aborted) {
+      try {
+        return await this.startRunner();
+      } catch (error) {
+        this.logger.error(`Restarting the job runner failed: ${String(error)}`);
+        await sleep(RESTART_DELAY_MS);
+      }
+    }
+    return undefined;
   }
 
   private createRunnerOptions(): RunnerOptions {

@@ -31,7 +31,8 @@ export function createModelRecord(ownerId: string, request: CreateModelRequest):
  * its size stay in effect until the upload completes, so the model's links keep working.
  */
 export function redeclareModel(stored: ModelRecord, request: CreateModelRequest): ModelRecord {
-  const model = applyDetails(stored, request);
+  const { source, sampleId = null } = request;
+  const model = { ...applyDetails(stored, request), source, sampleId };
   if (stored.fileVersion === 0) return { ...model, ...describeFile(request, stored.fileId) };
   if (isSameFile(stored, request)) return { ...applySize(model, request), pendingFile: null };
 
@@ -61,16 +62,9 @@ function isSameFile(stored: ModelRecord, request: CreateModelRequest): boolean {
 }
 
 function describeFile(request: CreateModelRequest, defaultFileId: string): FileDescription {
-  const {
-    fileId = defaultFileId,
-    fileUnit = 'm',
-    format,
-    byteLength,
-    widthCm,
-    heightCm,
-    depthCm,
-  } = request;
-  return { fileId, fileUnit, format, byteLength, widthCm, heightCm, depthCm };
+  const { fileId = defaultFileId, fileUnit = 'm', format, byteLength } = request;
+  const { widthCm, heightCm, depthCm, scale } = request;
+  return { fileId, fileUnit, format, byteLength, widthCm, heightCm, depthCm, scale };
 }
 
 function applyDetails(stored: ModelRecord, update: UpdateModelRequest): ModelRecord {
@@ -80,7 +74,6 @@ function applyDetails(stored: ModelRecord, update: UpdateModelRequest): ModelRec
     categoryId: update.categoryId === undefined ? stored.categoryId : update.categoryId,
     kind: update.kind ?? stored.kind,
     notes: update.notes ?? stored.notes,
-    scale: update.scale ?? stored.scale,
     updatedAt: update.updatedAt ?? new Date().toISOString(),
   };
 }
@@ -91,6 +84,7 @@ function applySize<Target extends ModelSize>(target: Target, update: Partial<Mod
     widthCm: update.widthCm ?? target.widthCm,
     heightCm: update.heightCm ?? target.heightCm,
     depthCm: update.depthCm ?? target.depthCm,
+    scale: update.scale ?? target.scale,
   };
   if (!hasPositiveSide(size)) {
     throw new ApiError('invalid_request', 'One of widthCm, heightCm and depthCm must be above 0');

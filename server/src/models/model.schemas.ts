@@ -20,7 +20,6 @@ const detailsSchema = z.object({
   categoryId: referenceSchema.nullable(),
   kind: z.enum(['rug', 'chair', 'table', 'other']),
   notes: z.string().max(500),
-  scale: z.number().min(0.1).max(10),
 });
 
 const sizeSchema = z.object({
@@ -30,6 +29,7 @@ const sizeSchema = z.object({
   widthCm: sideSchema,
   heightCm: sideSchema,
   depthCm: sideSchema,
+  scale: z.number().min(0.1).max(10),
 });
 
 const fileDescriptionSchema = sizeSchema.extend({
@@ -93,7 +93,7 @@ export const updateModelSchema = z
     ...detailsSchema.shape,
     ...sizeSchema.shape,
     fileId: referenceSchema.describe(
-      'The file that the sides describe. Sides of a replaced file are ignored.',
+      'The file that the sides and `scale` describe. They are ignored if it was replaced.',
     ),
     updatedAt: clientTimestampSchema.describe(
       'Defaults to now. An edit older than the stored one is ignored.',

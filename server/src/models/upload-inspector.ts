@@ -3,8 +3,9 @@ import { GLB_CONTENT_TYPE, USDZ_CONTENT_TYPE } from '../model-files/model-file.j
 import { detectContentType, SIGNATURE_LENGTH } from './file-signature.js';
 
 const HEAD_LENGTH = 1024;
-// A ZIP ends with a 22-byte record, followed by a comment of up to 65,535 bytes.
-const TAIL_LENGTH = 22 + 65_535;
+// A ZIP ends with this record, followed by a comment of up to 65,535 bytes.
+const ZIP_END_RECORD_LENGTH = 22;
+const TAIL_LENGTH = ZIP_END_RECORD_LENGTH + 65_535;
 const ZIP_END_SIGNATURE = Buffer.from('504b0506', 'hex');
 const GLB_JSON_OFFSET = 20;
 const UNDECODABLE_EXTENSIONS = ['"KHR_texture_basisu"', '"KHR_meshopt_compression"'];
@@ -36,7 +37,7 @@ export class UploadInspector {
   checkLength(byteLength: number): void {
     this.checkMaxLength(byteLength);
     const { expectedByteLength = byteLength } = this.rules;
-    if (byteLength !== expectedByteLength) {
+    if (byteLength < expectedByteLength) {
       throw new ApiError(
         'file_mismatch',
         `The file has ${byteLength} bytes, but byteLength is ${expectedByteLength}`,
@@ -89,8 +90,15 @@ export class UploadInspector {
   }
 
   private checkMaxLength(byteLength: number): void {
-    if (byteLength > this.rules.maxByteLength) {
-      throw new ApiError('payload_too_large', `The file exceeds ${this.rules.maxByteLength} bytes`);
+    const { maxByteLength, expectedByteLength = maxByteLength } = this.rules;
+    if (byteLength > maxByteLength) {
+      throw new ApiError('payload_too_large', `The file exceeds ${maxByteLength} bytes`);
+    }
+    if (byteLength > expectedByteLength) {
+      throw new ApiError(
+        'file_mismatch',
+        `The file exceeds its byteLength of ${expectedByteLength}`,
+      );
     }
   }
 
@@ -110,7 +118,7 @@ export class UploadInspector {
     if (contentType === GLB_CONTENT_TYPE && !this.isCompleteGlb()) {
       throw new ApiError('file_incomplete', 'The GLB is shorter than its header states');
     }
-    if (contentType === USDZ_CONTENT_TYPE && !this.tail.includes(ZIP_END_SIGNATURE)) {
+    if (contentType === USDZ_CONTENT_TYPE && !this.isCompleteZip()) {
       throw new ApiError('file_incomplete', 'The USDZ has no ZIP end record');
     }
     if (contentType === USDZ_CONTENT_TYPE && !this.hasUsdEntry()) {
@@ -121,6 +129,11 @@ export class UploadInspector {
   /** The first entry's name is in the head, and the ZIP's directory of names is in the tail. */
   private hasUsdEntry(): boolean {
     return [this.head, this.tail].some((bytes) => /\.usd/i.test(bytes.toString('latin1')));
+  }
+
+  private isCompleteZip(): boolean {
+    const recordOffset = this.tail.lastIndexOf(ZIP_END_SIGNATURE);
+    return recordOffset >= 0 && recordOffset + ZIP_END_RECORD_LENGTH <= this.tail.length;
   }
 
   private isCompleteGlb(): boolean {

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { subHours } from 'date-fns';
+import { subHours, subMilliseconds } from 'date-fns';
+import { type Config, InjectConfig } from '../config/config.js';
 import { FileStore } from '../file-store/file-store.js';
 import { JobRunner } from '../jobs/job-runner.js';
 import { ModelFilesRepository } from '../model-files/model-files.repository.js';
@@ -7,11 +8,14 @@ import { OperationsRepository } from './operations.repository.js';
 
 // An object has no row while it is being uploaded or derived, so a recent one is no orphan.
 const MIN_ORPHAN_AGE_HOURS = 24;
+// Added to the timeout of the longest job, which derives share files.
+const JOB_LOCK_MARGIN_MS = 10 * 60_000;
 const KEY_BATCH_SIZE = 1000;
 
 @Injectable()
 export class CleanupService implements OnModuleInit {
   constructor(
+    @InjectConfig() private readonly config: Config,
     private readonly fileStore: FileStore,
     private readonly jobRunner: JobRunner,
     private readonly modelFiles: ModelFilesRepository,
@@ -19,12 +23,20 @@ export class CleanupService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    this.jobRunner.registerSchedule('unlock_abandoned_jobs', '*/5 * * * *', () =>
+      this.unlockAbandonedJobs(),
+    );
     this.jobRunner.registerSchedule('delete_expired_rows', '17 * * * *', () =>
       this.deleteExpiredRows(),
     );
     this.jobRunner.registerSchedule('delete_orphan_files', '43 3 * * *', () =>
       this.deleteOrphanFiles(subHours(new Date(), MIN_ORPHAN_AGE_HOURS)),
     );
+  }
+
+  unlockAbandonedJobs(): Promise<void> {
+    const maxLockMs = this.config.SHARE_FILES_TIMEOUT_MS + JOB_LOCK_MARGIN_MS;
+    return this.operations.unlockAbandonedJobs(subMilliseconds(new Date(), maxLockMs));
   }
 
   async deleteExpiredRows(): Promise<void> {

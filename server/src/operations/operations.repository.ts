@@ -19,6 +19,15 @@ export class OperationsRepository {
     );
   }
 
+  /** The queue itself waits four hours before it retries a job whose instance was killed. */
+  async unlockAbandonedJobs(lockedBefore: Date): Promise<void> {
+    await this.database.query(
+      `SELECT graphile_worker.force_unlock_workers(array(
+         SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_at < $1))`,
+      [lockedBefore],
+    );
+  }
+
   /** A job that used all its attempts stays in the queue, and its payload can hold personal data. */
   async deleteFailedJobs(): Promise<void> {
     await this.database.query(

@@ -72,3 +72,28 @@ export async function createLink(
   const body = { modelId, expiryDays: 7, viewLimit: 50, ...overrides };
   return (await user.http.post('/links').send(body).expect(201)).body;
 }
+
+export function createCategoryBody(overrides: Record<string, unknown> = {}) {
+  return { name: 'Chairs', color: 'clay', updatedAt: '2025-01-01T12:00:00.000Z', ...overrides };
+}
+
+export function createRoomPlanBody(overrides: Record<string, unknown> = {}) {
+  return {
+    name: 'Living room',
+    unit: 'cm',
+    areaM2: 20,
+    layout: { walls: [] },
+    updatedAt: '2025-01-01T12:00:00.000Z',
+    ...overrides,
+  };
+}
+
+/** Creates an API key for a Business user. Its `http` sends the key with every request. */
+export async function createApiKey(server: TestServer, user: TestUser) {
+  const { body } = await user.http.post('/api-keys').send({ name: 'Web shop' }).expect(201);
+  return {
+    id: body.id as string,
+    key: body.key as string,
+    http: createHttpClient(server, body.key),
+  };
+}

@@ -35,12 +35,8 @@ it('keeps the position and rotation of a model dragged from the tray after a res
 
   await drag([tile.center, chairCenter]);
   await page.getByText('73 × 79 × 88 cm · 0°').waitFor();
-  const first = { x: chairCenter.x - 40, y: chairCenter.y };
-  const second = { x: chairCenter.x + 40, y: chairCenter.y };
-  await drag(
-    [first, { x: chairCenter.x, y: chairCenter.y - 40 }],
-    [second, { x: chairCenter.x, y: chairCenter.y + 40 }],
-  );
+  // The rotation handle is in front of the chair. A quarter turn takes it to the chair's left.
+  await drag([locate(150, 280), locate(70, 202)]);
   await page.getByText('73 × 79 × 88 cm · 90°').waitFor();
   // Writes are ordered, so the rotation is stored once the title shows the later rename.
   await pressControl(page, 'Plan options');
@@ -53,4 +49,19 @@ it('keeps the position and rotation of a model dragged from the tray after a res
   await tap(chairCenter);
 
   expect(await page.getByText(/ cm · \d+°$/).textContent()).toBe('73 × 79 × 88 cm · 90°');
+});
+
+it('turns the selected item with two fingers', async () => {
+  const page = await launchApp({ account: 'guest', seeds: ['seedEmptyRoom'] });
+  await openTab(page, 'Room Plan');
+  await pressControl(page, /^Spare room,/);
+  const { locate, drag } = await createPlanEditorDriver(page, createLayout());
+  await pressControl(page, 'Add Alder armchair');
+  await page.getByText('73 × 79 × 88 cm · 0°').waitFor();
+
+  await drag([locate(120, 250), locate(200, 170)], [locate(280, 250), locate(200, 330)]);
+
+  // The recognizer takes the first few degrees to tell a turn from a pinch.
+  const summary = await page.getByText(/ cm · [1-9]\d*°$/).textContent();
+  expect(summary).toMatch(/· (7\d|8\d|90)°$/);
 });

@@ -13,7 +13,7 @@ const DRAG_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 type PlanPoint = readonly [xCm: number, yCm: number];
 
 /** Fires one whole gesture: its first event begins it, and its last one ends it. */
-export async function fireGesture(testId: string, events: readonly Record<string, number>[]) {
+async function fireGesture(testId: string, events: readonly Record<string, number>[]) {
   await act(() => {
     fireGestureHandler(getByGestureTestId(testId), [...events]);
     return Promise.resolve();
@@ -35,8 +35,6 @@ export async function createPlanEditorDriver(layout: PlanLayout) {
   const locate = createPlanLocator(CANVAS_FRAME, layout);
 
   return {
-    /** Returns the canvas point, as gesture events report it. */
-    getTouch: (point: PlanPoint) => toTouchEvent(locate(...point)),
     tap: (point: PlanPoint) => fireGesture('plan-tap', [toTouchEvent(locate(...point))]),
     drag: (from: PlanPoint, to: PlanPoint) =>
       fireGesture('plan-drag', listDragEvents(locate(...from), locate(...to))),

@@ -7,8 +7,17 @@ import { getHandles } from '@/domain/roomPlan/edit/selection';
 import { snapPoint } from '@/domain/roomPlan/edit/snapPoint';
 import { computeFootprintDistance } from '@/domain/roomPlan/footprint';
 import { findMinimum } from '@/domain/roomPlan/geometry/findMinimum';
-import { computeDistance, subtractPoints, type Point } from '@/domain/roomPlan/geometry/point';
-import { computeSegmentDistance, projectOntoLine } from '@/domain/roomPlan/geometry/segment';
+import {
+  addPoints,
+  computeDistance,
+  subtractPoints,
+  type Point,
+} from '@/domain/roomPlan/geometry/point';
+import {
+  computeSegmentDistance,
+  getMidpoint,
+  projectOntoLine,
+} from '@/domain/roomPlan/geometry/segment';
 import type { OpeningKind, Placement } from '@/domain/roomPlan/roomPlan';
 import { panViewport, toPlanPoint, zoomViewport } from '@/domain/roomPlan/viewport';
 import { getWallLine, getWallSegment } from '@/domain/roomPlan/walls';
@@ -42,6 +51,7 @@ export type CanvasController = ReturnType<typeof createCanvasController>;
 export function createCanvasController(dependencies: EditorDependencies) {
   const { editor, viewports, haptics, createId } = dependencies;
   let downScreenPoint: Point = { x: 0, y: 0 };
+  let focus: Point = { x: 0, y: 0 };
   let gesture: Gesture | null = null;
   let twoFingerRecognizerCount = 0;
 
@@ -176,8 +186,13 @@ export function createCanvasController(dependencies: EditorDependencies) {
       if (gesture?.kind === 'edit' || gesture?.kind === 'pan') finishGesture(isCompleted);
     },
 
+    /** Pinch and rotation share this focus, because each starts at its own moment. */
+    twoFingersDown(first: Point, second: Point): void {
+      focus = getMidpoint({ start: first, end: second });
+    },
+
     /** Pinch, rotation and two-finger pan each call this, and together make one gesture. */
-    startTwoFingers(focus: Point): void {
+    startTwoFingers(): void {
       if (twoFingerRecognizerCount++ > 0) return;
       discardDraft(dependencies);
       const { selectedItem } = editor.getState();
@@ -190,13 +205,14 @@ export function createCanvasController(dependencies: EditorDependencies) {
         : { kind: 'zoom' };
     },
 
-    pinch(focus: Point, factor: number): void {
+    pinch(factor: number): void {
       if (gesture?.kind !== 'zoom') return;
       viewports.getState().moveViewport(zoomViewport(getViewport(), focus, factor));
     },
 
     panWithTwoFingers(change: Point): void {
       if (gesture?.kind !== 'zoom') return;
+      focus = addPoints(focus, change);
       viewports.getState().moveViewport(panViewport(getViewport(), change));
     },
 

@@ -2,6 +2,7 @@ import { formatArea, type LengthUnit } from '../../length';
 import { getFootprintCorners } from '../footprint';
 import { computeBounds } from '../geometry/bounds';
 import { getDirectionAtAngle, type Point } from '../geometry/point';
+import { createSpatialSearch } from '../geometry/spatialIndex';
 import { findRoomCenter, findRoomLabel } from '../roomLabels';
 import type { DetectedObject, PlanBox, PlanLayout } from '../roomPlan';
 import { isPointInRoom, type FloorTopology, type Room } from '../rooms';
@@ -41,8 +42,11 @@ export function findRoomCaptions(layout: PlanLayout, rooms: readonly Room[]): Ro
     ...layout.placements.filter((placement) => placement.kind !== 'rug'),
     ...layout.detectedObjects,
   ];
+  const searchBoxes = createSpatialSearch(boxes, (box) => computeBounds([box]));
   return rooms.map((room) => {
-    const obstacles = boxes.filter((box) => isPointInRoom(box, room)).map(getFootprintCorners);
+    const obstacles = searchBoxes(computeBounds(room.shell))
+      .filter((box) => isPointInRoom(box, room))
+      .map(getFootprintCorners);
     const name = findRoomLabel(layout.roomLabels, room)?.name ?? null;
     return { room, name, center: findRoomCenter(room, obstacles) };
   });

@@ -72,10 +72,13 @@ export function truncateLabelText(
   return null;
 }
 
-/** Fonts differ between screen, PDF and CAD, so the estimate errs on the wide side. */
 function estimateLabelWidthPt(text: string, role: LabelRole): number {
-  const widthEm = Array.from(text).reduce((sum, glyph) => sum + getGlyphWidthEm(glyph), PADDING_EM);
-  return widthEm * FONT_SIZES_PT[role];
+  return estimateTextWidthEm(text) * FONT_SIZES_PT[role];
+}
+
+/** Includes padding. Fonts differ between screen, PDF and CAD, so it errs on the wide side. */
+export function estimateTextWidthEm(text: string): number {
+  return Array.from(text).reduce((sum, glyph) => sum + getGlyphWidthEm(glyph), PADDING_EM);
 }
 
 function getGlyphWidthEm(glyph: string): number {

@@ -1,4 +1,4 @@
-import { computeCross, interpolatePoints, type Point } from './point';
+import { computeCross, computeDistance, interpolatePoints, type Point } from './point';
 import { projectOntoLine, type Line, type Segment } from './segment';
 
 /** A closed ring whose first point is not repeated. */
@@ -15,6 +15,13 @@ export function getPolygonEdges(polygon: Polygon): Segment[] {
 export function computeSignedArea(polygon: Polygon): number {
   return (
     getPolygonEdges(polygon).reduce((sum, edge) => sum + computeCross(edge.start, edge.end), 0) / 2
+  );
+}
+
+export function computePerimeterCm(polygon: Polygon): number {
+  return getPolygonEdges(polygon).reduce(
+    (sum, edge) => sum + computeDistance(edge.start, edge.end),
+    0,
   );
 }
 

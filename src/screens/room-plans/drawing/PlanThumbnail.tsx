@@ -10,7 +10,7 @@ import { PLAN_COLORS } from '@/theme/planColors';
 
 import { GridShapes } from './GridShapes';
 import { PlacementPicture } from './PlacementPicture';
-import { PlanSvg } from './PlanSvg';
+import { PlanSvg, type PlanWindow } from './PlanSvg';
 import { FloorShapes, WallShapes } from './StructureShapes';
 
 const INSETS = { top: 14, bottom: 14, horizontal: 14 };
@@ -20,12 +20,20 @@ interface PlanThumbnailProps {
   topology: FloorTopology;
   /** Gives the size. */
   style: StyleProp<ViewStyle>;
+  /** Returns views to draw above the walls. */
+  renderOverlay?: (window: PlanWindow) => ReactNode;
   /** Centered over the drawing. */
   children?: ReactNode;
 }
 
 /** The whole plan on paper, without labels. */
-export function PlanThumbnail({ layout, topology, style, children }: PlanThumbnailProps) {
+export function PlanThumbnail({
+  layout,
+  topology,
+  style,
+  renderOverlay,
+  children,
+}: PlanThumbnailProps) {
   const [size, setSize] = useState<ScreenSize | null>(null);
   const layers = useMemo(() => drawStructure(layout, topology), [layout, topology]);
   const window = useMemo(() => {
@@ -64,6 +72,7 @@ export function PlanThumbnail({ layout, topology, style, children }: PlanThumbna
           <PlanSvg window={window}>
             <WallShapes layers={layers} pointsPerCm={window.viewport.pointsPerCm} />
           </PlanSvg>
+          {renderOverlay?.(window)}
         </>
       )}
       {children}

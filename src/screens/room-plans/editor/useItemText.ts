@@ -4,8 +4,7 @@ import { formatLength, formatLengthValue, formatSize } from '@/domain/length';
 import { formatRoomsArea } from '@/domain/roomPlan/drawing/annotations';
 import type { SelectedItem } from '@/domain/roomPlan/edit/selection';
 import { computeBounds } from '@/domain/roomPlan/geometry/bounds';
-import { computeDistance } from '@/domain/roomPlan/geometry/point';
-import { getPolygonEdges } from '@/domain/roomPlan/geometry/polygon';
+import { computePerimeterCm } from '@/domain/roomPlan/geometry/polygon';
 import { findRoomLabel } from '@/domain/roomPlan/roomLabels';
 import { CM2_PER_M2 } from '@/domain/roomPlan/rooms';
 import { getWallLengthCm } from '@/domain/roomPlan/walls';
@@ -69,10 +68,6 @@ export function useItemText(): (item: SelectedItem) => { name: string; summary: 
           }),
         };
       case 'room': {
-        const perimeterCm = getPolygonEdges(item.room.shell).reduce(
-          (sum, edge) => sum + computeDistance(edge.start, edge.end),
-          0,
-        );
         const { minX, minY, maxX, maxY } = computeBounds(item.room.shell);
         const boundsAreaM2 = ((maxX - minX) * (maxY - minY)) / CM2_PER_M2;
         const isRectangle = boundsAreaM2 - item.room.areaM2 < MAX_RECTANGLE_DEFICIT_M2;
@@ -84,7 +79,7 @@ export function useItemText(): (item: SelectedItem) => { name: string; summary: 
             {
               size,
               area: formatRoomsArea([item.room], unit),
-              perimeter: format(perimeterCm),
+              perimeter: format(computePerimeterCm(item.room.shell)),
             },
           ),
         };

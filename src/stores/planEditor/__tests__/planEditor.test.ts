@@ -65,7 +65,7 @@ describe('a drag', () => {
     const { holdDrag, canvas, savedPlans } = createEditor();
     holdDrag(...path);
 
-    canvas.startTwoFingers({ x: 0, y: 0 });
+    canvas.startTwoFingers();
     canvas.endDrag(true);
     canvas.endTwoFingers(true);
 
@@ -102,11 +102,26 @@ it('keeps the point between two pinching fingers in place', () => {
   const { canvas, viewports } = createEditor();
   const focus = { x: 120, y: 400 };
 
-  canvas.startTwoFingers(focus);
-  canvas.pinch(focus, 2);
+  canvas.twoFingersDown({ x: 100, y: 400 }, { x: 140, y: 400 });
+  canvas.startTwoFingers();
+  canvas.pinch(2);
 
   expect(viewports.getState().viewport.pointsPerCm).toBe(2);
   expect(toPlanPoint(viewports.getState().viewport, focus)).toEqual(focus);
+});
+
+it('turns the selected item under two fingers instead of zooming', () => {
+  const { canvas, editor, viewports } = createEditor();
+  canvas.tap({ x: 200, y: 250 }, []);
+
+  canvas.twoFingersDown({ x: 50, y: 250 }, { x: 350, y: 250 });
+  canvas.startTwoFingers();
+  canvas.pinch(1.2);
+  canvas.rotate(43);
+  canvas.endTwoFingers(true);
+
+  expect(editor.getState().layout.placements[0].rotationDeg).toBe(45);
+  expect(viewports.getState().viewport.pointsPerCm).toBe(1);
 });
 
 describe('a change from another phone', () => {

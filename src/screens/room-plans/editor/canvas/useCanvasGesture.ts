@@ -50,6 +50,9 @@ export function useCanvasGesture(labels: readonly PlanLabel[]) {
       controller.endDrag(isCompleted);
     });
 
+  const startTwoFingers = () => {
+    controller.startTwoFingers();
+  };
   const endTwoFingers = (_: unknown, isCompleted: boolean) => {
     controller.endTwoFingers(isCompleted);
   };
@@ -57,20 +60,16 @@ export function useCanvasGesture(labels: readonly PlanLabel[]) {
   const pinch = Gesture.Pinch()
     .withTestId('plan-pinch')
     .runOnJS(true)
-    .onStart(({ focalX, focalY }) => {
-      controller.startTwoFingers({ x: focalX, y: focalY });
-    })
-    .onChange(({ focalX, focalY, scaleChange }) => {
-      controller.pinch({ x: focalX, y: focalY }, scaleChange);
+    .onStart(startTwoFingers)
+    .onChange(({ scaleChange }) => {
+      controller.pinch(scaleChange);
     })
     .onEnd(endTwoFingers);
 
   const rotation = Gesture.Rotation()
     .withTestId('plan-rotation')
     .runOnJS(true)
-    .onStart(({ anchorX, anchorY }) => {
-      controller.startTwoFingers({ x: anchorX, y: anchorY });
-    })
+    .onStart(startTwoFingers)
     .onUpdate((event) => {
       controller.rotate((event.rotation * 180) / Math.PI);
     })
@@ -82,9 +81,10 @@ export function useCanvasGesture(labels: readonly PlanLabel[]) {
     .minPointers(2)
     .minDistance(TAP_SLOP_PT)
     .averageTouches(true)
-    .onStart(({ x, y }) => {
-      controller.startTwoFingers({ x, y });
+    .onTouchesDown(({ allTouches: [first, second] }) => {
+      if (first && second) controller.twoFingersDown(first, second);
     })
+    .onStart(startTwoFingers)
     .onChange(({ changeX, changeY }) => {
       controller.panWithTwoFingers({ x: changeX, y: changeY });
     })

@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createLayout,
+  createOpening,
+  createPlacement,
+  createRoomPlan,
+} from '../../../../dev/factories/roomPlan';
+import { seedFitRooms } from '../../../../dev/seed/fit';
+import { seedEmptyRoom } from '../../../../dev/seed/roomPlans';
+import { fillField } from '../../../../dev/testing/fillField';
+import { createPlanEditorDriver } from '../../../../dev/testing/planEditorDriver';
+import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+
+async function openFitCheck(seeds, roomName = undefined) {
+  await renderApp({ seeds });
+  await pressControl(/^Halden sofa/);
+  await pressControl('Will it fit?');
+  if (!roomName) return;
+  await pressControl(/^(Box room|Eaves|Snug|Games room|Lounge)$/);
+  await screen.findByText('Choose a room');
+  await pressControl(roomName);
+}
+
+describe('Will it fit?', () => {
+  it('offers to scan or type a room when there is none', async () => {
+    await openFitCheck([]);
+
+    expect(await screen.findByRole('button', { name: 'Type its size' })).toBeOnTheScreen();
+  });
+
+  it('gives the space to spare for an item that fits', async () => {
+    await openFitCheck([seedEmptyRoom]);
+
+    expect(
+      await screen.findByText('282 cm to spare beside it, 308 cm front to back, and 163 cm above.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('adds the item to the plan at the suggested position', async () => {
+    await openFitCheck([seedEmptyRoom]);
+
+    await pressControl('Place it here');
+    await pressControl('Plan options');
+    await pressControl(/^List/);
+
+    expect(await screen.findByText(/^218 × 92 × 87 cm · (90|270)°$/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Box room', /it is 18 cm too large/],
+    ['Eaves', 'It is 12 cm taller than this room.'],
+    ['Games room', 'It fits if you move things'],
+    ['Snug', 'Too large by 7 cm, however it is turned'],
+  ])('explains why the item does not go into %s', async (roomName, expected) => {
+    await openFitCheck([seedFitRooms], roomName);
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+});
+
+describe('fit check in the editor', () => {
+  async function openEditor(overrides) {
+    const plan = createRoomPlan({ name: 'Lounge', ...overrides });
+    await renderApp({ seeds: [({ stores }) => stores.roomPlans.getState().saveRoomPlan(plan)] });
+    await openTab('Room Plan');
+    await pressControl(/^Lounge,/);
+    return createPlanEditorDriver(createLayout());
+  }
+
+  it("says so when an item is dragged into a door's swing", async () => {
+    const editor = await openEditor({
+      openings: [createOpening()],
+      placements: [createPlacement()],
+    });
+
+    await editor.drag([200, 250], [200, 100]);
+
+    expect(await screen.findByText('In the way of a door')).toBeOnTheScreen();
+  });
+
+  it('leads from the count of misplaced items to the reason', async () => {
+    await openEditor({ placements: [createPlacement({ heightCm: 262 })] });
+
+    await pressControl('1 item doesn’t fit. Show it');
+
+    expect(await screen.findByText('12 cm taller than the room')).toBeOnTheScreen();
+  });
+
+  it("shows the selected item's distance to the walls", async () => {
+    const editor = await openEditor({ placements: [createPlacement({ x: 130 })] });
+
+    await editor.tap([130, 250]);
+
+    expect(await screen.findByText('160 cm')).toBeOnTheScreen();
+  });
+
+  it('places a box of the typed size', async () => {
+    await openEditor({});
+
+    await pressControl('Add a box');
+    await fillField('Width', '2,2 m');
+    await fillField('Depth', '95');
+    await fillField('Height', '85');
+    await pressControl('Add box');
+
+    expect(await screen.findByText('220 × 95 × 85 cm · 0°')).toBeOnTheScreen();
+  });
+});

@@ -1,16 +1,12 @@
 import { toString as renderQrCode } from 'qrcode';
 
 import { escapeMarkup } from '../escapeMarkup';
+import { PAPER_SIZES, type Paper } from '../paper';
 
 const COLUMN_COUNT = 3;
 const ROW_COUNT = 3;
 
 export const TAGS_PER_PAGE = COLUMN_COUNT * ROW_COUNT;
-
-const PAPER_SIZES = {
-  a4: { pageWidthPt: 595, pageHeightPt: 842 },
-  letter: { pageWidthPt: 612, pageHeightPt: 792 },
-};
 
 export interface ShelfTag {
   url: string;
@@ -19,7 +15,7 @@ export interface ShelfTag {
 }
 
 interface ShelfTagSheetOptions {
-  paper: keyof typeof PAPER_SIZES;
+  paper: Paper;
   /** The line under each QR code that tells a customer what scanning does. */
   caption: string;
 }

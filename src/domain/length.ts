@@ -115,12 +115,16 @@ export function formatSize({ widthCm, depthCm, heightCm }: SizeCm, unit: LengthU
   return `${sides.join(' × ')} ${unit}`;
 }
 
+export const AREA_UNITS: Record<LengthUnit, string> = { cm: 'm²', in: 'ft²' };
+
+export function convertAreaFromM2(areaM2: number, unit: LengthUnit): number {
+  return unit === 'cm' ? areaM2 : areaM2 * SQUARE_FEET_PER_M2;
+}
+
 /** Returns `20.0 m²` or `215.3 ft²`, and a dash when there is no area. */
 export function formatArea(areaM2: number | null, unit: LengthUnit): string {
   if (areaM2 === null) return '—';
-  return unit === 'cm'
-    ? `${areaM2.toFixed(1)} m²`
-    : `${(areaM2 * SQUARE_FEET_PER_M2).toFixed(1)} ft²`;
+  return `${convertAreaFromM2(areaM2, unit).toFixed(1)} ${AREA_UNITS[unit]}`;
 }
 
 export function scaleSize({ widthCm, heightCm, depthCm }: SizeCm, factor: number): SizeCm {

@@ -29,7 +29,7 @@ export type RoomFit =
   | { verdict: 'tooTall'; excessCm: number };
 
 const WIDTH_TOLERANCE_CM = 0.1;
-const EXCESS_PRECISION_CM = 0.05;
+const EXCESS_PRECISION_CM = 0.2;
 /** The space to walk in on each side of a doorway, which a suggestion leaves free where it can. */
 const DOORWAY_APPROACH_CM = 70;
 
@@ -95,7 +95,7 @@ function findFittingSpans(
     .filter((span) => span.widthCm >= widthCm - WIDTH_TOLERANCE_CM);
 }
 
-/** Bisects for the least length that, taken off both sides of the footprint, makes it fit. */
+/** Bisects for the least whole number of centimeters that, taken off both sides of the footprint, makes it fit. */
 function findExcessCm(room: Room, obstacles: readonly Polygon[], item: SizeCm): number {
   let [lowCm, highCm] = [0, Math.max(item.widthCm, item.depthCm)];
   while (highCm - lowCm > EXCESS_PRECISION_CM) {
@@ -107,7 +107,7 @@ function findExcessCm(room: Room, obstacles: readonly Polygon[], item: SizeCm): 
     if (findFittingSpans(room, obstacles, reducedSize).length > 0) highCm = middleCm;
     else lowCm = middleCm;
   }
-  return highCm;
+  return Math.max(Math.ceil(lowCm), 1);
 }
 
 /** Tables and rugs go near the room's center. The rest stand with their back to the freest wall. */

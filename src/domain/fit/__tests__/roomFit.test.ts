@@ -57,7 +57,7 @@ describe('checkRoomFit', () => {
   it('reports how much too long an item is', () => {
     expect(checkFit({ widthCm: 520 })).toEqual({
       verdict: 'tooLarge',
-      excessCm: expect.closeTo(20, 0),
+      excessCm: 20,
     });
   });
 
@@ -70,7 +70,7 @@ describe('checkRoomFit', () => {
 
     expect(checkFit({}, { placements: [bed] })).toEqual({
       verdict: 'crowded',
-      excessCm: expect.closeTo(15, 0),
+      excessCm: 15,
     });
   });
 

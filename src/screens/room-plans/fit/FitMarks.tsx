@@ -1,0 +1,63 @@
+import { memo, useMemo } from 'react';
+
+import { measureClearances } from '@/domain/fit/clearances';
+import { isConflictError } from '@/domain/fit/conflicts';
+import { drawFootprint } from '@/domain/roomPlan/drawing/structureLayers';
+import type { Footprint } from '@/domain/roomPlan/footprint';
+import { getWallEnds } from '@/domain/roomPlan/walls';
+import { PLAN_COLORS } from '@/theme/planColors';
+
+import { PlanSvg, Shapes, type PlanWindow } from '../drawing/PlanSvg';
+import { useEditorState } from '../editor/editorContext';
+import { ClearanceMarks } from './ClearanceMarks';
+import { useEditorConflicts } from './useEditorConflicts';
+
+/** Marks each item that does not fit, and the selected item's distances to the walls. */
+export function FitMarks({ window }: { window: PlanWindow }) {
+  const walls = useEditorState((state) => state.layout.walls);
+  const unit = useEditorState((state) => state.unit);
+  const { misplacedItems, livePlacement, liveConflicts } = useEditorConflicts();
+  const liveId = livePlacement?.id;
+  const otherItems = useMemo(
+    () => misplacedItems.filter(({ id }) => id !== liveId),
+    [misplacedItems, liveId],
+  );
+  const wallSegments = useMemo(
+    () => walls.filter(({ kind }) => kind === 'solid').map(getWallEnds),
+    [walls],
+  );
+
+  return (
+    <>
+      {otherItems.length > 0 && <ConflictMarks boxes={otherItems} window={window} />}
+      {livePlacement && liveConflicts.some(isConflictError) && (
+        <ConflictMarks boxes={[livePlacement]} window={window} />
+      )}
+      {livePlacement && (
+        <ClearanceMarks
+          clearances={measureClearances(livePlacement, wallSegments)}
+          unit={unit}
+          window={window}
+        />
+      )}
+    </>
+  );
+}
+
+const ConflictMarks = memo(function ConflictMarks(props: {
+  boxes: readonly Footprint[];
+  window: PlanWindow;
+}) {
+  return (
+    <PlanSvg window={props.window}>
+      <Shapes
+        shapes={props.boxes.map(drawFootprint)}
+        pointsPerCm={props.window.viewport.pointsPerCm}
+        fill={`${PLAN_COLORS.danger}55`}
+        stroke={PLAN_COLORS.danger}
+        strokeWidthPt={2.5}
+        dashPt={5}
+      />
+    </PlanSvg>
+  );
+});

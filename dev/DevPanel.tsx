@@ -21,7 +21,7 @@ const SCENARIO_VALUES: { [Key in keyof Scenario]?: readonly Scenario[Key][] } = 
   purchaseOutcome: ['success', 'cancel', 'failure', 'delayed'],
 };
 
-const OFFERED_SEEDS: readonly SeedName[] = [];
+const OFFERED_SEEDS: readonly SeedName[] = ['seedModels', 'seedFurnishedFlat'];
 
 interface DevPanelProps {
   scenario: ScenarioStore;

@@ -38,7 +38,7 @@ export async function createBrowserServices({ scenario, server, apiUrl }: Browse
   return {
     ...commonFakes,
     api: createApiClient({ apiUrl: apiUrl ?? server.url, fetch, secureStore: keyValueStore }),
-    ar: createSimulatedAr({ scenario }),
+    ar: createSimulatedAr({ scenario, fileStorage }),
     billing: createFakeBilling({
       scenario,
       approvalDelayMs: navigator.webdriver ? undefined : 8000,

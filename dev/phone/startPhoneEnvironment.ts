@@ -17,7 +17,10 @@ export async function startPhoneEnvironment(): Promise<DevEnvironment> {
 
   const services = {
     ...expoServices,
-    ar: deviceAr && (await deviceAr.isSupported()) ? deviceAr : createSimulatedAr({ scenario }),
+    ar:
+      deviceAr && (await deviceAr.isSupported())
+        ? deviceAr
+        : createSimulatedAr({ ...expoServices, scenario }),
     billing: createFakeBilling({ scenario, approvalDelayMs: 8000 }),
   };
   return { services, scenario, server: createMemoryServer(), hasDevPanel: true };

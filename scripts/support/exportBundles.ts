@@ -1,23 +1,20 @@
 import path from 'node:path';
 
-import { OUTPUT_DIRECTORY, runCommand } from './project';
+import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY, runCommand } from './project';
 
 async function exportBundle(projectRoot: string, directoryName: string, args: string[]) {
   const outputDirectory = path.join(OUTPUT_DIRECTORY, directoryName);
-  await runCommand(
-    'npx',
-    ['expo', 'export', projectRoot, '--output-dir', outputDirectory, ...args],
-    {
-      // The production entry requires a server address; an exported bundle under test never calls it.
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_PUBLIC_API_URL: 'https://roomwright.invalid',
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
+  await runCommand('npx', ['expo', 'export', '--output-dir', outputDirectory, ...args], {
+    // The production entry requires a server address; an exported bundle under test never calls it.
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_API_URL: 'https://roomwright.invalid',
     },
-  );
+    cwd: path.join(PROJECT_DIRECTORY, projectRoot),
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   return outputDirectory;
 }
 

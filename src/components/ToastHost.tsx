@@ -21,8 +21,9 @@ const TONES = {
   error: { icon: CircleAlert, color: 'danger', visibleMs: 7000 },
 } as const;
 const ACTION_VISIBLE_MS = 7000;
+const HEADER_HEIGHT = 60;
 
-/** Shows the current toast at the top, clear of the keyboard and pinned buttons. Taps pass through. */
+/** Shows the current toast below the header, clear of the keyboard and pinned buttons. Taps pass through. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -50,7 +51,7 @@ export function ToastHost() {
     <Animated.View
       key={message}
       entering={FadeInUp.duration(durationMs.medium)}
-      style={[styles.toast, { top: insets.top + spacing.sm }]}
+      style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}
     >
       <View role="status" style={styles.body}>
         <Icon icon={TONES[tone].icon} color={TONES[tone].color} />

@@ -8,6 +8,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
+import { UpgradeSheet } from '@/components/UpgradeSheet';
 import { useStores } from '@/hooks/useAppContext';
 import { useIncomingUrl } from '@/hooks/useIncomingUrl';
 import { ModelImportHost } from '@/screens/models/import/ModelImportHost';
@@ -67,6 +68,7 @@ function AppWideEvents() {
     <>
       <ModelImportHost />
       <GuestDataSheet />
+      <UpgradeSheet />
     </>
   );
 }

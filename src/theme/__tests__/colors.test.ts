@@ -1,4 +1,5 @@
 import { COLORS } from '../colors';
+import { PLAN_COLORS, ROOM_TINTS } from '../planColors';
 
 const SURFACES = ['background', 'surface', 'surfaceRaised', 'glass'];
 const TEXT_ROLES = [
@@ -54,6 +55,20 @@ describe.each(['dark', 'light'])('%s theme', (scheme) => {
 
     expect(contrast).toBeGreaterThanOrEqual(4.5);
   });
+});
+
+const PLAN_PAIRS = [
+  ...[PLAN_COLORS.paper, PLAN_COLORS.footprint, ...ROOM_TINTS].flatMap((background) => [
+    [PLAN_COLORS.text, background],
+    [PLAN_COLORS.textSecondary, background],
+  ]),
+  [PLAN_COLORS.onSelection, PLAN_COLORS.selection],
+  [PLAN_COLORS.onSelection, PLAN_COLORS.wall],
+  [PLAN_COLORS.onSelection, PLAN_COLORS.windowLine],
+];
+
+it.each(PLAN_PAIRS)('gives plan text %s on %s a contrast of at least 4.5', (text, background) => {
+  expect(computeContrast(text, background, PLAN_COLORS.paper)).toBeGreaterThanOrEqual(4.5);
 });
 
 it('keeps overlay text at a contrast of 4.5 over a white camera feed', () => {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useCachedAccount, useSubscriptionPlans } from '@/hooks/queries/accountQueries';
+import { useAccountOutsideScreen, useSubscriptionPlans } from '@/hooks/queries/accountQueries';
 import { useStores } from '@/hooks/useAppContext';
 import type { PlanLimit } from '@/stores/upgradePromptStore';
 
@@ -27,7 +27,7 @@ function OpenUpgradeSheet({ limit, onClose }: { limit: PlanLimit; onClose: () =>
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plans = useSubscriptionPlans().data;
-  const planId = useCachedAccount()?.plan.id;
+  const planId = useAccountOutsideScreen()?.plan.id;
   const canUpgrade = planId !== 'business';
 
   function openPlans() {

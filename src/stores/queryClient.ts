@@ -33,7 +33,8 @@ interface QueryCacheDependencies {
 
 /** Loads the saved queries. Call it before the first screen renders. */
 export async function restoreQueryCache({ queryClient, keyValueStore }: QueryCacheDependencies) {
-  const stored = await keyValueStore.getItem(STORAGE_KEY);
+  // Android cannot read a value above 2 MB, and a lost cache must not keep the app from opening.
+  const stored = await keyValueStore.getItem(STORAGE_KEY).catch(() => null);
   if (stored) hydrate(queryClient, JSON.parse(stored) as DehydratedState);
 }
 

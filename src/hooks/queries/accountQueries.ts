@@ -14,7 +14,7 @@ export function useAccount() {
 }
 
 /** For components outside a screen, which have no focus to follow. It fetches once, on mount. */
-export function useCachedAccount() {
+export function useAccountOutsideScreen() {
   const { api } = useServices();
   return useQuery({
     queryKey: useAccountQueryKey('summary'),

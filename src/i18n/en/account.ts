@@ -147,7 +147,7 @@ export const account = {
   },
   apiKeys: {
     title: 'API keys',
-    description: 'Create models and links from your own system',
+    description: 'Connect your shop’s own system',
     intro: 'A key lets your shop’s system upload models and manage links. It can do nothing else.',
     offline: 'You’re offline. Connect to create or revoke keys.',
     loadFailed: 'Your keys didn’t load',

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup } from '@/components/Chip';
+import { Chip, ChipRow } from '@/components/Chip';
 import { FormField, type FormFieldProps } from '@/components/FormField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
@@ -65,7 +65,7 @@ export function ViewLimitField<Values extends FieldValues, Output>({
         inputMode="numeric"
         selectTextOnFocus
       />
-      <ChipGroup>
+      <ChipRow>
         {VIEW_LIMIT_PRESETS.filter((value) => value >= min).map((value) => (
           <Chip
             key={value}
@@ -78,7 +78,7 @@ export function ViewLimitField<Values extends FieldValues, Output>({
             }}
           />
         ))}
-      </ChipGroup>
+      </ChipRow>
     </View>
   );
 }

@@ -11,7 +11,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
-import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { TabScreen, TabScrollView } from '@/components/TabScreen';
 import { useLinks } from '@/hooks/queries/linkQueries';
 import { useIsSignedIn } from '@/hooks/queries/useAccountQuery';
@@ -20,8 +19,7 @@ import { useTheme } from '@/theme/useTheme';
 
 import { AccountRequired } from './AccountRequired';
 import { LinkList } from './list/LinkList';
-
-const SKELETON_HEIGHTS = [40, 114, 114, 114, 114];
+import { LinkListSkeleton } from './list/LinkListSkeleton';
 
 export function LinksScreen() {
   const { t } = useTranslation();
@@ -117,7 +115,7 @@ function AccountLinks() {
         {!isEmpty && error && (
           <ErrorState title={t('links.list.loadFailed')} error={error} onRetry={refreshLinks} />
         )}
-        {!isEmpty && !error && <SkeletonGroup heights={SKELETON_HEIGHTS} />}
+        {!isEmpty && !error && <LinkListSkeleton />}
       </TabScrollView>
     </TabScreen>
   );

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { useStores } from '@/hooks/useAppContext';
+import { useModelSyncStatus } from '@/hooks/useModelSyncStatus';
 import { spacing } from '@/theme/tokens';
 
 import type { UploadProgress } from './useModelUploads';
@@ -16,7 +19,12 @@ export function UploadStatus({
   onCancel: () => void;
 }) {
   const { t } = useTranslation();
-  const { name, position, total, fraction } = progress;
+  const { modelId, position, total } = progress;
+  const name = useStore(useStores().models, ({ records }) => records.get(modelId)?.name ?? '');
+  // Sync may have started this upload earlier, so the fraction comes from its status.
+  const status = useModelSyncStatus(modelId);
+  const fraction =
+    status.state === 'uploading' ? status.progress : Number(status.state === 'synced');
   const label =
     total > 1
       ? t('links.create.uploadingMany', { name, position, total })

@@ -5,15 +5,14 @@ import { useStores } from '@/hooks/useAppContext';
 import { ApiError } from '@/services/api/apiError';
 
 export interface UploadProgress {
-  name: string;
+  modelId: string;
   position: number;
   total: number;
-  fraction: number;
 }
 
 /** Uploads those of the given models that the server does not have yet, one after another. */
 export function useModelUploads() {
-  const { models, sync, upgradePrompt } = useStores();
+  const { sync, upgradePrompt } = useStores();
   const [progress, setProgress] = useState<UploadProgress | null>(null);
   const controllerRef = useRef<AbortController>(null);
 
@@ -23,15 +22,12 @@ export function useModelUploads() {
     async mutationFn(modelIds: string[]) {
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;
+      setProgress(null);
       const pendingIds = modelIds.filter((id) => sync.getState().pendingModels.has(id));
 
-      for (const [index, id] of pendingIds.entries()) {
-        const name = models.getState().records.get(id)?.name ?? '';
-        const onProgress = (fraction: number) => {
-          setProgress({ name, position: index + 1, total: pendingIds.length, fraction });
-        };
-        onProgress(0);
-        await sync.getState().uploadModel(id, { signal, onProgress });
+      for (const [index, modelId] of pendingIds.entries()) {
+        setProgress({ modelId, position: index + 1, total: pendingIds.length });
+        await sync.getState().uploadModel(modelId, { signal });
         if (signal.aborted) throw new ApiError('cancelled', 'The uploads were cancelled');
       }
     },

@@ -6,6 +6,7 @@ import { openTab, pressControl, setScenario } from '../../browser/openApp';
 import type { Scene } from '../scene';
 
 const RUG = 'Place Rug, 160 × 230 cm';
+const NEAR_FLOOR_POINT = { x: -0.4, y: ROOM.floorY, z: -1 };
 
 async function addItem(page: Page, name: string): Promise<void> {
   await pressControl(page, 'Add item');
@@ -65,8 +66,8 @@ export const scenes: Scene[] = [
       await pressControl(page, /^Garden flat/);
       await pressControl(page, 'View in 3D/AR');
       await pressControl(page, 'View in AR');
-      await placeItemAt(page, { x: -0.45, y: ROOM.floorY, z: -1.25 });
-      await aimAt(page, { x: -0.45, y: ROOM.floorY, z: -1.15 });
+      await aimAt(page, NEAR_FLOOR_POINT);
+      await placeItemAt(page, NEAR_FLOOR_POINT);
       await pressControl(page, 'Show dimensions');
       await capture('tabletop');
       await pressControl(page, 'Hide dimensions');

@@ -24,7 +24,7 @@ export const ar = {
     adjust: {
       floor: 'Drag to move. Twist to turn.',
       horizontal: 'Drag to move. Twist to turn.',
-      wall: 'Drag to move it along the wall',
+      wall: 'Drag to move it',
     },
   },
   trueSize: 'True size · {{size}}',

@@ -43,7 +43,7 @@ export function CoachingBanner({ coaching }: { coaching: Coaching }) {
   return (
     <View role="status" style={[styles.banner, isWarning && styles.warning]}>
       <View>
-        <Icon icon={icon} color={isWarning ? 'background' : 'textPrimary'} size={18} />
+        <Icon icon={icon} color={isWarning ? 'background' : 'textPrimary'} size={16} />
       </View>
       <Text
         variant="bodyStrong"
@@ -63,8 +63,8 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
+    gap: 6,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.sheet,
     backgroundColor: colors.overlay,

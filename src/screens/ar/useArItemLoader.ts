@@ -5,6 +5,7 @@ import type { ArItem } from '@/domain/ar/arItem';
 import type { ArSource } from '@/domain/ar/arSource';
 import type { ModelFormat } from '@/domain/modelFile/modelFormat';
 import { useServices, useStores } from '@/hooks/useAppContext';
+import type { EngineJobOptions } from '@/services/modelEngine';
 
 import { loadArItem } from './loadArItem';
 
@@ -36,31 +37,36 @@ export function useArItemLoader(
   const [request, setRequest] = useState<{ source: ArSource } | null>({ source: initialSource });
   const [state, setState] = useState<LoadState>(LOADING);
 
-  const runLoad = useEffectEvent(async (source: ArSource, signal: AbortSignal) => {
-    function onProgress(fraction: number): void {
-      if (!signal.aborted) setState({ status: 'loading', fraction });
-    }
-
-    try {
-      const item = await loadArItem(source, {
-        services,
-        stores,
-        format,
-        jobOptions: { signal, onProgress },
-        getModeName: (mode) => t(`view.modes.${mode}`),
-      });
-      if (signal.aborted) return;
-      setState({ status: 'idle' });
-      onLoad(item);
-    } catch (error) {
-      if (!signal.aborted) setState({ status: 'failed', error });
-    }
-  });
+  const startLoad = useEffectEvent((source: ArSource, jobOptions: EngineJobOptions) =>
+    loadArItem(source, {
+      services,
+      stores,
+      format,
+      jobOptions,
+      getModeName: (mode) => t(`view.modes.${mode}`),
+    }),
+  );
+  const reportLoad = useEffectEvent(onLoad);
 
   useEffect(() => {
     if (!request) return;
     const abortController = new AbortController();
-    void runLoad(request.source, abortController.signal);
+    const { signal } = abortController;
+
+    function onProgress(fraction: number): void {
+      if (!signal.aborted) setState({ status: 'loading', fraction });
+    }
+
+    startLoad(request.source, { signal, onProgress }).then(
+      (item) => {
+        if (signal.aborted) return;
+        setState({ status: 'idle' });
+        reportLoad(item);
+      },
+      (error: unknown) => {
+        if (!signal.aborted) setState({ status: 'failed', error });
+      },
+    );
     return () => {
       abortController.abort();
     };

@@ -26,7 +26,8 @@ interface ItemPreviewProps {
   onCrop: () => void;
 }
 
-const STAGE_HEIGHT = 208;
+const MIN_STAGE_HEIGHT = 184;
+const STAGE_HEIGHT_RATIO = 0.245;
 const SIDE_MARGIN = 64;
 const LINE_THICKNESS = 20;
 const MIN_LINE_LENGTH = 88;
@@ -38,9 +39,11 @@ export function ItemPreview({ mode, size, photo, isLoading, onCrop }: ItemPrevie
   const styles = useStyles();
   const { colors } = useTheme();
   const unit = useLengthUnit();
+  const windowSize = useWindowDimensions();
+  const stageHeight = Math.max(MIN_STAGE_HEIGHT, windowSize.height * STAGE_HEIGHT_RATIO);
   const frame = fitFrame(size.widthCm / size.heightCm, {
-    width: useWindowDimensions().width - 2 * (spacing.page + SIDE_MARGIN),
-    height: STAGE_HEIGHT - 2 * spacing.md - LINE_THICKNESS - spacing.xs,
+    width: windowSize.width - 2 * (spacing.page + SIDE_MARGIN),
+    height: stageHeight - 2 * spacing.md - LINE_THICKNESS - spacing.xs,
   });
   const shortSide = Math.min(frame.width, frame.height);
   const shape = { borderRadius: mode === 'clock' ? radius.pill : 2 };
@@ -50,7 +53,7 @@ export function ItemPreview({ mode, size, photo, isLoading, onCrop }: ItemPrevie
   });
 
   return (
-    <View style={styles.stage}>
+    <View style={[styles.stage, { minHeight: stageHeight }]}>
       {/* The backdrop is light in both themes. */}
       <ColorSchemeContext value="light">
         <View accessible role="img" aria-label={label} style={styles.item}>
@@ -114,7 +117,6 @@ export function ItemPreview({ mode, size, photo, isLoading, onCrop }: ItemPrevie
 
 const useStyles = createThemedStyles((colors) => ({
   stage: {
-    minHeight: STAGE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

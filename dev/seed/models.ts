@@ -8,7 +8,8 @@ import { getOwnerDirectory } from '@/stores/records/owner';
 import { getCursorPath } from '@/stores/sync/pullChanges';
 
 import { createPlacement, createRoomPlan } from '../factories/roomPlan';
-import { TEST_PASSWORD, type Seed } from './seed';
+import { TEST_PASSWORD } from '../memory-server/state';
+import type { Seed } from './seed';
 
 const SEED_CATEGORIES: { name: string; color: CategoryColor; sampleIds: string[] }[] = [
   { name: 'Bedroom', color: 'sky', sampleIds: ['rowan-bed'] },

@@ -5,7 +5,8 @@ import { createStores, type Stores } from '@/stores/createStores';
 import { createGlb } from '../factories/glb';
 import type { MemoryServer } from '../memory-server/memoryServer';
 import { createScenarioStore } from '../scenario';
-import { TEST_PASSWORD, type SeedAccount } from '../seed/seed';
+import { TEST_PASSWORD } from '../memory-server/state';
+import type { SeedAccount } from '../seed/seed';
 import { createTestServices } from './createTestServices';
 
 type TestAccount = Exclude<SeedAccount, 'none'>;

@@ -114,7 +114,6 @@ export const scenes: Scene[] = [
       await capture('edit');
       await page.getByLabel('Width', { exact: true }).fill('5');
       await page.getByLabel('Depth', { exact: true }).focus();
-      await page.getByLabel('Scale', { exact: true }).scrollIntoViewIfNeeded();
       await capture('edit-error');
       await pressControl(page, 'File unit');
       await capture('unit');

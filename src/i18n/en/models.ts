@@ -139,8 +139,8 @@ export const models = {
   unit: {
     title: 'Which size is right?',
     undeclared: 'This file does not say which unit it was made in.',
-    tooLarge: 'Read in meters, this model is over 20 m across. It may use another unit.',
-    tooSmall: 'Read in meters, this model is under 1 cm across. Check that this is right.',
+    tooLarge: 'Read in meters, this model is over 20\u00a0m across. It may use another unit.',
+    tooSmall: 'Read in meters, this model is under 1\u00a0cm across. Check that this is right.',
     change: 'Pick the unit that the file was made in. The scale returns to 100%.',
     suggested: 'Suggested',
     current: 'Current',
@@ -205,7 +205,7 @@ export const models = {
     discard: 'Discard changes',
     keepEditing: 'Keep editing',
     largeTitle: 'Is it really this large?',
-    largeMessage: 'At {{size}}, this model is over 20 m across.',
+    largeMessage: 'At {{size}}, this model is over 20\u00a0m across.',
     largeConfirm: 'Save this size',
   },
   delete: {

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +12,11 @@ import { IconButton } from '@/components/IconButton';
 import { ModelGridSkeleton } from '@/components/ModelGrid';
 import { TabScreen, TabScrollView } from '@/components/TabScreen';
 import { useStores } from '@/hooks/useAppContext';
+import { useLengthUnit } from '@/hooks/useLengthUnit';
 import { useToast } from '@/hooks/useToast';
 import { useTheme } from '@/theme/useTheme';
 
+import { AddBoxSheet } from '../room-plans/fit/AddBoxSheet';
 import { LibraryEmptyState } from './list/LibraryEmptyState';
 import { LibraryGrid } from './list/LibraryGrid';
 import { LibraryNotices } from './list/LibraryNotices';
@@ -22,7 +26,22 @@ export function ModelsScreen() {
   const { t } = useTranslation();
   const { scanAction, importAction } = useAddModelActions();
   const hasModels = useStore(useStores().models, ({ records }) => records.size > 0);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const navigation = useNavigation();
+  const unit = useLengthUnit();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'box' | null>(null);
+
+  const boxAction = {
+    label: t('fit.box.add'),
+    description: t('fit.box.hint'),
+    icon: PackagePlus,
+    onPress: () => {
+      setOpenSheet('box');
+    },
+  };
+
+  function closeSheet() {
+    setOpenSheet(null);
+  }
 
   return (
     <TabScreen
@@ -33,20 +52,27 @@ export function ModelsScreen() {
           label={t('models.add')}
           variant={hasModels ? 'accent' : 'raised'}
           onPress={() => {
-            setIsMenuOpen(true);
+            setOpenSheet('menu');
           }}
         />
       }
     >
       <LibraryContent hasModels={hasModels} />
       <ActionSheet
-        isVisible={isMenuOpen}
+        isVisible={openSheet === 'menu'}
         title={t('models.add')}
-        actions={[scanAction, importAction]}
-        onClose={() => {
-          setIsMenuOpen(false);
-        }}
+        actions={[scanAction, importAction, boxAction]}
+        onClose={closeSheet}
       />
+      {openSheet === 'box' && (
+        <AddBoxSheet
+          unit={unit}
+          onAdded={(model) => {
+            navigation.navigate('ModelDetail', { modelId: model.id });
+          }}
+          onClose={closeSheet}
+        />
+      )}
     </TabScreen>
   );
 }

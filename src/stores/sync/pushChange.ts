@@ -1,5 +1,4 @@
 import { hasErrorCode } from '@/domain/errors';
-import type { Model } from '@/domain/model/model';
 import type { RecordKind } from '@/services/api/libraryApi';
 
 import { getOriginalPath } from '../library/modelPaths';

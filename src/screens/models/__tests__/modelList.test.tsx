@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ModelCard } from '@/components/ModelCard';
+import { fit } from '@/i18n/en/fit';
 
 import { createModel } from '../../../../dev/factories/model';
 import {
@@ -52,6 +53,16 @@ it('says why a model over the plan limit stays on the phone', async () => {
   await openModels({ account: 'free' });
 
   expect(await screen.findByText(/^1 model stays on this phone/)).toBeOnTheScreen();
+});
+
+it('opens a box that is added from the menu', async () => {
+  await openModels();
+
+  await pressControl('Add model');
+  await pressControl('Add a box');
+  await pressControl(fit.box.submit);
+
+  expect(await screen.findByLabelText('3D preview of Box')).toHaveTextContent(/120 cm/);
 });
 
 it('reports a corrupt record', async () => {

@@ -1,14 +1,14 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipGroup } from '@/components/Chip';
+import { FormField } from '@/components/FormField';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
-import { TextField } from '@/components/TextField';
 import { getSizeInUnit, MAX_MODEL_NAME_LENGTH, MAX_MODEL_NOTES_LENGTH } from '@/domain/model/model';
 import type { ModelUnit } from '@/domain/modelFile/modelUnit';
 import { CATEGORY_COLOR_VALUES } from '@/theme/categoryColors';
@@ -21,30 +21,27 @@ import type { ModelForm } from './useModelForm';
 
 export function ModelEditFields({ form }: { form: ModelForm }) {
   const { t } = useTranslation();
-  const name = useController({ control: form.control, name: 'name' });
-  const notes = useController({ control: form.control, name: 'notes' });
+  const { control } = form;
+  const notes = useWatch({ control, name: 'notes' });
 
   return (
     <>
-      <TextField
+      <FormField
+        control={control}
+        name="name"
         label={t('models.edit.name')}
-        ref={name.field.ref}
-        value={name.field.value}
-        onChangeText={name.field.onChange}
-        onBlur={name.field.onBlur}
-        error={name.fieldState.error && t('models.edit.nameRequired')}
         maxLength={MAX_MODEL_NAME_LENGTH}
         returnKeyType="done"
       />
       <CategoryField form={form} />
       <SizeFields form={form} />
       <FileUnitField form={form} />
-      <TextField
+      <FormField
+        control={control}
+        name="notes"
         label={t('models.edit.notes')}
-        value={notes.field.value}
-        onChangeText={notes.field.onChange}
         hint={t('models.edit.notesCount', {
-          length: notes.field.value.length,
+          length: notes.length,
           maxLength: MAX_MODEL_NOTES_LENGTH,
         })}
         maxLength={MAX_MODEL_NOTES_LENGTH}

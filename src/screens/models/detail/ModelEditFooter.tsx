@@ -57,23 +57,18 @@ export function ModelEditFooter({ model, form, onFinish }: ModelEditFooterProps)
     }
   }
 
-  const submit = form.handleSubmit(
-    async (values) => {
-      if (form.scaleError) {
-        toast.showInfo(t('models.edit.checkSize'));
-        return;
-      }
-      const edits = form.getEdits(values);
-      const largestSideCm = getLargestSideCm(form.trueSizeCm);
-      const isResized = largestSideCm !== getLargestSideCm(getTrueSizeCm(model));
-      if (isResized && largestSideCm > MAX_PLAUSIBLE_SIDE_CM) ask({ kind: 'largeSize', edits });
-      else if (form.isDirty) await save(edits);
-      else onFinish();
-    },
-    () => {
-      form.setFocus('name');
-    },
-  );
+  const submit = form.handleSubmit(async (values) => {
+    if (form.scaleError) {
+      toast.showInfo(t('models.edit.checkSize'));
+      return;
+    }
+    const edits = form.getEdits(values);
+    const largestSideCm = getLargestSideCm(form.trueSizeCm);
+    const isResized = largestSideCm !== getLargestSideCm(getTrueSizeCm(model));
+    if (isResized && largestSideCm > MAX_PLAUSIBLE_SIDE_CM) ask({ kind: 'largeSize', edits });
+    else if (form.isDirty) await save(edits);
+    else onFinish();
+  });
 
   return (
     <View style={styles.buttons}>

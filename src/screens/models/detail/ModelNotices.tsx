@@ -8,6 +8,7 @@ import type { Model } from '@/domain/model/model';
 import { useStores } from '@/hooks/useAppContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useModelSyncStatus } from '@/hooks/useModelSyncStatus';
+import { createAccountQueryKey } from '@/stores/queryClient';
 
 const SHARE_STATE_POLL_INTERVAL_MS = 5_000;
 
@@ -60,7 +61,7 @@ function ShareFailureNotice({ model }: { model: Model }) {
   const { t } = useTranslation();
   const { libraryApi } = useStores();
   const { data: shareState } = useQuery({
-    queryKey: ['modelShareState', model.id, model.fileId],
+    queryKey: createAccountQueryKey(model.ownerId, 'shareState', model.id, model.fileId),
     queryFn: ({ signal }) => libraryApi.fetchShareState(model.id, signal),
     refetchInterval: ({ state }) => state.data === 'preparing' && SHARE_STATE_POLL_INTERVAL_MS,
   });

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import {
@@ -24,11 +25,15 @@ type FormValues = z.infer<typeof formSchema>;
 export type ModelForm = ReturnType<typeof useModelForm>;
 
 export function useModelForm(model: Model) {
+  const { t } = useTranslation();
   const lengthUnit = useLengthUnit();
   const { name, categoryId, notes, fileUnit: savedFileUnit } = model;
   const savedValues = { name, categoryId, notes, fileUnit: savedFileUnit, scaleInput: null };
   const form = useForm<FormValues>({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(formSchema, {
+      // `maxLength` limits both text fields, so a blank name is the only possible issue.
+      error: () => t('models.edit.nameRequired'),
+    }),
     mode: 'onTouched',
     // A change from another phone updates the fields that the user has not edited.
     values: savedValues,

@@ -1,4 +1,5 @@
-import { TEST_PASSWORD, type Seed } from './seed';
+import { TEST_PASSWORD } from '../memory-server/state';
+import type { Seed } from './seed';
 
 /** For the Business login. */
 export const seedApiKeys: Seed = async ({ services }) => {

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 import { createStores, type Stores } from '@/stores/createStores';
 
 import type { MemoryServer } from '../memory-server/memoryServer';
+import { TEST_PASSWORD } from '../memory-server/state';
 import type { ScenarioStore } from '../scenario';
 
 export interface SeedContext {
@@ -17,8 +18,6 @@ export type Seed = (context: SeedContext) => Promise<void>;
 
 /** `none` is a fresh install, at onboarding. The others skip it as a guest or a test login. */
 export type SeedAccount = 'none' | 'guest' | 'free' | 'pro' | 'business';
-
-export const TEST_PASSWORD = 'roomwright-dev';
 
 export async function runSeeds(
   context: Omit<SeedContext, 'stores'>,

@@ -5,33 +5,16 @@ import { parseArgs } from 'node:util';
 import { CodedError } from '@/domain/errors';
 
 import { startEngine, type RunningEngine } from '../engine/startEngine';
+import { runScript } from '../support/project';
+import { exportRoomPlan } from './exportRoomPlan';
 import { inspectModelFile } from './inspectModelFile';
+import { describeRoomPlan, readRoomPlanFile } from './inspectRoomPlan';
 
-const USAGE = 'Usage: npm run inspect -- <file>...';
+const USAGE = 'Usage: npm run inspect -- <file>... [--export <directory>]';
 
-/** Prints one JSON line for each file. A rejected file is a result, so the exit code stays 0. */
-async function inspectFiles(): Promise<void> {
-  const { positionals: files } = parseArgs({ allowPositionals: true });
-  if (files.length === 0) throw new Error(USAGE);
-
-  // Chromium starts only when a file needs it.
-  const engine: { started?: Promise<RunningEngine> } = {};
-
-  async function inspectFile(filePath: string): Promise<object> {
-    engine.started ??= startEngine();
-    return inspectModelFile(await engine.started, filePath);
-  }
-
-  try {
-    for (const file of files) {
-      // npm runs a script from the project root, and sets INIT_CWD to the caller's directory.
-      const filePath = path.resolve(env.INIT_CWD ?? '.', file);
-      const result = await inspectFile(filePath).catch(describeRejection);
-      console.log(JSON.stringify({ file, ...result }));
-    }
-  } finally {
-    await (await engine.started)?.close();
-  }
+/** npm runs a script from the project root, and sets INIT_CWD to the caller's directory. */
+function resolveArgumentPath(argument: string): string {
+  return path.resolve(env.INIT_CWD ?? '.', argument);
 }
 
 function describeRejection(error: unknown): object {
@@ -40,7 +23,38 @@ function describeRejection(error: unknown): object {
   return { errorCode: String(error.code) };
 }
 
-inspectFiles().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
+// Prints one JSON line for each file. A rejected file is a result, so the exit code stays 0.
+runScript(async () => {
+  const { positionals: files, values } = parseArgs({
+    allowPositionals: true,
+    options: { export: { type: 'string' } },
+  });
+  if (files.length === 0) throw new Error(USAGE);
+
+  // Chromium starts only when a file needs it.
+  const engine: { started?: Promise<RunningEngine> } = {};
+  const getEngine = () => (engine.started ??= startEngine());
+
+  async function inspectFile(filePath: string): Promise<object> {
+    const { name, ext } = path.parse(filePath);
+    if (ext.toLowerCase() !== '.json') return inspectModelFile(await getEngine(), filePath);
+
+    const layout = await readRoomPlanFile(filePath);
+    if (values.export !== undefined) {
+      await exportRoomPlan(await getEngine(), layout, {
+        name,
+        outputDirectory: resolveArgumentPath(values.export),
+      });
+    }
+    return describeRoomPlan(layout);
+  }
+
+  try {
+    for (const file of files) {
+      const result = await inspectFile(resolveArgumentPath(file)).catch(describeRejection);
+      console.log(JSON.stringify({ file, ...result }));
+    }
+  } finally {
+    await (await engine.started)?.close();
+  }
 });

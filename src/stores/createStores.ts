@@ -60,6 +60,12 @@ export function createStores(services: Services) {
         startQueryCache(serverState),
         library.start(),
         purchase.getState().start(),
+        // Models that the old plan's limit kept local can upload now.
+        purchase.subscribe(({ status }, previous) => {
+          const isPlanGranted = status.kind === 'succeeded' || status.kind === 'restored';
+          if (isPlanGranted && status !== previous.status)
+            void library.stores.sync.getState().syncNow();
+        }),
       ];
       return () => {
         for (const stop of stopFunctions) stop();

@@ -21,16 +21,17 @@ const TEXT_SCALE_DENOMINATOR = 50;
 /** A DXF text's height is that of its capitals. */
 const CAPITAL_HEIGHT_EM = 0.68;
 const DASHED_LINE_TYPE = 'DASHED';
+const GRAY_COLOR_INDEX = 8;
 
 /** `WALLS` holds each measured wall face as one line. `WALL_OUTLINES` adds a nominal thickness. */
 const LAYER_COLORS = {
   WALLS: Colors.White,
-  WALL_OUTLINES: 8,
-  VIRTUAL_WALLS: 8,
+  WALL_OUTLINES: GRAY_COLOR_INDEX,
+  VIRTUAL_WALLS: GRAY_COLOR_INDEX,
   OPENINGS: Colors.Cyan,
   FURNITURE: Colors.Green,
   DIMENSIONS: Colors.Red,
-  ROOMS: Colors.Blue,
+  ROOMS: Colors.Magenta,
 };
 type LayerName = keyof typeof LAYER_COLORS;
 

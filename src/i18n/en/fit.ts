@@ -22,7 +22,7 @@ export const fit = {
     changeRoom: 'Change',
     pickRoom: 'Choose a room',
     noRoomsTitle: 'First, add your room',
-    noRoomsMessage: 'Scan it, or type its size. It takes about a minute.',
+    noRoomsMessage: 'Scan it or type its size, and get a yes or a no.',
     typeRoom: 'Type its size',
     missingTitle: 'This model is gone',
     missingMessage: 'It was deleted from your library.',
@@ -32,13 +32,15 @@ export const fit = {
     openPlan: 'Open the plan',
     verdicts: {
       fits: 'It fits',
-      notThroughDoor: 'It fits the room, but not the door',
+      notThroughDoor: 'It won’t get in',
       crowded: 'It fits if you move things',
       tooLarge: 'It doesn’t fit',
       tooTall: 'It’s too tall',
     },
     spare: '{{width}} to spare beside it, {{depth}} front to back, and {{height}} above.',
     excess: {
+      notThroughDoor:
+        'There is space for it, but it is {{length}} too large for a door on the way.',
       crowded: 'It is {{length}} too large for the space between your furniture.',
       tooLarge: 'Standing square to a wall and clear of the doors, it is {{length}} too large.',
       tooTall: 'It is {{length}} taller than this room.',

@@ -6,6 +6,7 @@ import {
   createOpening,
   createPlacement,
   createRectangleWalls,
+  createWall,
 } from '../../../../dev/factories/roomPlan';
 import { MAX_COORDINATE_CM } from '../../roomPlan/roomPlan';
 import { formatScale, listPageLayouts } from '../pageLayout';
@@ -89,6 +90,19 @@ describe('buildPlanCsv', () => {
       'Area (m²)': '20.00',
       'Perimeter (cm)': '1800',
     });
+  });
+
+  it('numbers rooms that share a name', () => {
+    const walls = [
+      ...createLayout().walls,
+      createWall({ id: 'partition', x1: 0, y1: 300, x2: 400, y2: 300 }),
+    ];
+    const roomLabels = [100, 400].map((y) => ({ id: `label-${y}`, name: 'Bedroom', x: 200, y }));
+
+    expect(readRows({ walls, roomLabels }).map((row) => row.Name)).toEqual([
+      'Bedroom 1',
+      'Bedroom 2',
+    ]);
   });
 
   it('uses inches and square feet for a plan in inches', () => {

@@ -2,9 +2,10 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import type { Clearance } from '@/domain/fit/clearances';
 import { formatLength, type LengthUnit } from '@/domain/length';
-import { createLabel } from '@/domain/roomPlan/drawing/labels';
+import { computeFootprintReach } from '@/domain/roomPlan/footprint';
+import { createLabel, type PlanLabel } from '@/domain/roomPlan/drawing/labels';
 import { createLine } from '@/domain/roomPlan/drawing/shapes';
-import { getMidpoint } from '@/domain/roomPlan/geometry/segment';
+import { getDirection, offsetPoint } from '@/domain/roomPlan/geometry/point';
 import { PLAN_COLORS } from '@/theme/planColors';
 import { fontFamily, radius } from '@/theme/tokens';
 
@@ -13,6 +14,7 @@ import { PlanSvg, Shapes, type PlanWindow } from '../drawing/PlanSvg';
 
 /** A side that is closer than this is against the wall. */
 const MIN_DISTANCE_CM = 1;
+const LABEL_INSET_PT = 5;
 
 interface ClearanceMarksProps {
   clearances: readonly Clearance[];
@@ -36,13 +38,7 @@ export function ClearanceMarks({ clearances, unit, window }: ClearanceMarksProps
         />
       </PlanSvg>
       {gaps.map((gap) => {
-        const text = formatLength(gap.distanceCm, unit);
-        const pose = { ...getMidpoint(gap), rotationDeg: 0 };
-        const label = createLabel(
-          { role: 'dimension', targetId: gap.side, text },
-          pose,
-          viewport.pointsPerCm,
-        );
+        const label = createGapLabel(gap, unit, viewport.pointsPerCm);
         return (
           <View key={gap.side} style={[getBoxStyle(label, viewport), styles.pill]}>
             <Text
@@ -50,13 +46,29 @@ export function ClearanceMarks({ clearances, unit, window }: ClearanceMarksProps
               numberOfLines={1}
               style={[styles.text, { fontSize: label.fontSizePt }]}
             >
-              {text}
+              {label.text}
             </Text>
           </View>
         );
       })}
     </>
   );
+}
+
+/** Sits at the far end of its gap, clear of the item and its handles, or past it when it is short. */
+function createGapLabel(gap: Clearance, unit: LengthUnit, pointsPerCm: number): PlanLabel {
+  const content = {
+    role: 'dimension',
+    targetId: gap.side,
+    text: formatLength(gap.distanceCm, unit),
+  } as const;
+  const label = createLabel(content, { ...gap.end, rotationDeg: 0 }, pointsPerCm);
+  const direction = getDirection(gap.start, gap.end);
+  const insetCm = computeFootprintReach(label, direction) + LABEL_INSET_PT / pointsPerCm;
+  return {
+    ...label,
+    ...offsetPoint(gap.end, direction, gap.distanceCm > 2 * insetCm ? -insetCm : insetCm),
+  };
 }
 
 const styles = StyleSheet.create({

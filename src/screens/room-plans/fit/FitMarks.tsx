@@ -5,11 +5,11 @@ import { isConflictError } from '@/domain/fit/conflicts';
 import { drawFootprint } from '@/domain/roomPlan/drawing/structureLayers';
 import type { Footprint } from '@/domain/roomPlan/footprint';
 import { getWallEnds } from '@/domain/roomPlan/walls';
-import { PLAN_COLORS } from '@/theme/planColors';
 
 import { PlanSvg, Shapes, type PlanWindow } from '../drawing/PlanSvg';
 import { useEditorState } from '../editor/editorContext';
 import { ClearanceMarks } from './ClearanceMarks';
+import { CONFLICT_STYLE } from './conflictStyle';
 import { useEditorConflicts } from './useEditorConflicts';
 
 /** Marks each item that does not fit, and the selected item's distances to the walls. */
@@ -53,10 +53,7 @@ const ConflictMarks = memo(function ConflictMarks(props: {
       <Shapes
         shapes={props.boxes.map(drawFootprint)}
         pointsPerCm={props.window.viewport.pointsPerCm}
-        fill={`${PLAN_COLORS.danger}55`}
-        stroke={PLAN_COLORS.danger}
-        strokeWidthPt={2.5}
-        dashPt={5}
+        {...CONFLICT_STYLE}
       />
     </PlanSvg>
   );

@@ -5,11 +5,13 @@ import {
   drawOpeningSymbol,
   drawRoom,
 } from '@/domain/roomPlan/drawing/structureLayers';
+import { findRoomCenter } from '@/domain/roomPlan/roomLabels';
 import { PLAN_COLORS } from '@/theme/planColors';
 
 import { PlacementPicture } from '../drawing/PlacementPicture';
 import { PlanSvg, Shapes, type PlanWindow } from '../drawing/PlanSvg';
 import { ClearanceMarks } from './ClearanceMarks';
+import { CONFLICT_STYLE } from './conflictStyle';
 import type { FitSubject } from './useFitSubject';
 import type { RoomChoice } from './useRoomChoices';
 
@@ -20,7 +22,7 @@ interface FitOverlayProps {
   result: { fit: RoomFit; route: DoorRoute | null };
 }
 
-/** Shows the checked room, the doors on the way to it, and the suggested position. */
+/** Shows the checked room, the doors on the way to it, and the item: as suggested, or for size. */
 export function FitOverlay({ window, choice, subject, result: { fit, route } }: FitOverlayProps) {
   const { pointsPerCm } = window.viewport;
   const otherRooms = choice.topology.rooms.filter((room) => room !== choice.room);
@@ -62,6 +64,15 @@ export function FitOverlay({ window, choice, subject, result: { fit, route } }: 
             pointsPerCm={pointsPerCm}
             stroke={PLAN_COLORS.selection}
             strokeWidthPt={2}
+          />
+        )}
+        {!suggestion && (
+          <Shapes
+            shapes={[
+              drawFootprint({ ...subject.item, ...findRoomCenter(choice.room), rotationDeg: 0 }),
+            ]}
+            pointsPerCm={pointsPerCm}
+            {...CONFLICT_STYLE}
           />
         )}
       </PlanSvg>

@@ -45,7 +45,7 @@ export function FitResult({ subject, choice, onChangeRoom }: FitResultProps) {
   );
   const doorCheck = useDoorCheck(choice, subject);
   const placing = usePlacing(choice, subject);
-  const isStoppedByDoor = (doorCheck.route?.tightestStep.marginCm ?? 0) < 0;
+  const doorMarginCm = doorCheck.route?.tightestStep.marginCm ?? Infinity;
 
   return (
     <Screen
@@ -66,7 +66,7 @@ export function FitResult({ subject, choice, onChangeRoom }: FitResultProps) {
         )
       }
     >
-      <FitVerdict subject={subject} fit={fit} unit={plan.unit} isStoppedByDoor={isStoppedByDoor} />
+      <FitVerdict subject={subject} fit={fit} unit={plan.unit} doorMarginCm={doorMarginCm} />
       <Card isFlush>
         <PlanThumbnail
           layout={plan}
@@ -105,12 +105,10 @@ function useDoorCheck({ plan, topology, room }: RoomChoice, { item }: FitSubject
   const [entranceId, setEntranceId] = useState<string>();
   const options = useMemo(() => {
     const doorways = item.kind === 'rug' ? [] : listDoorways(plan, topology);
-    return doorways
-      .filter(isEntrance)
-      .map((entrance) => ({
-        entrance,
-        route: findDoorRoute({ doorways, topology }, { entrance, room, box: item }),
-      }));
+    return doorways.filter(isEntrance).map((entrance) => ({
+      entrance,
+      route: findDoorRoute({ doorways, topology }, { entrance, room, box: item }),
+    }));
   }, [plan, topology, room, item]);
 
   const option =
@@ -153,5 +151,5 @@ function usePlacing({ plan }: RoomChoice, { getModel }: FitSubject) {
 }
 
 const styles = StyleSheet.create({
-  drawing: { height: 300 },
+  drawing: { height: 270 },
 });

@@ -13,6 +13,8 @@ import { spacing } from '@/theme/tokens';
 
 import type { FitSubject } from './useFitSubject';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const VERDICT_STYLES = {
   fits: { icon: CircleCheck, color: 'success' },
   notThroughDoor: { icon: TriangleAlert, color: 'warning' },
@@ -25,21 +27,29 @@ interface FitVerdictProps {
   subject: FitSubject;
   fit: RoomFit;
   unit: LengthUnit;
-  isStoppedByDoor: boolean;
+  /** The space left at the tightest door on the way in. */
+  doorMarginCm: number;
 }
 
-export function FitVerdict({ subject, fit, unit, isStoppedByDoor }: FitVerdictProps) {
+export function FitVerdict({ subject, fit, unit, doorMarginCm }: FitVerdictProps) {
   const { t } = useTranslation();
-  const verdict = fit.verdict === 'fits' && isStoppedByDoor ? 'notThroughDoor' : fit.verdict;
+  const isStoppedByDoor = fit.verdict === 'fits' && doorMarginCm < 0;
+  const verdict = isStoppedByDoor ? 'notThroughDoor' : fit.verdict;
   const { icon, color } = VERDICT_STYLES[verdict];
-  const explanation =
-    fit.verdict === 'fits'
-      ? t('fit.check.spare', {
-          width: formatLength(fit.spareCm.widthCm, unit),
-          depth: formatLength(fit.spareCm.depthCm, unit),
-          height: formatLength(fit.spareCm.heightCm, unit),
-        })
-      : t(`fit.check.excess.${fit.verdict}`, { length: formatLength(fit.excessCm, unit) });
+  const format = (lengthCm: number) => formatLength(lengthCm, unit).replace(' ', NO_BREAK_SPACE);
+
+  function explainVerdict(): string {
+    if (fit.verdict !== 'fits')
+      return t(`fit.check.excess.${fit.verdict}`, { length: format(fit.excessCm) });
+    if (isStoppedByDoor)
+      return t('fit.check.excess.notThroughDoor', { length: format(-doorMarginCm) });
+    const { widthCm, depthCm, heightCm } = fit.spareCm;
+    return t('fit.check.spare', {
+      width: format(widthCm),
+      depth: format(depthCm),
+      height: format(heightCm),
+    });
+  }
 
   return (
     <View style={styles.verdict}>
@@ -59,7 +69,7 @@ export function FitVerdict({ subject, fit, unit, isStoppedByDoor }: FitVerdictPr
             {t(`fit.check.verdicts.${verdict}`)}
           </Text>
         </View>
-        <Text color="textSecondary">{explanation}</Text>
+        <Text color="textSecondary">{explainVerdict()}</Text>
       </View>
     </View>
   );

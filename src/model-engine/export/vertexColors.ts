@@ -61,17 +61,28 @@ function paintAtlas(cornerColors: readonly Color[]) {
   for (let triangle = 0; triangle < cornerColors.length / 3; triangle++) {
     const left = 2 * (triangle % columnCount);
     const top = 2 * Math.floor(triangle / columnCount);
+    const colors = cornerColors.slice(3 * triangle, 3 * triangle + 3);
+    const firstCorner = findMiddleCorner(colors);
     // With this fourth texel, which extrapolates the corners, the filter is linear in the triangle.
     const oppositeColor = new Color(0, 0, 0);
-    CORNER_TEXELS.forEach(([x, y], corner) => {
-      const color = cornerColors[3 * triangle + corner] ?? oppositeColor;
+    CORNER_TEXELS.forEach(([x, y], index) => {
+      const corner = (firstCorner + index) % 3;
+      const color = colors[corner] ?? oppositeColor;
       paintTexel(left + x, top + y, color);
       uvs.setXY(3 * triangle + corner, (left + x + 0.5) / side, (top + y + 0.5) / side);
-      oppositeColor.add(color.clone().multiplyScalar(corner === 0 ? -1 : 1));
+      oppositeColor.add(color.clone().multiplyScalar(index === 0 ? -1 : 1));
     });
     paintTexel(left + 1, top + 1, oppositeColor);
   }
   const context = createCanvasContext(side, side);
   context.putImageData(image, 0, 0);
   return { canvas: context.canvas, uvs };
+}
+
+/** Extrapolating from the color nearest to the other two keeps the result within range. */
+function findMiddleCorner(colors: readonly Color[]): number {
+  const distances = colors.map(({ r, g, b }) =>
+    colors.reduce((sum, other) => sum + Math.hypot(other.r - r, other.g - g, other.b - b), 0),
+  );
+  return distances.indexOf(Math.min(...distances));
 }

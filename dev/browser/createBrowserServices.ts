@@ -14,6 +14,7 @@ import { createScenarioFetch } from '../fakes/network';
 import type { MemoryServer } from '../memory-server/memoryServer';
 import type { ScenarioStore } from '../scenario';
 import { createSimulatedAr } from '../simulated-ar/createSimulatedAr';
+import { createSimulatedScanners } from '../simulated-scan/createSimulatedScanners';
 import { createBrowserCamera } from './camera';
 import { createBrowserDocumentPicker } from './documentPicker';
 import { createBrowserFileStorage } from './fileStorage';
@@ -33,10 +34,13 @@ export async function createBrowserServices({ scenario, server, apiUrl }: Browse
   const commonFakes = createCommonFakes(scenario);
   const fileStorage = await createBrowserFileStorage({ scenario });
   const keyValueStore = createDeviceKeyValueStore();
+  const modelEngine = createDeviceModelEngine({ fileStorage });
+  const sampleFiles = createDeviceSampleFiles({ fileStorage });
   const fetch = createScenarioFetch(scenario, apiUrl ? window.fetch.bind(window) : server.fetch);
 
   return {
     ...commonFakes,
+    ...createSimulatedScanners({ scenario, fileStorage, modelEngine, sampleFiles }),
     api: createApiClient({ apiUrl: apiUrl ?? server.url, fetch, secureStore: keyValueStore }),
     ar: createSimulatedAr({ scenario, fileStorage }),
     billing: createFakeBilling({
@@ -52,10 +56,10 @@ export async function createBrowserServices({ scenario, server, apiUrl }: Browse
       : createFakeFileTransfer({ fileStorage, fetch }),
     imageEditor: createDeviceImageEditor({ fileStorage, idGenerator: commonFakes.idGenerator }),
     keyValueStore,
-    modelEngine: createDeviceModelEngine({ fileStorage }),
+    modelEngine,
     photoPicker: createBrowserPhotoPicker({ scenario }),
     printer: createBrowserPrinter(),
-    sampleFiles: createDeviceSampleFiles({ fileStorage }),
+    sampleFiles,
     sharing: createBrowserSharing(),
   } satisfies Services;
 }

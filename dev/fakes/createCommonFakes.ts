@@ -4,6 +4,7 @@ import { createFakeAppLifecycle } from './appLifecycle';
 import { createFakeCameraPermission } from './cameraPermission';
 import { createFakeHaptics } from './haptics';
 import { createFakeIdGenerator } from './idGenerator';
+import { createFakeKeepAwake } from './keepAwake';
 import { createFakeLinking } from './linking';
 import { createFakeMediaLibrary } from './mediaLibrary';
 import { createFakeNetwork } from './network';
@@ -16,6 +17,7 @@ export function createCommonFakes(scenario: ScenarioStore) {
     cameraPermission: createFakeCameraPermission({ scenario }),
     haptics: createFakeHaptics(),
     idGenerator: createFakeIdGenerator(),
+    keepAwake: createFakeKeepAwake(),
     linking: createFakeLinking(),
     mediaLibrary: createFakeMediaLibrary({ scenario }),
     network: createFakeNetwork({ scenario }),

@@ -13,8 +13,10 @@ import { createFakeImageEditor } from '../fakes/imageEditor';
 import { createFakeKeyValueStore } from '../fakes/keyValueStore';
 import { createFakeModelEngine } from '../fakes/modelEngine';
 import { createScenarioFetch } from '../fakes/network';
+import { createFakeObjectCapture } from '../fakes/objectCapture';
 import { createFakePhotoPicker } from '../fakes/photoPicker';
 import { createFakePrinter } from '../fakes/printer';
+import { createFakeRoomCapture } from '../fakes/roomCapture';
 import { createFakeSampleFiles } from '../fakes/sampleFiles';
 import { createFakeSharing } from '../fakes/sharing';
 import type { MemoryServer } from '../memory-server/memoryServer';
@@ -47,10 +49,12 @@ export function createTestServices({
     imageEditor: createFakeImageEditor({ fileStorage }),
     keyValueStore: createFakeKeyValueStore(),
     modelEngine: createFakeModelEngine({ fileStorage }),
+    objectCapture: createFakeObjectCapture({ scenario, fileStorage }),
     photoPicker: createFakePhotoPicker({ scenario, fileStorage }),
     printer: createFakePrinter(({ html }) =>
       fileStorage.addExternalFile('print.pdf', Buffer.from(html)),
     ),
+    roomCapture: createFakeRoomCapture({ scenario }),
     sampleFiles: createFakeSampleFiles({ fileStorage }),
     sharing: createFakeSharing(),
   } satisfies Services;

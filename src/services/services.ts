@@ -14,13 +14,16 @@ import type { FileTransfer } from './fileTransfer';
 import type { Haptics } from './haptics';
 import type { IdGenerator } from './idGenerator';
 import type { ImageEditor } from './imageEditor';
+import type { KeepAwake } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
 import type { Linking } from './linking';
 import type { MediaLibrary } from './mediaLibrary';
 import type { ModelEngine } from './modelEngine';
 import type { Network } from './network';
+import type { ObjectCapture } from './objectCapture';
 import type { PhotoPicker } from './photoPicker';
 import type { Printer } from './printer';
+import type { RoomCapture } from './roomCapture';
 import type { SampleFiles } from './sampleFiles';
 import type { Sharing } from './sharing';
 
@@ -40,15 +43,18 @@ export interface Services {
   haptics: Haptics;
   idGenerator: IdGenerator;
   imageEditor: ImageEditor;
+  keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   linking: Linking;
   mediaLibrary: MediaLibrary;
   modelEngine: ModelEngine;
   network: Network;
+  objectCapture: ObjectCapture;
   photoPicker: PhotoPicker;
   printer: Printer;
   /** The unit that the phone's region uses, until the user chooses one. */
   regionUnit: LengthUnit;
+  roomCapture: RoomCapture;
   sampleFiles: SampleFiles;
   sharing: Sharing;
 }

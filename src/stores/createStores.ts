@@ -5,6 +5,7 @@ import { createLibraryStores } from './library/createLibraryStores';
 import { createPurchaseStore } from './purchaseStore';
 import { createQueryClient, restoreQueryCache, startQueryCache } from './queryClient';
 import { createOwnerStore } from './records/owner';
+import { createScanSessionStore, type ScanSessionStore } from './scanSessionStore';
 import { createSessionStore } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createToastStore } from './toastStore';
@@ -23,13 +24,18 @@ export function createStores(services: Services) {
   const purchase = createPurchaseStore(serverState);
 
   const viewItems = createViewItemStore({ ...services, ownerStore: owner });
+  const scanSessions: ScanSessionStore = createScanSessionStore({
+    ...services,
+    ownerStore: owner,
+    importFile: (...args) => library.stores.modelImporter.importFile(...args),
+  });
   const library = createLibraryStores({
     services,
     session,
     connectivity,
     upgradePrompt,
     owner,
-    otherDataSources: [viewItems.getState()],
+    otherDataSources: [viewItems.getState(), scanSessions.getState()],
   });
 
   return {
@@ -38,6 +44,7 @@ export function createStores(services: Services) {
     owner,
     purchase,
     queryClient,
+    scanSessions,
     session,
     settings,
     toasts: createToastStore(),
@@ -55,6 +62,7 @@ export function createStores(services: Services) {
 
     /** Starts the background work, and returns the function that stops it. */
     start(): () => void {
+      void scanSessions.getState().recover();
       const stopFunctions = [
         connectivity.getState().start(),
         startQueryCache(serverState),

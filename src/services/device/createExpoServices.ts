@@ -12,6 +12,7 @@ import { createDeviceFileTransfer } from './fileTransfer';
 import { createDeviceHaptics } from './haptics';
 import { createDeviceIdGenerator } from './idGenerator';
 import { createDeviceImageEditor } from './imageEditor';
+import { createDeviceKeepAwake } from './keepAwake';
 import { createDeviceKeyValueStore } from './keyValueStore';
 import { createDeviceLinking } from './linking';
 import { createDeviceMediaLibrary } from './mediaLibrary';
@@ -43,6 +44,7 @@ export function createExpoServices() {
     haptics: createDeviceHaptics(),
     idGenerator,
     imageEditor: createDeviceImageEditor({ fileStorage, idGenerator }),
+    keepAwake: createDeviceKeepAwake(),
     keyValueStore: createDeviceKeyValueStore(),
     linking: createDeviceLinking(),
     mediaLibrary: createDeviceMediaLibrary(),

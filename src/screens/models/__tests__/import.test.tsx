@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { ModelEngineError } from '@/domain/modelFile/modelEngineError';
 
 import { createGlb, createUsdz } from '../../../../dev/factories/glb';
+import { createFakeLinking } from '../../../../dev/fakes/linking';
 import { queuePickedFile } from '../../../../dev/testing/queuePickedFile';
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 
@@ -72,11 +73,22 @@ it('saves nothing when an import in progress is cancelled', async () => {
   expect(screen.queryByText('The import failed')).not.toBeOnTheScreen();
 });
 
-it('imports a file that another app opens, even before onboarding', async () => {
-  const { services } = await renderApp({ account: 'none' });
-  const uri = services.fileStorage.addExternalFile('Oak stool.usdz', createUsdz());
+it('imports a file that another app opens', async () => {
+  const { services } = await renderApp();
+  await openTab('Models');
 
-  await act(async () => services.linking.receiveUrl(uri));
+  services.linking.receiveUrl(services.fileStorage.addExternalFile('Oak stool.usdz', createUsdz()));
+
+  expect(await screen.findByRole('heading', { name: 'Oak stool' })).toBeOnTheScreen();
+});
+
+it('imports a file that launches the app before onboarding', async () => {
+  async function seedLaunchUrl({ services }) {
+    const initialUrl = services.fileStorage.addExternalFile('Oak stool.usdz', createUsdz());
+    services.linking = createFakeLinking({ initialUrl });
+  }
+
+  await renderApp({ account: 'none', seeds: [seedLaunchUrl] });
 
   expect(await screen.findByRole('heading', { name: 'Oak stool' })).toBeOnTheScreen();
 });

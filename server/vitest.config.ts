@@ -7,6 +7,8 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     maxWorkers: 2,
+    // The application has no module-level state, so each worker loads it once for all its files.
+    isolate: false,
     projects: [
       {
         extends: true,

@@ -10,6 +10,8 @@ export function createOpenApiDocument(app: INestApplication): OpenAPIObject {
         'are ISO 8601. An API key can call the Models and Links routes.',
     )
     .setVersion('1.0.0')
+    .addTag('Models', 'Records and their files')
+    .addTag('Links', 'Share links and their views')
     .addBearerAuth({ type: 'http', description: 'The accessToken of a session.' }, 'accessToken')
     .addBearerAuth(
       { type: 'http', bearerFormat: 'rw_…', description: 'A Business API key.' },
@@ -29,6 +31,7 @@ export function createOpenApiDocument(app: INestApplication): OpenAPIObject {
 export function serveApiReference(app: INestApplication): void {
   SwaggerModule.setup('docs', app, () => createOpenApiDocument(app), {
     customSiteTitle: 'Roomwright API',
+    customCss: '.swagger-ui .topbar { display: none }',
     jsonDocumentUrl: 'openapi.json',
     raw: ['json'],
     // By default Swagger UI sends the document's address to an external validator.

@@ -2,11 +2,13 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import {
   createApiKey,
   createLink,
+  createModel,
   createModelBody,
   createUser,
   setPlan,
 } from './support/factories.js';
-import { dumpDatabase } from './support/state.js';
+import { createGlb } from './support/model-files.js';
+import { discardJobs, dumpDatabase } from './support/state.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
 let server: TestServer;
@@ -73,6 +75,21 @@ it('refuses a USDZ from a key', async () => {
   const { body } = await apiKey.http.post('/models').send(createModelBody({ format: 'usdz' }));
 
   expect(body.code).toBe('unsupported_format');
+});
+
+it('reports a GLB that needs a conversion as failed, since no app will convert it', async () => {
+  await discardJobs(server);
+  const { apiKey } = await createBusinessWithKey();
+  const model = await createModel(apiKey, {
+    file: createGlb({ requiredExtension: 'KHR_meshopt_compression' }),
+  });
+
+  await server.runJobs();
+
+  expect((await apiKey.http.get(`/models/${model.id}`)).body).toMatchObject({
+    shareState: 'failed',
+    shareFailureCode: 'unsupported_extension',
+  });
 });
 
 it('refuses a revoked key', async () => {

@@ -143,6 +143,12 @@ describe('upload', () => {
     });
   });
 
+  it('asks for a conversion of a GLB with KTX2 textures', async () => {
+    const file = createGlb({ requiredExtension: 'KHR_texture_basisu' });
+
+    expect((await createModel(user, { file })).needsGlb).toBe(true);
+  });
+
   it('serves a thumbnail with the type of its bytes', async () => {
     const model = await createModel(user);
 

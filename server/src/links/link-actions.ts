@@ -1,4 +1,6 @@
-import { addHours, max, min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { ApiError } from '../http/api-error.js';
 import { MAX_EXPIRY_DAYS, type UpdateLinkRequest } from './link.schemas.js';
 import type { LinkRow, LinkState } from './links.repository.js';

@@ -71,6 +71,8 @@ export class ModelUploadsService {
       const isDeclaredReplacement = description === model.pendingFile;
       if (!isDeclaredReplacement && (await this.isStored(model, 'original', file))) return;
 
+      // The app converts what the server cannot decode. For an API key, the job reports a failure.
+      const requiresGlb = file.requiresGlb && upload.caller.credential === 'session';
       // A fileId names immutable content, so other content under the stored fileId gets a new one.
       const isFileIdTaken = model.fileVersion > 0 && description.fileId === model.fileId;
       await this.modelsService.saveModel({
@@ -81,14 +83,12 @@ export class ModelUploadsService {
         byteLength: file.byteLength,
         fileVersion: model.fileVersion + 1,
         pendingFile: null,
-        requiresGlb: file.requiresGlb,
+        requiresGlb,
       });
       // Everything that was made from the previous file is outdated.
       if (model.fileVersion > 0) await this.modelFilesService.detachFiles([model.id]);
       await this.modelFilesService.attachFile(model.id, 'original', file);
-      // The app converts what the server cannot decode. For an API key, the job reports the failure.
-      const hasSource = !file.requiresGlb || upload.caller.credential === 'api_key';
-      await this.modelsService.rederiveShareFiles(model.id, { hasSource });
+      await this.modelsService.rederiveShareFiles(model.id, { hasSource: !requiresGlb });
     });
   }
 

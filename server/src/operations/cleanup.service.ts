@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { subHours, subMilliseconds } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { type Config, InjectConfig } from '../config/config.js';
 import { FileStore } from '../file-store/file-store.js';
 import { JobRunner } from '../jobs/job-runner.js';

@@ -6,7 +6,7 @@ const CUBE_INDICES = [
 ];
 
 /** Returns a valid GLB of a cube centered on the origin, followed by `paddingBytes` unused bytes. */
-export function createGlb({ sideM = 1, paddingBytes = 0 } = {}): Buffer {
+export function createGlb({ sideM = 1, paddingBytes = 0, requiredExtension = '' } = {}): Buffer {
   const half = sideM / 2;
   const corners = [0, 1, 2, 3, 4, 5, 6, 7].flatMap((corner) =>
     [1, 2, 4].map((axisBit) => (corner & axisBit ? half : -half)),
@@ -16,6 +16,10 @@ export function createGlb({ sideM = 1, paddingBytes = 0 } = {}): Buffer {
   const binary = Buffer.concat([positions, indices, Buffer.alloc(paddingBytes)]);
   const json = JSON.stringify({
     asset: { version: '2.0' },
+    ...(requiredExtension && {
+      extensionsUsed: [requiredExtension],
+      extensionsRequired: [requiredExtension],
+    }),
     scene: 0,
     scenes: [{ nodes: [0] }],
     nodes: [{ mesh: 0 }],

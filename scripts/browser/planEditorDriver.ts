@@ -47,12 +47,10 @@ export async function createPlanEditorDriver(page: Page, layout: PlanLayout) {
     locate,
     holdDrag,
     release,
-    async drag(...strokes: readonly Stroke[]) {
+    drag: async (...strokes: readonly Stroke[]) => {
       await holdDrag(...strokes);
       await release();
     },
-    async tap(point: Point) {
-      await page.mouse.click(point.x, point.y);
-    },
+    tap: (point: Point) => page.mouse.click(point.x, point.y),
   };
 }

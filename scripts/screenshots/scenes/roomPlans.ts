@@ -100,8 +100,8 @@ export const scenes: Scene[] = [
       await capture('4-room');
       await pressControl(page, 'Done');
 
-      const tile = await getBox(page.getByRole('button', { name: /^Add / }).first());
-      await holdDrag([tile.center, { x: tile.center.x, y: locate(0, 560).y }]);
+      const tile = await getBox(page.getByRole('button', { name: 'Add Fiddle-leaf fig' }));
+      await holdDrag([tile.center, { x: tile.center.x, y: locate(0, 520).y }]);
       await capture('5-tray-drag');
       await release();
       await pressControl(page, 'Delete');
@@ -142,6 +142,34 @@ export const scenes: Scene[] = [
       await capture('building');
       await progress.waitFor({ state: 'detached' });
       await capture('room');
+    },
+  },
+  {
+    name: 'problems',
+    launch: { account: 'guest', seeds: ['seedEmptyRoom'] },
+    async run({ page, capture }) {
+      await openTab(page, 'Room Plan');
+      await pressControl(page, 'New empty plan');
+      await page
+        .getByLabel('Name', { exact: true })
+        .fill('Second-floor extension over the garage, east side, revision 2');
+      await pressControl(page, 'Create plan');
+      await pressControl(page, 'View in 3D/AR');
+      await capture('empty-preview');
+      await pressControl(page, 'Back to the plan');
+      await pressControl(page, 'Back');
+      await capture('long-name');
+
+      const { drag, locate } = await openPlan(page, 'Spare room', 400, 500);
+      await setScenario(page, { isStorageFull: true });
+      await drag([locate(400, 100), locate(300, 100)]);
+      await page.getByRole('alert').waitFor();
+      await pressControl(page, 'Back');
+      await capture('unsaved');
+      await pressControl(page, 'Keep editing');
+      await pressControl(page, 'View in 3D/AR');
+      await page.getByText('The room couldn’t be built').waitFor();
+      await capture('preview-failed');
     },
   },
 ];

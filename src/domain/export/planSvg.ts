@@ -1,7 +1,6 @@
 import { escapeMarkup } from '../escapeMarkup';
-import { getFootprintCorners } from '../roomPlan/footprint';
 import type { PlanLabel } from '../roomPlan/drawing/labels';
-import { createPolygon, formatSvgPath, type PlanShape } from '../roomPlan/drawing/shapes';
+import { formatSvgPath, type PlanShape } from '../roomPlan/drawing/shapes';
 import { computePrintBounds } from './pageLayout';
 import { toSingleLine, type PlanDocument } from './planDocument';
 import { drawPlanForPrint, POINTS_PER_PAPER_CM } from './printDrawing';
@@ -44,7 +43,7 @@ ${renderPlanLayers(document, scaleDenominator)}
 export function renderPlanLayers(document: PlanDocument, scaleDenominator: number): string {
   const drawing = drawPlanForPrint(document, scaleDenominator);
   const cmPerPoint = scaleDenominator / POINTS_PER_PAPER_CM;
-  const { ink, line, floor, furniture, glass, paper, accent } = PRINT_COLORS;
+  const { ink, line, floor, furniture, glass, accent } = PRINT_COLORS;
 
   function renderLayer(id: string, shapes: readonly PlanShape[], style: ShapeStyle): string {
     const { fill = 'none', stroke = 'none', strokeWidthPt = 0.4, dashPt } = style;
@@ -53,9 +52,6 @@ export function renderPlanLayers(document: PlanDocument, scaleDenominator: numbe
     return `<g id="${id}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidthPt * cmPerPoint}"${dash}>${paths}</g>`;
   }
 
-  const labelBoxes = drawing.labels
-    .filter(({ role }) => role === 'dimension')
-    .map((label) => createPolygon(getFootprintCorners(label)));
   return [
     renderLayer('rooms', [...drawing.rooms, ...drawing.thresholds], { fill: floor }),
     renderLayer('columns', drawing.columns, { fill: line }),
@@ -72,7 +68,6 @@ export function renderPlanLayers(document: PlanDocument, scaleDenominator: numbe
     // The hairline closes the seams that PDF viewers leave between neighboring fills.
     renderLayer('walls', drawing.walls, { fill: ink, stroke: ink, strokeWidthPt: 0.1 }),
     renderLayer('dimension-lines', drawing.dimensionLines, { stroke: accent }),
-    renderLayer('label-backgrounds', labelBoxes, { fill: paper }),
     `<g id="labels" text-anchor="middle">${drawing.labels.map((label) => renderLabel(label, drawing.cmPerTextPoint)).join('')}</g>`,
   ].join('\n');
 }

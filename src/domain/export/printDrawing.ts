@@ -29,6 +29,11 @@ export function drawPlanForPrint(
     ...findRoomCenter(room),
   }));
   const cmPerTextPoint = getCmPerTextPoint(scaleDenominator);
-  const options = { unit, pointsPerCm: 1 / cmPerTextPoint, getObjectName: texts.getObjectName };
+  const options = {
+    unit,
+    pointsPerCm: 1 / cmPerTextPoint,
+    getObjectName: texts.getObjectName,
+    partitionLabelPosition: 'besideWall',
+  } as const;
   return { ...drawPlan({ ...layout, roomLabels }, options), cmPerTextPoint };
 }

@@ -56,6 +56,16 @@ describe('drawPlan', () => {
     expect(getTexts(layout)[0]).toBe('≈ 20.0 m²');
   });
 
+  it('puts the length of a partition beside it on request', () => {
+    const partition = createWall({ id: 'partition', y1: 200, y2: 200 });
+    const layout = createLayout({ walls: [...createLayout().walls, partition] });
+
+    const { labels } = drawPlan(layout, { ...options, partitionLabelPosition: 'besideWall' });
+
+    const label = labels.find(({ targetId }) => targetId === 'partition');
+    expect(computeFootprintDistance(label, { x: 200, y: 200 })).toBeCloseTo(4);
+  });
+
   it('keeps the room label off the furniture', () => {
     const sofa = createPlacement();
 

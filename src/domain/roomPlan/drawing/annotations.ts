@@ -6,7 +6,7 @@ import { createSpatialSearch } from '../geometry/spatialIndex';
 import { findRoomCenter, findRoomLabel } from '../roomLabels';
 import type { DetectedObject, PlanBox, PlanLayout } from '../roomPlan';
 import { isPointInRoom, type FloorTopology, type Room } from '../rooms';
-import { drawDimensions } from './dimensions';
+import { drawDimensions, type DimensionOptions } from './dimensions';
 import {
   createLabel,
   createLabelSet,
@@ -17,10 +17,7 @@ import {
 } from './labels';
 import type { PlanShape } from './shapes';
 
-export interface AnnotationOptions {
-  unit: LengthUnit;
-  /** The size of one plan centimeter in the points that label font sizes use. */
-  pointsPerCm: number;
+export interface AnnotationOptions extends DimensionOptions {
   getObjectName: (object: DetectedObject) => string;
 }
 

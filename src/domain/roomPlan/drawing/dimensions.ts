@@ -4,7 +4,7 @@ import { computeDistance, getRightNormal, offsetPoint, type Point } from '../geo
 import { getMidpoint, projectOntoLine } from '../geometry/segment';
 import type { Opening, Wall } from '../roomPlan';
 import type { FloorEdge, FloorTopology, PlanStructure } from '../rooms';
-import { EXTERIOR_WALL_THICKNESS_CM } from '../wallBodies';
+import { EXTERIOR_WALL_THICKNESS_CM, PARTITION_THICKNESS_CM } from '../wallBodies';
 import { appendToGroup } from '../wallGraph';
 import { getPointOnWall, getWallLengthCm, getWallLine } from '../walls';
 import { createLabel, getUprightAngleDeg, type LabelSet, type PlanLabel } from './labels';
@@ -16,9 +16,15 @@ const TICK_HALF_LENGTH_PT = 4;
 const MAX_LABEL_OVERHANG = 1.3;
 const LABEL_FRACTIONS = [0.5, 0.3, 0.7];
 
-interface DimensionContext {
+export interface DimensionOptions {
   unit: LengthUnit;
+  /** The size of one plan centimeter in the points that label font sizes use. */
   pointsPerCm: number;
+  /** Defaults to `onWall`, which suits a tappable label. On paper that reads as an opening. */
+  partitionLabelPosition?: 'onWall' | 'besideWall';
+}
+
+interface DimensionContext extends DimensionOptions {
   labelSet: LabelSet;
 }
 
@@ -64,7 +70,7 @@ function tryAddLabel(wall: Wall, label: PlanLabel, { labelSet }: DimensionContex
   return label.widthCm <= getWallLengthCm(wall) * MAX_LABEL_OVERHANG && labelSet.tryAdd([label]);
 }
 
-/** A line beside a partition would run through furniture, so its label sits on the wall. */
+/** A line beside a partition would run through furniture, so it gets only a label. */
 function addPartitionLabel(
   wall: Wall,
   edge: FloorEdge,
@@ -84,7 +90,13 @@ function addPartitionLabel(
 
   for (const offsetCm of [...offsets, projectOntoLine(getMidpoint(edge), getWallLine(wall))]) {
     const label = createLengthLabel(wall, getPointOnWall(wall, offsetCm), context);
-    if (tryAddLabel(wall, label, context)) return;
+    const clearanceCm = (PARTITION_THICKNESS_CM + label.depthCm) / 2;
+    const shifts =
+      context.partitionLabelPosition === 'besideWall' ? [-clearanceCm, clearanceCm] : [0];
+    const normal = getRightNormal(getWallLine(wall).direction);
+    for (const shiftCm of shifts) {
+      if (tryAddLabel(wall, { ...label, ...offsetPoint(label, normal, shiftCm) }, context)) return;
+    }
   }
 }
 
@@ -104,15 +116,14 @@ function drawDimensionLine(wall: Wall, sideSign: number, context: DimensionConte
 
     const gapStartCm = centerCm - label.widthCm / 2;
     const gapEndCm = centerCm + label.widthCm / 2;
-    if (gapStartCm <= 0 || gapEndCm >= lengthCm) return [];
     const tickCm = TICK_HALF_LENGTH_PT / pointsPerCm;
-    const end = getPoint(lengthCm);
+    const drawHalf = (tickPoint: Point, gapCm: number) => [
+      createLine(tickPoint, getPoint(gapCm)),
+      createLine(offsetPoint(tickPoint, normal, -tickCm), offsetPoint(tickPoint, normal, tickCm)),
+    ];
     return [
-      createLine(start, getPoint(gapStartCm)),
-      createLine(getPoint(gapEndCm), end),
-      ...[start, end].map((point) =>
-        createLine(offsetPoint(point, normal, -tickCm), offsetPoint(point, normal, tickCm)),
-      ),
+      ...(gapStartCm > 0 ? drawHalf(start, gapStartCm) : []),
+      ...(gapEndCm < lengthCm ? drawHalf(getPoint(lengthCm), gapEndCm) : []),
     ];
   }
   return [];

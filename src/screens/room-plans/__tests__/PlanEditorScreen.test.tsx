@@ -17,9 +17,10 @@ import { openTab, pressControl, renderApp } from '../../../../dev/testing/render
 const HIDDEN = { includeHiddenElements: true };
 const { walls } = createLayout();
 
-async function openEditor(overrides = {}, seeds = []) {
+async function openEditor(overrides = {}, { seeds = [], account = 'guest' } = {}) {
   const plan = createRoomPlan(overrides);
   const app = await renderApp({
+    account,
     seeds: [({ stores }) => stores.roomPlans.getState().saveRoomPlan(plan), ...seeds],
   });
   await openTab('Room Plan');
@@ -206,7 +207,7 @@ describe('furniture', () => {
       const rug = { id: 'rug', mode: 'rug', imageUri: 'rug.jpg', widthCm: 200, heightCm: 300 };
       await stores.viewItems.getState().addFavorite({ ...rug, lastUsedAt: '2027-01-01T00:00:00Z' });
     }
-    const { services, expectStoredPlan } = await openEditor({}, [seedRug]);
+    const { services, expectStoredPlan } = await openEditor({}, { seeds: [seedRug] });
     await pressControl('Rugs', 'tab');
 
     await pressControl('Add Rug 200 × 300');
@@ -274,6 +275,17 @@ describe('a scanned plan', () => {
 
     await expectStoredPlan({ detectedObjects: [] });
   });
+});
+
+it('syncs an edit, which can still be undone afterwards', async () => {
+  const { drag, server } = await openEditor({}, { account: 'pro' });
+  const { roomPlans } = server.getAccount('pro@roomwright.test');
+
+  await drag([400, 100], [300, 100]);
+  await waitFor(() => expect(roomPlans.get(createRoomPlan().id)?.value.areaM2).toBe(15));
+  await pressControl('Undo');
+
+  await waitFor(() => expect(roomPlans.get(createRoomPlan().id).value.areaM2).toBe(20));
 });
 
 describe('a failed save', () => {

@@ -50,7 +50,9 @@ describe('a listed plan', () => {
     fireEvent.changeText(screen.getByLabelText('Name'), 'Nursery');
     await pressControl('Save');
 
-    expect(await screen.findByRole('button', { name: /^Nursery, 20.0 m²/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Nursery, 1 room .* 20.0 m²$/ }),
+    ).toBeOnTheScreen();
   });
 
   it('is duplicated', async () => {

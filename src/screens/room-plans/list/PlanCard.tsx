@@ -1,10 +1,12 @@
 import { format } from 'date-fns/format';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -29,16 +31,17 @@ export function PlanCard({ plan, onOpen, onShowOptions }: PlanCardProps) {
   const area = formatRoomsArea(topology.rooms, plan.unit);
   const date = format(plan.updatedAt, 'PP');
   const roomCount = topology.rooms.length;
-  const details =
-    roomCount > 0 ? `${t('roomPlans.list.rooms', { count: roomCount })} · ${date}` : date;
+  const isBlank = plan.walls.length === 0 && plan.placements.length === 0;
+  const contents = isBlank
+    ? t('roomPlans.list.noWalls')
+    : t('roomPlans.list.rooms', { count: roomCount });
+  const details = `${contents} · ${date}`;
 
   return (
     <Card isFlush>
-      <Touchable label={`${plan.name}, ${area}, ${details}`} onPress={onOpen}>
+      <Touchable label={`${plan.name}, ${details}, ${area}`} onPress={onOpen}>
         <PlanThumbnail layout={plan} topology={topology} style={styles.drawing}>
-          {plan.walls.length === 0 && plan.placements.length === 0 && (
-            <Text color="onModelBackdropSecondary">{t('roomPlans.list.noWalls')}</Text>
-          )}
+          {isBlank && <Icon icon={PencilRuler} color="onModelBackdropSecondary" size={40} />}
         </PlanThumbnail>
         <View style={styles.caption}>
           <View style={styles.texts}>

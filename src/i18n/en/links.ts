@@ -52,8 +52,7 @@ export const links = {
     uploading: 'Uploading {{name}}',
     uploadingMany: 'Uploading {{position}} of {{total}}: {{name}}',
     percent: '{{fraction, number(style: percent)}}',
-    done_one: 'Link created',
-    done_other: '{{count}} links created',
+    done: '{{count}} links created',
   },
   viewLimit: {
     label: 'View limit',

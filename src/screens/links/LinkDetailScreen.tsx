@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { ListGroup, ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -97,6 +98,10 @@ function LinkDetail({ link }: { link: Link }) {
           </>
         )}
         <LinkFigures link={link} serverTimeMs={serverTimeMs} />
+        {/* It disappears within seconds, so above the QR code it would move the code mid-scan. */}
+        {status === 'active' && link.shareState === 'preparing' && (
+          <Notice message={t('links.detail.notices.preparing')} />
+        )}
       </View>
       <Section title={t('links.chart.title')}>
         <ViewsChart linkId={link.id} />

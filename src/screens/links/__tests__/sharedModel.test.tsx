@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeLinking } from '../../../../dev/fakes/linking';
 import { seedOneLink } from '../../../../dev/seed/links';
 import type { Seed } from '../../../../dev/seed/seed';
 import { SURFACE_POINTS } from '../../../../dev/simulated-ar/roomLayout';
@@ -9,14 +10,15 @@ import { findSample } from '../../../services/sampleCatalog';
 
 const seedSignOut: Seed = ({ stores }) => stores.session.getState().signOut();
 
-/** Opens another user's link on a phone where nobody is signed in. */
+/** Launches the app from another user's link, on a phone where nobody is signed in. */
 async function receiveLink(changes = {}) {
   const app = await renderApp({ account: 'free', seeds: [seedOneLink, seedSignOut] });
   const [link] = app.server.getAccount('free@roomwright.test').links;
   app.server.updateLink(link.id, changes);
-  const openLink = () => app.services.linking.receiveUrl(`${app.server.url}/v/${link.slug}`);
-  openLink();
-  return { ...app, link, openLink };
+  const url = `${app.server.url}/v/${link.slug}`;
+  app.services.linking = createFakeLinking({ initialUrl: url });
+  await app.restartApp();
+  return { ...app, link, url };
 }
 
 it('places the shared model at its true size', async () => {
@@ -31,11 +33,11 @@ it('places the shared model at its true size', async () => {
 });
 
 it('counts two openings in one launch as one view', async () => {
-  const { link, openLink } = await receiveLink();
+  const { services, link, url } = await receiveLink();
   await screen.findByText('Shared with you');
   await pressControl('Back');
 
-  openLink();
+  services.linking.receiveUrl(url);
   await screen.findByText('Shared with you');
 
   expect(link.viewCount).toBe(1);

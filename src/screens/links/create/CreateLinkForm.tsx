@@ -55,10 +55,14 @@ export function CreateLinkForm({ initialModelIds, account: { plan, usage } }: Cr
   const linkCount = Math.max(models.field.value.length, 1);
 
   function showLinks(links: Link[]) {
-    toast.showSuccess(t('links.create.done', { count: links.length }));
     const [link, ...otherLinks] = links;
-    if (link && otherLinks.length === 0) navigation.replace('LinkDetail', { linkId: link.id });
-    else navigation.replace('ShelfTags', { linkIds: links.map(({ id }) => id) });
+    if (link && otherLinks.length === 0) {
+      // No toast: it would cover the new link's status and the top of its QR code.
+      navigation.replace('LinkDetail', { linkId: link.id });
+      return;
+    }
+    toast.showSuccess(t('links.create.done', { count: links.length }));
+    navigation.replace('ShelfTags', { linkIds: links.map(({ id }) => id) });
   }
 
   function submitForm() {

@@ -34,7 +34,5 @@ export function LinkNotice({ link, status }: { link: Link; status: LinkStatus })
       />
     );
   }
-  return (
-    link.shareState === 'preparing' && <Notice message={t('links.detail.notices.preparing')} />
-  );
+  return null;
 }

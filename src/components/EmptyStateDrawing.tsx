@@ -27,8 +27,7 @@ export function EmptyStateDrawing({ icon: Glyph }: { icon: LucideIcon }) {
     <View aria-hidden style={styles.drawing}>
       <Svg width={WIDTH} height={HEIGHT}>
         <Rect
-          x={SHEET.x}
-          y={SHEET.y}
+          transform={`translate(${SHEET.x} ${SHEET.y})`}
           width={SHEET.size}
           height={SHEET.size}
           rx={6}

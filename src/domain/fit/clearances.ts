@@ -1,4 +1,4 @@
-import type { Footprint } from '../roomPlan/footprint';
+import { computeFootprintReach, type Footprint } from '../roomPlan/footprint';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
 import {
   clamp,
@@ -7,7 +7,13 @@ import {
   offsetPoint,
 } from '../roomPlan/geometry/point';
 import { slicePolygon, type Polygon } from '../roomPlan/geometry/polygon';
-import { projectOntoLine, type Segment } from '../roomPlan/geometry/segment';
+import {
+  computeSegmentDistance,
+  projectOntoLine,
+  type Segment,
+} from '../roomPlan/geometry/segment';
+import type { Wall } from '../roomPlan/roomPlan';
+import { getWallEnds, getWallLine, getWallSegment } from '../roomPlan/walls';
 import { CONTACT_TOLERANCE_CM } from './overlap';
 
 /** The gap from one side of a box (`start`) straight out to the nearest obstacle (`end`). */
@@ -52,4 +58,23 @@ export function measureClearances(box: Footprint, obstacles: readonly Polygon[])
     const distanceCm = Math.max(nearest.distanceCm, 0);
     return [{ side, start, end: offsetPoint(start, outward, distanceCm), distanceCm }];
   });
+}
+
+/** Measures square to the nearest wall, as one would with a tape, also when `box` is at an angle. */
+export function measureWallDistances(box: Footprint, walls: readonly Wall[]): Clearance[] {
+  const solidWalls = walls.filter(({ kind }) => kind === 'solid');
+  const nearestWall = findMinimum(solidWalls, (wall) =>
+    computeSegmentDistance(box, getWallSegment(wall)),
+  );
+  if (!nearestWall) return [];
+
+  const { direction } = getWallLine(nearestWall);
+  const squaredBox = {
+    x: box.x,
+    y: box.y,
+    rotationDeg: getAngleDeg(direction),
+    widthCm: 2 * computeFootprintReach(box, direction),
+    depthCm: 2 * computeFootprintReach(box, getRightNormal(direction)),
+  };
+  return measureClearances(squaredBox, solidWalls.map(getWallEnds));
 }

@@ -13,7 +13,7 @@ import {
 } from '../../roomPlan/footprint';
 import { buildFloorTopology } from '../../roomPlan/rooms';
 import { getWallEnds } from '../../roomPlan/walls';
-import { measureClearances } from '../clearances';
+import { measureClearances, measureWallDistances } from '../clearances';
 import { findConflicts } from '../conflicts';
 import { createPlanSpace } from '../obstacles';
 
@@ -179,4 +179,14 @@ describe('measureClearances', () => {
 
     expect(measureDistances(createPlacement({ depthCm: 100 }), [...walls, column]).front).toBe(80);
   });
+});
+
+it('measures the wall distances of a turned item from its corners, square to the walls', () => {
+  const box = createPlacement({ x: 100, y: 150, widthCm: 100, depthCm: 100, rotationDeg: 45 });
+
+  const distances = measureWallDistances(box, createLayout().walls).map(({ distanceCm }) =>
+    Math.round(distanceCm),
+  );
+
+  expect(distances.sort((a, b) => a - b)).toEqual([29, 79, 229, 279]);
 });

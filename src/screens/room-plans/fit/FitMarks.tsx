@@ -1,10 +1,9 @@
 import { memo, useMemo } from 'react';
 
-import { measureClearances } from '@/domain/fit/clearances';
+import { measureWallDistances } from '@/domain/fit/clearances';
 import { isConflictError } from '@/domain/fit/conflicts';
 import { drawFootprint } from '@/domain/roomPlan/drawing/structureLayers';
 import type { Footprint } from '@/domain/roomPlan/footprint';
-import { getWallEnds } from '@/domain/roomPlan/walls';
 
 import { PlanSvg, Shapes, type PlanWindow } from '../drawing/PlanSvg';
 import { useEditorState } from '../editor/editorContext';
@@ -22,10 +21,6 @@ export function FitMarks({ window }: { window: PlanWindow }) {
     () => misplacedItems.filter(({ id }) => id !== liveId),
     [misplacedItems, liveId],
   );
-  const wallSegments = useMemo(
-    () => walls.filter(({ kind }) => kind === 'solid').map(getWallEnds),
-    [walls],
-  );
 
   return (
     <>
@@ -35,7 +30,7 @@ export function FitMarks({ window }: { window: PlanWindow }) {
       )}
       {livePlacement && (
         <ClearanceMarks
-          clearances={measureClearances(livePlacement, wallSegments)}
+          clearances={measureWallDistances(livePlacement, walls)}
           unit={unit}
           window={window}
         />

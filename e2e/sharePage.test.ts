@@ -112,6 +112,20 @@ it('loads the model on "Try again" after a failed download', async () => {
   expect(await page.getByRole('alert').isVisible()).toBe(false);
 });
 
+it('leaves the preparing page by itself once the files are ready', async () => {
+  const page = await createPageWithoutViewer();
+  const newLink = await createSharedLink(server.url, {
+    name: 'Box',
+    sizeCm: SIZE_CM,
+    glb: createGlb(),
+  });
+
+  await page.goto(newLink.url, { waitUntil: 'commit' });
+
+  await page.getByRole('heading', { name: 'Box' }).waitFor();
+  expect(await newLink.getViewCount()).toBe(1);
+});
+
 it('counts five reloads in a cross-site iframe that keeps no cookie as 1', async () => {
   const shop = await serveShopPage(link.url);
   const page = await createPageWithoutViewer();

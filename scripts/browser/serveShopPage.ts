@@ -8,7 +8,8 @@ export async function serveShopPage(linkUrl: string) {
   const server = createServer((_request, response) => {
     response.setHeader('Content-Type', 'text/html');
     response.end(
-      `<meta name="viewport" content="width=device-width"><body style="margin:20px">
+      `<html lang="en"><title>Shop</title>
+       <meta name="viewport" content="width=device-width"><body style="margin:20px">
        <h1 style="font:24px sans-serif">A shop's product page</h1>
        <iframe src="${linkUrl}" title="Model" allow="xr-spatial-tracking" width="100%" height="480" style="border:0"></iframe>`,
     );

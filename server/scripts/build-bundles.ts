@@ -18,7 +18,7 @@ await Promise.all([buildViewer(), buildDerivationProcess()]);
 async function buildViewer(): Promise<void> {
   const { outputFiles } = await build({
     absWorkingDir: resolveServerPath('viewer'),
-    entryPoints: ['page.ts', 'page.css', 'meshopt.ts', 'icon.svg'],
+    entryPoints: ['page.ts', 'page.css', 'wait.ts', 'meshopt.ts', 'icon.svg'],
     outdir: VIEWER_DIRECTORY,
     publicPath: VIEWER_URL_PATH,
     entryNames: '[name]-[hash]',
@@ -44,6 +44,7 @@ async function buildViewer(): Promise<void> {
     css: findFile(/^page-.*\.css$/).text,
     pageScript: findUrl(/^page-.*\.js$/),
     modelViewerScript: findUrl(/^model-viewer-.*\.js$/),
+    waitScript: findUrl(/^wait-.*\.js$/),
     meshoptScript: findUrl(/^meshopt-.*\.js$/),
     icon: findUrl(/^icon-.*\.svg$/),
   };

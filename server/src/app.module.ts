@@ -16,6 +16,8 @@ import { SharePageModule } from './share-page/share-page.module.js';
 
 @Module({
   imports: [
+    // First, because Express tries routes in order and the share page gets the most requests.
+    SharePageModule,
     AccessModule,
     AccountModule,
     ApiKeysModule,
@@ -29,7 +31,6 @@ import { SharePageModule } from './share-page/share-page.module.js';
     PlansModule,
     RoomPlansModule,
     ShareFilesModule,
-    SharePageModule,
   ],
 })
 export class AppModule {}

@@ -74,6 +74,8 @@ p {
 
 header {
   display: flex;
+  flex-wrap: wrap;
+  column-gap: 12px;
   align-items: center;
   justify-content: space-between;
   min-height: 56px;

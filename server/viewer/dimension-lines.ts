@@ -17,8 +17,12 @@ export function initializeDimensionLines(viewer: ModelViewerElement): void {
     const edges = computeEdges(viewer);
     for (const axis of AXES) drawLine(viewer, axis, edges[axis]);
   };
-  viewer.addEventListener('camera-change', drawLines);
-  new ResizeObserver(() => requestAnimationFrame(drawLines)).observe(viewer);
+  // The camera's matrices change only when a frame renders, which is after these events.
+  const scheduleDraw = () => requestAnimationFrame(drawLines);
+  for (const eventName of ['load', 'model-visibility', 'camera-change']) {
+    viewer.addEventListener(eventName, scheduleDraw);
+  }
+  new ResizeObserver(scheduleDraw).observe(viewer);
 }
 
 function computeEdges(viewer: ModelViewerElement): Record<Axis, [Point, Point]> {

@@ -1,6 +1,6 @@
 .app-link {
   display: none;
-  padding: 12px 0 12px 12px;
+  padding: 12px 0;
   color: var(--accent-text);
   font-size: 0.9375rem;
   font-weight: 600;
@@ -21,7 +21,7 @@
 .stage {
   position: relative;
   flex: 1;
-  min-height: 160px;
+  min-height: 10rem;
   overflow: hidden;
 }
 
@@ -42,7 +42,7 @@ model-viewer,
 .loading,
 .hint {
   position: absolute;
-  inset: auto 0 16px;
+  inset: auto 0 6px;
   display: grid;
   justify-items: center;
   gap: 8px;
@@ -75,7 +75,8 @@ model-viewer,
   padding: 2px 8px;
   border-radius: 12px;
   background: var(--background);
-  font-size: 0.8125rem;
+  /* The panel repeats these figures in text that scales. */
+  font-size: 13px;
   font-weight: 600;
   white-space: nowrap;
   translate: -50% -50%;
@@ -132,7 +133,7 @@ body:not([data-load-state='failed']) .load-failure {
   display: flex;
   padding: 0;
   border: 0;
-  border-radius: 22px;
+  border-radius: 2rem;
   background: var(--backdrop);
 }
 
@@ -140,10 +141,10 @@ body:not([data-load-state='failed']) .load-failure {
   position: relative;
   display: grid;
   place-items: center;
-  min-width: 44px;
-  min-height: 44px;
+  min-width: 2.75rem;
+  min-height: 2.75rem;
   border: 3px solid transparent;
-  border-radius: 22px;
+  border-radius: 50%;
   color: var(--text-secondary);
   font-size: 0.9375rem;
   font-weight: 600;
@@ -187,6 +188,32 @@ body:not([data-load-state='failed']) .load-failure {
   .size {
     justify-content: start;
     column-gap: 24px;
+  }
+}
+
+/* A phone in landscape has no room below the model. */
+@media (min-width: 560px) and (max-height: 450px) {
+  body:not(.embedded) .model {
+    flex-direction: row;
+  }
+
+  body:not(.embedded) .panel {
+    grid-template-columns: 1fr;
+    align-self: end;
+    gap: 12px;
+    width: 340px;
+    margin: 0 max(12px, env(safe-area-inset-right)) 12px 0;
+    padding: 16px;
+    border-radius: 16px;
+  }
+
+  body:not(.embedded) h1 {
+    font-size: 1.3125rem;
+  }
+
+  .size {
+    justify-content: space-between;
+    column-gap: 8px;
   }
 }
 

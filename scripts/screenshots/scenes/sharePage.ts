@@ -63,6 +63,9 @@ function createScene(
     name,
     launch: {},
     async run(context) {
+      // The page's content security policy would block the script of the accessibility audit.
+      const session = await context.page.context().newCDPSession(context.page);
+      await session.send('Page.setBypassCSP', { enabled: true });
       const server = await startDevServer(environment);
       try {
         await run(context, server.url);

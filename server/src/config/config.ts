@@ -49,7 +49,7 @@ const settingsSchema = z.object({
   GOOGLE_PLAY_CLIENT_EMAIL: z.email().optional(),
   GOOGLE_PLAY_PRIVATE_KEY: pemSchema.optional(),
 
-  SHARE_FILES_MEMORY_LIMIT_MB: countSchema.min(1).default(2048),
+  SHARE_FILES_MEMORY_LIMIT_MB: countSchema.min(1).default(3072),
   SHARE_FILES_TIMEOUT_MS: countSchema.min(1).default(180_000),
 });
 

@@ -21,7 +21,7 @@ const NOTICES = {
   preparing: {
     title: 'Preparing the model',
     message: 'This usually takes a few seconds. The page opens by itself when it’s ready.',
-    refreshSeconds: 3,
+    isWaiting: true,
   },
   failed: {
     title: 'This model can’t be shown',
@@ -35,7 +35,7 @@ const NOTICES = {
   unavailable: {
     title: 'The page didn’t load',
     message: 'Something went wrong on our side. We’ll try again in a moment.',
-    refreshSeconds: 10,
+    isWaiting: true,
   },
 };
 

@@ -93,9 +93,13 @@ export class SharePageController {
       return { state: 'unavailable' };
     });
 
+    // The preparing page polls with HEAD, which must answer with the status that GET would.
+    const isStatusCheck = page.state === 'preview' && request.method === 'HEAD';
+    const state = isStatusCheck ? page.link.shareState : page.state;
+
     response.removeHeader('X-Frame-Options');
     response
-      .status(STATUS_BY_PAGE_STATE[page.state])
+      .status(STATUS_BY_PAGE_STATE[state])
       .set(PAGE_HEADERS)
       .end(this.pageRenderer.renderPage(page, isFrame(request)));
   }

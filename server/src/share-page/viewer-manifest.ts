@@ -12,6 +12,7 @@ export const viewerManifestSchema = z.object({
   css: z.string(),
   pageScript: z.string(),
   modelViewerScript: z.string(),
+  waitScript: z.string(),
   meshoptScript: z.string(),
   icon: z.string(),
 });

@@ -16,6 +16,7 @@ export type PlainMesh = Mesh<BufferGeometry, MeshStandardMaterial>;
 const SHEEN_DIFFUSE_WEIGHT = 0.3;
 const SHEEN_EMISSIVE_WEIGHT = 0.08;
 const GLASS_OPACITY = 0.3;
+const MIN_NORMAL_STRENGTH = 0.4;
 
 /**
  * Loads a compatible GLB as meshes in world space with single-sided standard materials, which is
@@ -65,6 +66,9 @@ function createPlainMaterial(source: Material): MeshStandardMaterial {
     if (source.transmission > 0.5)
       material.setValues({ transparent: true, opacity: GLASS_OPACITY });
   }
+  // Quick Look supports a normal map only at full strength.
+  if (Math.abs(material.normalScale.x) < MIN_NORMAL_STRENGTH) material.normalMap = null;
+  material.normalScale.set(1, 1);
   material.side = FrontSide;
   return material;
 }

@@ -85,6 +85,15 @@ describe('the page', () => {
     expect(text).toContain('part of the address may be missing');
   });
 
+  it('answers HEAD with 202 until the model is prepared', async () => {
+    const { slug } = await createLink(user);
+    await server.http.head(`/v/${slug}`).expect(202);
+
+    await server.runJobs();
+
+    expect((await server.http.head(`/v/${slug}`)).status).toBe(200);
+  });
+
   it('says that a model is being prepared, and counts no view', async () => {
     const newLink = await createLink(user);
 

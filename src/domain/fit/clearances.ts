@@ -2,6 +2,7 @@ import { computeFootprintReach, type Footprint } from '../roomPlan/footprint';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
 import {
   clamp,
+  getAngleDeg,
   getDirectionAtAngle,
   getRightNormal,
   offsetPoint,

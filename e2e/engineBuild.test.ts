@@ -173,6 +173,14 @@ describe('rooms', () => {
     expect((await measureLastNode()).size).toEqual([220, 85, 95]);
   });
 
+  it('shows a box for a model whose file is missing', async () => {
+    const placement = createPlacement();
+
+    await buildRoom({ placements: [placement] }, { modelPaths: { [placement.modelId]: 'absent' } });
+
+    expect((await measureLastNode()).size).toEqual([220, 85, 95]);
+  });
+
   it('raises a detected object to its elevation', async () => {
     await buildRoom({
       detectedObjects: [createDetectedObject({ heightCm: 60, elevationCm: 100 })],

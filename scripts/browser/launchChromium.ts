@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { env } from 'node:process';
 
 import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
 
@@ -8,12 +7,12 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'goog
 
 /** Returns the executable that `CHROMIUM_PATH` names, or else the first one found on `PATH`. */
 export function findChromiumPath(): string {
-  const configuredPath = env.CHROMIUM_PATH;
+  const configuredPath = process.env.CHROMIUM_PATH;
   if (configuredPath) {
     if (existsSync(configuredPath)) return configuredPath;
     throw new Error(`CHROMIUM_PATH is "${configuredPath}", but no file exists there.`);
   }
-  const executablePath = (env.PATH ?? '')
+  const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidate) => existsSync(candidate));

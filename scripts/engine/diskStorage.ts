@@ -27,7 +27,8 @@ export function createDiskStorage(rootDirectory: string): EngineStorage {
   }
 
   return {
-    getByteLength: async (filePath) => (await stat(resolvePath(filePath))).size,
+    getByteLength: async (filePath) =>
+      (await stat(resolvePath(filePath)).catch(() => null))?.size ?? 0,
     readBytes: readRange,
     readBase64: async (filePath, range) => (await readRange(filePath, range)).toString('base64'),
     appendBase64: async (filePath, base64) =>

@@ -68,7 +68,7 @@ export interface BuildRoomModelRequest extends ModelOutput {
   roomPlan: PlanLayout;
   /**
    * Model files by `Placement.modelId`, in any unit: each is scaled to its placement's size.
-   * A placement with no entry becomes a box.
+   * A placement with no entry, or whose file is missing or unreadable, becomes a box.
    */
   modelPaths: Record<string, string>;
 }

@@ -1,4 +1,4 @@
-import type { Box3, Object3D, WebGLRenderer } from 'three';
+import type { Box3, WebGLRenderer } from 'three';
 
 import type { ModelInspection } from '@/domain/modelFile/engineJobs';
 import { isServerDecodable, parseGlbDocument } from '@/domain/modelFile/glbDocument';
@@ -28,8 +28,8 @@ export function createModelLoader(renderer: WebGLRenderer): ModelLoader {
 
   async function loadGlb(buffer: ArrayBuffer) {
     const document = parseGlbDocument(new Uint8Array(buffer));
-    // `scene` is undefined for a file with no scene, contrary to its declared type.
-    const { scene }: { scene?: Object3D } = await glbLoader.parse(buffer);
+    const gltf = await glbLoader.parse(buffer);
+    const scene = gltf.scenes.length > 0 ? gltf.scene : null;
     if (!scene) throw new ModelEngineError('no_geometry', 'The GLB has no scene');
     return { scene, hasDeclaredUnit: true, isServerDecodable: isServerDecodable(document) };
   }

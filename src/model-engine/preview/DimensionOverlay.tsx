@@ -1,3 +1,5 @@
+import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
+import { useFonts } from 'expo-font';
 import type { CSSProperties } from 'react';
 import { Vector2 } from 'three';
 
@@ -20,6 +22,8 @@ interface DimensionOverlayProps {
 }
 
 export function DimensionOverlay({ lines, labels }: DimensionOverlayProps) {
+  // A WebView does not see the fonts that React Native has loaded.
+  useFonts({ SourceSans3_600SemiBold });
   const visibleLines = lines.filter(
     ({ name, start, end }) => name === 'height' || start.distanceTo(end) > MIN_LINE_LENGTH_PX,
   );
@@ -46,14 +50,13 @@ function createLinePath({ start, end }: DimensionLine): string {
   return createSegment(start, end) + createTick(start) + createTick(end);
 }
 
+/** The height label sits above its line and the others below theirs, clear of the model. */
 function getLabelPosition({ name, start, end }: DimensionLine): CSSProperties {
-  const { x, y } = start.clone().lerp(end, 0.5);
+  const { x, y } = name === 'height' ? end : start.clone().lerp(end, 0.5);
   const margin = `${String(LABEL_MARGIN_PX)}px`;
-  const isShort = start.distanceTo(end) < 2 * LABEL_OFFSET_PX;
-  const heightOffset = isShort ? -LABEL_OFFSET_PX - Math.abs(start.y - y) : 0;
   return {
     left: `clamp(${margin}, ${String(x)}px, 100% - ${margin})`,
-    top: y + (name === 'height' ? heightOffset : LABEL_OFFSET_PX),
+    top: y + (name === 'height' ? -LABEL_OFFSET_PX : LABEL_OFFSET_PX),
   };
 }
 
@@ -67,7 +70,7 @@ const styles = {
     background: LABEL_COLOR,
     boxShadow: '0 1px 3px rgb(58 37 24 / 0.18)',
     color: INK_COLOR,
-    font: '600 12px/16px system-ui, sans-serif',
+    font: '13px/16px SourceSans3_600SemiBold, system-ui, sans-serif',
     whiteSpace: 'nowrap',
   },
 } satisfies Record<string, CSSProperties>;

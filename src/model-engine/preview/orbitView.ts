@@ -3,13 +3,13 @@ import { OrbitControls } from 'three/examples/jsm/controls/OrbitControls.js';
 
 import { createModelLoader } from '../load/modelLoader';
 import { applyCutaway, computeRoomShadowOptions, isRoom } from '../render/cutaway';
-import { createStudioCamera, getViewDirection, isFlat, OBJECT_SHADOW } from '../render/framing';
+import { createStudioCamera, getViewDirection, OBJECT_SHADOW } from '../render/framing';
 import { createStudio, type StagedModel } from '../render/studio';
 import { DIMENSION_GAP, layOutDimensionLines, type DimensionLine } from './dimensionLines';
 
 const MAX_PIXEL_RATIO = 2;
 /** The share of the free area that the model and its dimension lines fill at first. */
-const FILL = { object: 0.82, room: 0.98 };
+const FILL = { object: 0.82, room: 0.96 };
 const MIN_ZOOM_DISTANCE = { object: 1, room: 0.5 };
 const MAX_POLAR_ANGLE_DEG = { object: 92, room: 80 };
 
@@ -112,7 +112,7 @@ export function createOrbitView(container: HTMLElement, options: OrbitViewOption
         isRoom(meshes) ? computeRoomShadowOptions(model) : OBJECT_SHADOW,
       );
       controls.target.set(0, model.bounds.max.y * (isOverhead ? 0.25 : 0.45), 0);
-      camera.position.copy(controls.target).add(getViewDirection(isOverhead || isFlat(bounds)));
+      camera.position.copy(controls.target).add(getViewDirection(bounds, isOverhead));
       fitView();
     },
     setInsets(top, bottom) {

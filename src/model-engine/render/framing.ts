@@ -5,9 +5,13 @@ import type { ContactShadowOptions } from './contactShadow';
 /** A long lens keeps the proportions of furniture, as in a catalog photograph. */
 const FIELD_OF_VIEW_DEG = 22;
 export const AZIMUTH_DEG = 33;
-const ELEVATION_DEG = 17;
-/** A rug or a room is unreadable from a low angle. */
-const OVERHEAD_ELEVATION_DEG = 48;
+const VIEW_ANGLES_DEG = {
+  upright: { azimuth: AZIMUTH_DEG, elevation: 17 },
+  // A rug is unreadable from a low angle.
+  flat: { azimuth: AZIMUTH_DEG, elevation: 48 },
+  // Nearly square to the plan, a room fills the width of a phone and matches its drawing.
+  room: { azimuth: 16, elevation: 52 },
+};
 const MAX_FLAT_HEIGHT_RATIO = 0.08;
 
 export const OBJECT_SHADOW: ContactShadowOptions = {
@@ -21,18 +25,15 @@ export function createStudioCamera(): PerspectiveCamera {
   return new PerspectiveCamera(FIELD_OF_VIEW_DEG, 1, 0.1, 40);
 }
 
-export function isFlat(bounds: Box3): boolean {
-  const { x, y, z } = bounds.getSize(new Vector3());
-  return y < MAX_FLAT_HEIGHT_RATIO * Math.min(x, z);
-}
-
 /** Returns the unit vector from the model to the camera for the three-quarter view. */
-export function getViewDirection(isOverhead: boolean): Vector3 {
-  const elevationDeg = isOverhead ? OVERHEAD_ELEVATION_DEG : ELEVATION_DEG;
+export function getViewDirection(bounds: Box3, isRoom: boolean): Vector3 {
+  const { x, y, z } = bounds.getSize(new Vector3());
+  const objectShape = y < MAX_FLAT_HEIGHT_RATIO * Math.min(x, z) ? 'flat' : 'upright';
+  const { azimuth, elevation } = VIEW_ANGLES_DEG[isRoom ? 'room' : objectShape];
   return new Vector3().setFromSphericalCoords(
     1,
-    MathUtils.degToRad(90 - elevationDeg),
-    MathUtils.degToRad(AZIMUTH_DEG),
+    MathUtils.degToRad(90 - elevation),
+    MathUtils.degToRad(azimuth),
   );
 }
 

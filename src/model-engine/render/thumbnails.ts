@@ -3,13 +3,7 @@ import { OrthographicCamera, Vector3, type Camera } from 'three';
 import { countTriangles, visitVertices } from '../scene/staticMesh';
 import type { ImageMimeType } from '../scene/textures';
 import { applyCutaway, computeRoomShadowOptions, isRoom } from './cutaway';
-import {
-  createStudioCamera,
-  frameCamera,
-  getViewDirection,
-  isFlat,
-  OBJECT_SHADOW,
-} from './framing';
+import { createStudioCamera, frameCamera, getViewDirection, OBJECT_SHADOW } from './framing';
 import type { StagedModel, Studio } from './studio';
 
 const STUDIO_SIDE_PX = 640;
@@ -21,7 +15,7 @@ const MAX_FRAMING_POINT_COUNT = 20_000;
 /** Returns the three-quarter view of the staged `model` as a square JPEG. */
 export function renderStudioView(studio: Studio, model: StagedModel): Promise<Blob> {
   const { meshes, bounds } = model;
-  const direction = getViewDirection(isRoom(meshes) || isFlat(bounds));
+  const direction = getViewDirection(bounds, isRoom(meshes));
   applyCutaway(meshes, direction);
   const shadowOptions = isRoom(meshes) ? computeRoomShadowOptions(model) : OBJECT_SHADOW;
   const shadow = studio.addContactShadow(meshes, shadowOptions);

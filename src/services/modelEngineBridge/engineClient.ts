@@ -33,7 +33,17 @@ export function createEngineClient(storage: EngineStorage, queue: JobQueue): Eng
       runWritingJob({ ...request, kind: 'buildViewItemModel' }, options),
     buildBoxModel: (request, options) =>
       runWritingJob({ ...request, kind: 'buildBoxModel' }, options),
-    buildRoomModel: (request, options) =>
-      runWritingJob({ ...request, kind: 'buildRoomModel' }, options),
+    async buildRoomModel(request, options) {
+      const modelPaths = await omitMissingFiles(storage, request.modelPaths);
+      return runWritingJob({ ...request, modelPaths, kind: 'buildRoomModel' }, options);
+    },
   };
+}
+
+async function omitMissingFiles(storage: EngineStorage, pathsById: Record<string, string>) {
+  const existingPaths: Record<string, string> = {};
+  for (const [id, path] of Object.entries(pathsById)) {
+    if ((await storage.getByteLength(path)) > 0) existingPaths[id] = path;
+  }
+  return existingPaths;
 }

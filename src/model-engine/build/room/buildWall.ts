@@ -1,7 +1,7 @@
 import { Matrix4 } from 'three';
 
 import { computeDistance, getRightNormal, type Point } from '@/domain/roomPlan/geometry/point';
-import { getPolygonEdges, type Polygon } from '@/domain/roomPlan/geometry/polygon';
+import { getPolygonEdges, slicePolygon, type Polygon } from '@/domain/roomPlan/geometry/polygon';
 import {
   computeSegmentDistance,
   getMidpoint,
@@ -21,6 +21,7 @@ import type { RoomMaterials } from './roomMaterials';
 /** The height of the part of a wall that stays visible when the rest is cut away. */
 const BASE_HEIGHT_CM = 22;
 const SECTION_THICKNESS_CM = 0.6;
+const SECTION_INSET_CM = 0.3;
 const SKIRTING_HEIGHT_CM = 9;
 const SKIRTING_THICKNESS_CM = 1.2;
 const THRESHOLD_HEIGHT_CM = 0.3;
@@ -63,12 +64,14 @@ function buildBaseSlice(body: WallBody, slice: WallSlice, bottomCm: number): Par
   if (sillCm < cutCm) {
     return [['trim', extrudePolygon(slice.outline, [bottomCm, sillCm + THRESHOLD_HEIGHT_CM])]];
   }
-  return [
+  const parts = [
     ...buildFaces(getPolygonEdges(slice.outline), [bottomCm, cutCm]),
-    // This section is inset from the faces, so that the upper part hides it entirely.
-    ['section', extrudePolygon(insetOutline(slice.outline), [0, cutCm])],
     ...buildSkirting(body, slice),
   ];
+  // This section is inset from the faces, so that the upper part hides it entirely.
+  const section = insetFromFaces(body, slice.outline);
+  if (section.length < 3) return parts;
+  return [...parts, ['section', extrudePolygon(section, [cutCm - SECTION_THICKNESS_CM, cutCm])]];
 }
 
 function buildUpperSlice(body: WallBody, slice: WallSlice): Part[] {
@@ -114,14 +117,10 @@ function isOnOutline(point: Point, outline: Polygon): boolean {
   );
 }
 
-/** Moves each point 3 mm toward the center on both axes. */
-function insetOutline(outline: Polygon): Polygon {
-  const centerX = outline.reduce((sum, { x }) => sum + x, 0) / outline.length;
-  const centerY = outline.reduce((sum, { y }) => sum + y, 0) / outline.length;
-  return outline.map(({ x, y }) => ({
-    x: x + 0.3 * Math.sign(centerX - x),
-    y: y + 0.3 * Math.sign(centerY - y),
-  }));
+function insetFromFaces({ edge, leftCm, rightCm }: WallBody, outline: Polygon): Polygon {
+  const { origin, direction } = getSegmentLine(edge);
+  const across = { origin, direction: getRightNormal(direction) };
+  return slicePolygon(outline, across, SECTION_INSET_CM - leftCm, rightCm - SECTION_INSET_CM);
 }
 
 function buildSkirting(body: WallBody, slice: WallSlice): Part[] {

@@ -1,25 +1,30 @@
 // three.js publishes the stages of its USD loader as modules, and @types/three omits them.
 
 declare module 'three/examples/jsm/loaders/usd/USDAParser.js' {
+  import type { UsdLayer } from '@/model-engine/load/usd/usdSpecs';
+
   export class USDAParser {
-    parseData(text: string): import('./usdSpecs').UsdLayer;
+    parseData(text: string): UsdLayer;
   }
 }
 
 declare module 'three/examples/jsm/loaders/usd/USDCParser.js' {
+  import type { UsdLayer } from '@/model-engine/load/usd/usdSpecs';
+
   export class USDCParser {
-    parseData(buffer: ArrayBuffer): import('./usdSpecs').UsdLayer;
+    parseData(buffer: ArrayBuffer): UsdLayer;
   }
 }
 
 declare module 'three/examples/jsm/loaders/usd/USDComposer.js' {
+  import type { Group, Object3D } from 'three';
+
+  import type { UsdLayer } from '@/model-engine/load/usd/usdSpecs';
+
   export class USDComposer {
     texturePromises: Promise<void>[];
     /** `assets` maps an asset path to its URL. */
-    compose(
-      layer: import('./usdSpecs').UsdLayer,
-      assets: Record<string, string>,
-    ): import('three').Group;
-    applyTransform(object: import('three').Object3D, fields: Record<string, unknown>): void;
+    compose(layer: UsdLayer, assets: Record<string, string>): Group;
+    applyTransform(object: Object3D, fields: Record<string, unknown>): void;
   }
 }

@@ -1,4 +1,5 @@
 import type { Vector3 } from '../ar/geometry';
+import type { TrackingState } from '../ar/session';
 import { classifySurface, type SurfaceHit } from '../ar/surface';
 import { MIN_WALL_LENGTH_CM } from '../roomPlan/edit/limits';
 import { computeDistance } from '../roomPlan/geometry/point';
@@ -19,7 +20,18 @@ export interface Measurement {
 }
 
 export type MeasureEvent =
-  { type: 'addCorner'; hit: SurfaceHit | null } | { type: 'undo' } | { type: 'close' };
+  | { type: 'addCorner'; hit: SurfaceHit | null }
+  | { type: 'undo' }
+  | { type: 'close' }
+  | { type: 'clearRejection' };
+
+export type MeasureHint =
+  | MeasureRejection
+  | 'starting'
+  | 'tracking_lost'
+  | 'first_corner'
+  | 'next_corner'
+  | 'next_or_close';
 
 export const INITIAL_MEASUREMENT: Measurement = { corners: [], isClosed: false, rejection: null };
 export const MIN_CORNER_COUNT = 3;
@@ -37,7 +49,24 @@ export function reduceMeasurement(measurement: Measurement, event: MeasureEvent)
       return { ...measurement, corners: measurement.corners.slice(0, -1), rejection: null };
     case 'close':
       return closeOutline(measurement);
+    case 'clearRejection':
+      return { ...measurement, rejection: null };
   }
+}
+
+/** Chooses the one instruction to show, most urgent first. */
+export function getMeasureHint(
+  { corners, rejection }: Measurement,
+  tracking: TrackingState,
+  isOnTarget: boolean,
+): { hint: MeasureHint; isWarning: boolean } {
+  if (tracking === 'lost') return { hint: 'tracking_lost', isWarning: true };
+  if (tracking === 'initializing') return { hint: 'starting', isWarning: false };
+  if (rejection !== null) return { hint: rejection, isWarning: true };
+  if (!isOnTarget) return { hint: 'find_floor', isWarning: false };
+  if (corners.length === 0) return { hint: 'first_corner', isWarning: false };
+  const canClose = corners.length >= MIN_CORNER_COUNT;
+  return { hint: canClose ? 'next_or_close' : 'next_corner', isWarning: false };
 }
 
 /**

@@ -8,7 +8,7 @@ export interface RoomCounts {
 }
 
 export interface RoomScanFlow {
-  step: 'scanning' | 'finishingRoom' | 'betweenRooms' | 'merging' | 'failed';
+  step: 'scanning' | 'finishingRoom' | 'finishingLastRoom' | 'betweenRooms' | 'merging' | 'failed';
   /** RoomPlan's JSON for each finished room. No failure removes one. */
   rooms: readonly string[];
   /** What has been found in the room being scanned. */
@@ -24,7 +24,7 @@ export type RoomScanEvent =
   | { type: 'finishRoom' }
   | { type: 'addRoom'; json: string }
   | { type: 'startRoom' }
-  | { type: 'merge' }
+  | { type: 'finishScan' }
   | { type: 'fail'; error: unknown };
 
 export const INITIAL_ROOM_SCAN: RoomScanFlow = {
@@ -45,16 +45,16 @@ export function reduceRoomScan(flow: RoomScanFlow, event: RoomScanEvent): RoomSc
       return step === 'scanning' ? { ...flow, instruction: event.instruction } : flow;
     case 'finishRoom':
       return canFinishRoom(flow) ? { ...flow, step: 'finishingRoom' } : flow;
-    case 'addRoom':
-      return step === 'finishingRoom'
-        ? { ...flow, step: 'betweenRooms', rooms: [...rooms, event.json] }
-        : flow;
+    case 'addRoom': {
+      if (step !== 'finishingRoom' && step !== 'finishingLastRoom') return flow;
+      const nextStep = step === 'finishingRoom' ? 'betweenRooms' : 'merging';
+      return { ...flow, step: nextStep, rooms: [...rooms, event.json] };
+    }
     case 'startRoom':
       return step === 'betweenRooms' || step === 'failed' ? { ...INITIAL_ROOM_SCAN, rooms } : flow;
-    case 'merge':
-      return rooms.length > 0 && !isRoomScanBusy(flow)
-        ? { ...flow, step: 'merging', error: null }
-        : flow;
+    case 'finishScan':
+      if (!canFinishScan(flow)) return flow;
+      return { ...flow, step: canFinishRoom(flow) ? 'finishingLastRoom' : 'merging', error: null };
     case 'fail':
       return { ...flow, step: 'failed', error: event.error };
   }
@@ -64,6 +64,10 @@ export function canFinishRoom({ step, counts }: RoomScanFlow): boolean {
   return step === 'scanning' && counts.wallCount > 0;
 }
 
+export function canFinishScan(flow: RoomScanFlow): boolean {
+  return canFinishRoom(flow) || (flow.rooms.length > 0 && !isRoomScanBusy(flow));
+}
+
 export function isRoomScanBusy({ step }: RoomScanFlow): boolean {
-  return step === 'finishingRoom' || step === 'merging';
+  return step === 'finishingRoom' || step === 'finishingLastRoom' || step === 'merging';
 }

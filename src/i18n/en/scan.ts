@@ -75,8 +75,7 @@ export const scan = {
     saved: 'Your scan is in Models',
     failed: {
       title: 'The model couldn’t be built',
-      kept_one: 'Your {{photoCount}} photos are kept for {{count}} more day.',
-      kept_other: 'Your {{photoCount}} photos are kept for {{count}} more days.',
+      kept: 'Your photos are kept for {{count}} days. You can retry from Models.',
       later: 'Try later',
     },
     missingTitle: 'This scan is gone',
@@ -98,7 +97,6 @@ export const scan = {
   },
   room: {
     title: 'Scan a room',
-    defaultName: 'Room scan {{number}}',
     cameraReason: 'Roomwright needs the camera to find your walls, doors and windows.',
     intro: 'Point your phone at each wall, and the floor plan draws itself.',
     start: 'Start scanning',
@@ -119,6 +117,9 @@ export const scan = {
     import: 'Import a RoomPlan file',
     importHint: 'A JSON scan from another app',
     importFailed: 'That file couldn’t be imported',
+    chooseAnother: 'Choose another file',
+    roomsScanned_one: '{{count}} room scanned',
+    roomsScanned_other: '{{count}} rooms scanned',
     roomNumber: 'Room {{number}}',
     counts: {
       wall_one: 'Wall',
@@ -149,7 +150,6 @@ export const scan = {
     title: 'Your floor plan',
     area: 'Floor area',
     save: 'Save plan',
-    saved: 'Plan saved',
     mergeFailedTitle: 'The rooms couldn’t be joined',
     mergeFailedMessage: 'Every room is kept, side by side on one plan.',
     gapsTitle: 'Open sides',
@@ -161,14 +161,12 @@ export const scan = {
     discardMessage: 'This plan hasn’t been saved.',
   },
   measure: {
-    defaultName: 'Measured room {{number}}',
     cameraReason: 'Roomwright needs the camera to measure between the corners of your floor.',
     addCorner: 'Add corner',
     undo: 'Undo corner',
     close: 'Close outline',
-    cornerCount_one: '{{count}} corner',
-    cornerCount_other: '{{count}} corners',
-    total: '{{corners}} · {{length}} in total',
+    total_one: '{{count}} corner · {{length}} in total',
+    total_other: '{{count}} corners · {{length}} in total',
     hints: {
       starting: 'Move your phone to find the floor',
       tracking_lost: 'Move device slowly',

@@ -1,8 +1,14 @@
-import type { ScreenMap } from '@/navigation/screenMap';
+import { IMMERSIVE_SCREEN_OPTIONS, type ScreenMap } from '@/navigation/screenMap';
+
+import { ObjectScanScreen } from './ObjectScanScreen';
+import { RoomScanScreen } from './RoomScanScreen';
 
 export interface ScanRoutes {
   ObjectScan: { retrySessionId?: string } | undefined;
   RoomScan: undefined;
 }
 
-export const scanScreens: Partial<ScreenMap<ScanRoutes>> = {};
+export const scanScreens: ScreenMap<ScanRoutes> = {
+  ObjectScan: { component: ObjectScanScreen, options: IMMERSIVE_SCREEN_OPTIONS },
+  RoomScan: { component: RoomScanScreen, options: IMMERSIVE_SCREEN_OPTIONS },
+};

@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { useStores } from '@/hooks/useAppContext';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { UnfinishedScans } from '@/screens/scan/UnfinishedScans';
 import { PLAN_LIMIT_STATUS } from '@/stores/sync/modelSyncStatus';
 
 import { CorruptRecordsNotice } from './CorruptRecordsNotice';
@@ -14,6 +15,7 @@ import { CorruptRecordsNotice } from './CorruptRecordsNotice';
 export function LibraryNotices() {
   return (
     <>
+      <UnfinishedScans />
       <CorruptRecordsNotice />
       <SyncFailureNotice />
       <PlanLimitNotice />

@@ -4,6 +4,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/ActionSheet';
+import { useCaptureSupport } from '@/hooks/useCaptureSupport';
 
 import { useModelImport } from '../import/useModelImport';
 
@@ -12,11 +13,13 @@ export function useAddModelActions(): Record<'scanAction' | 'importAction', Shee
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickAndImport } = useModelImport();
+  const lacksDepthSensor = useCaptureSupport('objectCapture') === false;
 
   return {
     scanAction: {
       label: t('models.scanObject'),
-      description: t('models.scanObjectHint'),
+      description: t(lacksDepthSensor ? 'scan.object.unsupported' : 'models.scanObjectHint'),
+      isDisabled: lacksDepthSensor,
       icon: ScanLine,
       onPress: () => {
         navigation.navigate('ObjectScan', {});

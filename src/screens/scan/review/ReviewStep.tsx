@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/ErrorNotice';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import { formatRoomsArea } from '@/domain/roomPlan/drawing/annotations';
+import { deleteWall } from '@/domain/roomPlan/edit/wallEdits';
+import { MAX_PLAN_NAME_LENGTH } from '@/domain/roomPlan/roomPlan';
+import { buildFloorTopology, sumRoomAreasM2 } from '@/domain/roomPlan/rooms';
+import { useServices, useStores } from '@/hooks/useAppContext';
+import { useLengthUnit } from '@/hooks/useLengthUnit';
+import type { RootNavigation } from '@/navigation/routes';
+
+import { DiscardGuard } from '../DiscardGuard';
+import { FigureRow } from '../FigureRow';
+import type { PlanDraft } from '../planDraft';
+import { useCountFigures } from '../useCountFigures';
+import { OpenSides } from './OpenSides';
+import { ReviewDrawing } from './ReviewDrawing';
+
+/** Shows the new plan, asks about its virtual walls and its name, and saves it. */
+export function ReviewStep({ draft }: { draft: PlanDraft }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const { idGenerator } = useServices();
+  const { roomPlans } = useStores();
+  const unit = useLengthUnit();
+  const [removedIds, setRemovedIds] = useState<string[]>([]);
+  const [name, setName] = useState('');
+  const [defaultName] = useState(
+    () =>
+      draft.name ??
+      t('roomPlans.create.defaultName', { number: roomPlans.getState().records.size + 1 }),
+  );
+
+  const layout = useMemo(
+    () => removedIds.reduce((current, id) => deleteWall(current, id), draft.layout),
+    [draft, removedIds],
+  );
+  const topology = useMemo(() => buildFloorTopology(layout), [layout]);
+  const virtualWalls = draft.layout.walls.filter(({ kind }) => kind === 'virtual');
+  const countFigures = useCountFigures({
+    wallCount: draft.layout.walls.length - virtualWalls.length,
+    doorCount: layout.openings.filter(({ kind }) => kind === 'door').length,
+    windowCount: layout.openings.filter(({ kind }) => kind === 'window').length,
+  });
+  const areaFigure = { value: formatRoomsArea(topology.rooms, unit), label: t('scan.review.area') };
+
+  const saving = useMutation({
+    async mutationFn() {
+      const plan = { id: idGenerator.createId(), name: name.trim() || defaultName, unit };
+      const areaM2 = sumRoomAreasM2(topology.rooms);
+      await roomPlans.getState().saveRoomPlan({ ...plan, ...layout, areaM2 });
+      return plan.id;
+    },
+  });
+
+  // This runs after the render in which the guard below lets the screen go.
+  const roomPlanId = saving.data;
+  useEffect(() => {
+    if (roomPlanId !== undefined) navigation.replace('PlanEditor', { roomPlanId });
+  }, [roomPlanId, navigation]);
+
+  return (
+    <Screen
+      title={t('scan.review.title')}
+      footer={
+        <>
+          <ErrorNotice error={saving.error} />
+          <Button
+            label={t('scan.review.save')}
+            isLoading={saving.isPending || saving.isSuccess}
+            onPress={() => {
+              saving.mutate();
+            }}
+          />
+        </>
+      }
+    >
+      {draft.hasMergeFailed && (
+        <Notice
+          tone="warning"
+          title={t('scan.review.mergeFailedTitle')}
+          message={t('scan.review.mergeFailedMessage')}
+        />
+      )}
+      <ReviewDrawing
+        originalLayout={draft.layout}
+        layout={layout}
+        topology={topology}
+        markedWalls={virtualWalls}
+      />
+      <FigureRow figures={[areaFigure, ...countFigures]} />
+      {virtualWalls.length > 0 && (
+        <OpenSides virtualWalls={virtualWalls} removedIds={removedIds} onChange={setRemovedIds} />
+      )}
+      <TextField
+        label={t('roomPlans.name')}
+        value={name}
+        placeholder={defaultName}
+        maxLength={MAX_PLAN_NAME_LENGTH}
+        returnKeyType="done"
+        onChangeText={setName}
+      />
+      <DiscardGuard hasWork={!saving.isSuccess} message={t('scan.review.discardMessage')} />
+    </Screen>
+  );
+}

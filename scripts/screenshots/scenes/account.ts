@@ -53,6 +53,7 @@ export const scenes: Scene[] = [
       await pressControl(page, 'Get Business');
       await page.getByText(/Purchase cancelled/).waitFor();
       await capture('cancelled');
+      await page.getByText(/Purchase cancelled/).waitFor({ state: 'hidden' });
 
       await setScenario(page, { purchaseOutcome: 'success' });
       await page.evaluate(() =>

@@ -1,4 +1,5 @@
-import { differenceInHours, differenceInMilliseconds } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { millisecondsInHour } from 'date-fns/constants';
 
 const HOURS_PER_DAY = 24;

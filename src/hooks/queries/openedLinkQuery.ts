@@ -15,9 +15,10 @@ export function useOpenedLink(slug: string) {
     queryKey: ['openedLink', slug],
     async queryFn({ signal }) {
       // Cached until the app exits, so that a launch counts like one browser session.
-      const visitorId = await queryClient.ensureQueryData({
+      const visitorId = await queryClient.query({
         queryKey: ['visitorId'],
         queryFn: idGenerator.createId,
+        staleTime: 'static',
       });
       return readData(
         api.publicClient.POST('/v/{slug}/open', {

@@ -23,6 +23,6 @@ export function createBuyUrlSchema(t: TFunction) {
     const result = parseBuyUrl(text);
     if (result.isValid) return result.url;
     context.addIssue(t(`links.buyUrl.${result.reason}`));
-    return z.NEVER;
+    return null;
   });
 }

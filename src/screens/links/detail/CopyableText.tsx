@@ -12,6 +12,7 @@ interface CopyableTextProps {
   text: string;
   copyLabel: string;
   copiedMessage: string;
+  /** Without it, `text` is a URL, shown without its scheme so that it fits one line. */
   isCode?: boolean;
 }
 
@@ -28,7 +29,7 @@ export function CopyableText({ text, copyLabel, copiedMessage, isCode }: Copyabl
         numberOfLines={3}
         style={styles.text}
       >
-        {text}
+        {isCode ? text : text.replace(/^https:\/\//, '')}
       </Text>
       <IconButton
         icon={Copy}

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,7 +35,7 @@ export function ViewsChart({ linkId }: { linkId: string }) {
   const hasViews = totalCount > 0;
 
   return (
-    <Card>
+    <Card accessible tabIndex={0}>
       <View>
         <Text variant="bodyLargeStrong">
           {hasViews ? t('links.chart.total', { count: totalCount }) : t('links.chart.empty')}

@@ -15,7 +15,7 @@ export type RoomMaterials = ReturnType<typeof createRoomMaterials>;
 export function createRoomMaterials() {
   return {
     floor: new MeshStandardMaterial({ map: createOakTexture(), roughness: 0.7 }),
-    wall: createMatteMaterial('#E2D6C4', 0.95),
+    wall: createMatteMaterial('#F0EEE9', 0.95),
     /** The top of a wall, dark like a section in a drawing. */
     section: createMatteMaterial('#3F3129', 1),
     trim: createMatteMaterial('#FBF8F2', 0.6),

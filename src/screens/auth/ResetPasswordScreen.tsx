@@ -102,6 +102,7 @@ function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail: () =
         name="code"
         label={t('auth.fields.code')}
         inputMode="numeric"
+        returnKeyType="done"
         autoComplete="one-time-code"
       />
       <PasswordField

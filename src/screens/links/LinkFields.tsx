@@ -63,6 +63,7 @@ export function ViewLimitField<Values extends FieldValues, Output>({
         label={t('links.viewLimit.label')}
         hint={t('links.viewLimit.hint', { max: planMax })}
         inputMode="numeric"
+        returnKeyType="done"
         selectTextOnFocus
       />
       <ChipRow>

@@ -114,11 +114,16 @@ function TagRow({ link, serverTimeMs, isSelected, onPress }: TagRowProps) {
   const styles = useStyles();
   const unit = useLengthUnit();
   const { timeText, endingCause } = describeLink(link, serverTimeMs, t);
+  const details = [
+    formatSize(link, unit),
+    endingCause ? t(`links.ending.${endingCause}`) : t('links.timeLeft', { time: timeText }),
+  ];
 
   return (
     <Touchable
       role="checkbox"
       label={link.modelName}
+      details={details}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.row}
@@ -129,7 +134,7 @@ function TagRow({ link, serverTimeMs, isSelected, onPress }: TagRowProps) {
           {link.modelName}
         </Text>
         <Text variant="caption" color={endingCause ? 'warning' : 'textSecondary'}>
-          {`${formatSize(link, unit)} · ${endingCause ? t(`links.ending.${endingCause}`) : t('links.timeLeft', { time: timeText })}`}
+          {details.join(' · ')}
         </Text>
       </View>
       <SelectionMark isSelected={isSelected} />

@@ -32,7 +32,7 @@ export function PlanOption({ plan, price, isCurrent, isSelected, onPress }: Plan
     <Touchable
       role="radio"
       label={[name, price, isCurrent && t('account.plans.current')].filter(Boolean).join(', ')}
-      accessibilityHint={limits.map(({ value, label }) => `${value} ${label}`).join(', ')}
+      details={limits.map(({ value, label }) => `${value} ${label}`)}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard]}

@@ -119,11 +119,12 @@ interface ModelTileProps {
 }
 
 function ModelTile({ model, isSelected, onPress }: ModelTileProps) {
-  const unit = useLengthUnit();
+  const size = formatSize(getTrueSizeCm(model), useLengthUnit());
   return (
     <Touchable
       role="checkbox"
       label={model.name}
+      details={[size]}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.tile}
@@ -135,7 +136,7 @@ function ModelTile({ model, isSelected, onPress }: ModelTileProps) {
         {model.name}
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
-        {formatSize(getTrueSizeCm(model), unit)}
+        {size}
       </Text>
     </Touchable>
   );

@@ -11,6 +11,8 @@ const MIN_LINE_LENGTH_PX = 14;
 const LABEL_OFFSET_PX = 16;
 /** Half of the widest label, which keeps it inside the view. */
 const LABEL_MARGIN_PX = 40;
+/** A row of buttons and a label's height. */
+const HEADER_CLEARANCE_PX = 88;
 // The backdrop is the same in both themes, so these are too.
 const INK_COLOR = '#3A2518';
 const LINE_COLOR = '#6B5740';
@@ -50,14 +52,19 @@ function createLinePath({ start, end }: DimensionLine): string {
   return createSegment(start, end) + createTick(start) + createTick(end);
 }
 
-/** The height label sits above its line and the others below theirs, clear of the model. */
+/**
+ * The height label sits above its line and the others below theirs, clear of the model. Near the
+ * top of the view, where a screen has its buttons, the height label slides down its line instead.
+ */
 function getLabelPosition({ name, start, end }: DimensionLine): CSSProperties {
-  const { x, y } = name === 'height' ? end : start.clone().lerp(end, 0.5);
+  const middle = start.clone().lerp(end, 0.5);
+  const x = name === 'height' ? end.x : middle.x;
+  const y =
+    name === 'height'
+      ? Math.max(end.y - LABEL_OFFSET_PX, HEADER_CLEARANCE_PX)
+      : middle.y + LABEL_OFFSET_PX;
   const margin = `${String(LABEL_MARGIN_PX)}px`;
-  return {
-    left: `clamp(${margin}, ${String(x)}px, 100% - ${margin})`,
-    top: y + (name === 'height' ? -LABEL_OFFSET_PX : LABEL_OFFSET_PX),
-  };
+  return { left: `clamp(${margin}, ${String(x)}px, 100% - ${margin})`, top: y };
 }
 
 const styles = {

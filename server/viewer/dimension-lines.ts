@@ -10,6 +10,9 @@ const AXES: readonly Axis[] = ['width', 'height', 'depth'];
 const LINE_OFFSET = 0.05;
 /** A shorter line is hidden, because its label would cover it. */
 const MIN_LINE_LENGTH_PX = 56;
+const LABEL_MARGIN_PX = 6;
+const STAGE_MARGIN_PX = 20;
+const MAX_ZOOM_OUT = 1.25;
 
 /** Draws width, height and depth along the edges of the bounding box that face the camera. */
 export function initializeDimensionLines(viewer: ModelViewerElement): void {
@@ -23,6 +26,20 @@ export function initializeDimensionLines(viewer: ModelViewerElement): void {
     viewer.addEventListener(eventName, scheduleDraw);
   }
   new ResizeObserver(scheduleDraw).observe(viewer);
+  viewer.addEventListener('load', () => requestAnimationFrame(() => fitLinesInStage(viewer)));
+}
+
+/** model-viewer frames the vertices, and the box around a round model is wider than they are. */
+function fitLinesInStage(viewer: ModelViewerElement): void {
+  const centerX = viewer.clientWidth / 2;
+  const distances = Object.values(computeEdges(viewer))
+    .flat()
+    .map((point) => projectPoint(viewer, 'hotspot-width-start', point)?.x ?? centerX)
+    .map((x) => Math.abs(x - centerX));
+  const overflowRatio = Math.max(...distances) / (centerX - STAGE_MARGIN_PX);
+  if (!(overflowRatio > 1)) return;
+  const { theta, phi, radius } = viewer.getCameraOrbit();
+  viewer.cameraOrbit = `${theta}rad ${phi}rad ${radius * Math.min(overflowRatio, MAX_ZOOM_OUT)}m`;
 }
 
 function computeEdges(viewer: ModelViewerElement): Record<Axis, [Point, Point]> {
@@ -60,7 +77,15 @@ function drawLine(viewer: ModelViewerElement, axis: Axis, [from, to]: [Point, Po
   line.hidden = !(length >= MIN_LINE_LENGTH_PX);
   line.style.width = `${length}px`;
   line.style.translate = `${start.x}px ${start.y}px`;
-  line.style.setProperty('--angle', `${Math.atan2(end.y - start.y, end.x - start.x)}rad`);
+  line.style.rotate = `${Math.atan2(end.y - start.y, end.x - start.x)}rad`;
+
+  // A wide model's corners reach the edge of the stage, so its labels are kept inside.
+  const label = getElement(`#${axis}-label`, HTMLElement);
+  label.hidden = line.hidden;
+  const margin = label.offsetWidth / 2 + LABEL_MARGIN_PX;
+  const centerX = (start.x + end.x) / 2;
+  label.style.left = `${Math.min(Math.max(centerX, margin), viewer.clientWidth - margin)}px`;
+  label.style.top = `${(start.y + end.y) / 2}px`;
 }
 
 function projectPoint(viewer: ModelViewerElement, hotspotName: string, point: Point) {

@@ -64,14 +64,11 @@ model-viewer,
   border: solid var(--text-secondary);
   border-width: 0 1px;
   background: linear-gradient(var(--text-secondary) 0 0) center / 100% 1px no-repeat;
-  rotate: var(--angle);
   transform-origin: left;
 }
 
-.dimension-line span {
+.dimension-label {
   position: absolute;
-  top: 50%;
-  left: 50%;
   padding: 2px 8px;
   border-radius: 12px;
   background: var(--background);
@@ -80,7 +77,6 @@ model-viewer,
   font-weight: 600;
   white-space: nowrap;
   translate: -50% -50%;
-  rotate: calc(var(--angle) * -1);
 }
 
 [data-load-state='loaded'] .dimension-lines {

@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = 'app.roomwright';
+/** Both stores need a higher number with each upload. */
+const BUILD_NUMBER = 1;
 const BACKGROUND_COLOR = '#1C1410';
 const MODEL_MIME_TYPES = ['model/gltf-binary', 'model/vnd.usdz+zip', 'application/octet-stream'];
 const GLB_TYPE_IDENTIFIER = 'org.khronos.glb';
@@ -9,7 +11,7 @@ const SHARE_PATH_PATTERN = '/v/..........';
 
 // Share links open in the app only from the https host that serves its association files.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).host] : [];
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Roomwright',
@@ -23,8 +25,11 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     usesAppleSignIn: true,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    // An empty list would still add the entitlement, which the provisioning profile must then have.
+    associatedDomains:
+      linkHosts.length > 0 ? linkHosts.map((host) => `applinks:${host}`) : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // iOS then hands over a copy, which needs no security-scoped access.
@@ -52,6 +57,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
@@ -72,6 +78,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withSpatial.ts',
+    './plugins/withPrivacyManifest.ts',
     'expo-apple-authentication',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -19,7 +19,11 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_MEDIA_AUDIO',
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.READ_MEDIA_VIDEO',
+  'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
 ];
+
+/** The CAMERA permission makes Google Play require these, unless they are declared optional. */
+const CAMERA_FEATURES = ['android.hardware.camera', 'android.hardware.camera.autofocus'];
 
 const withPermissionText: ConfigPlugin = (config) =>
   withPlugins(config, [
@@ -73,12 +77,12 @@ const withOptionalArCore: ConfigPlugin = (config) =>
       'optional',
     );
 
-    // The CAMERA permission makes Google Play require a camera unless the feature is optional.
-    const cameraFeature = 'android.hardware.camera';
     const features = modResults.manifest['uses-feature'] ?? [];
     modResults.manifest['uses-feature'] = [
-      ...features.filter((feature) => feature.$['android:name'] !== cameraFeature),
-      { $: { 'android:name': cameraFeature, 'android:required': 'false' } },
+      ...features.filter((feature) => !CAMERA_FEATURES.includes(feature.$['android:name'] ?? '')),
+      ...CAMERA_FEATURES.map((name) => ({
+        $: { 'android:name': name, 'android:required': 'false' as const },
+      })),
     ];
     return manifestConfig;
   });

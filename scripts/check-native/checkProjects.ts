@@ -4,7 +4,7 @@ import path from 'node:path';
 import { AndroidConfig, IOSConfig } from 'expo/config-plugins';
 
 import type { NativeModuleClass } from './checkSources';
-import { runPackageCommand } from './prebuild';
+import { LINK_HOST, runPackageCommand } from './prebuild';
 
 type Expectation = [description: string, isMet: boolean];
 
@@ -20,7 +20,6 @@ const ALLOWED_ANDROID_PERMISSIONS = [
   'android.permission.CAMERA',
   'android.permission.INTERNET',
   'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.VIBRATE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
@@ -32,7 +31,8 @@ export async function checkProjects(
 ): Promise<string[]> {
   const expectations = [
     ...checkInfoPlist(directory),
-    ...checkDeploymentTarget(directory),
+    ...checkEntitlements(directory),
+    ...checkXcodeProject(directory),
     ...(await checkManifest(directory)),
     ...checkAutolinking(directory, moduleClasses),
   ];
@@ -58,7 +58,17 @@ function checkInfoPlist(directory: string): Expectation[] {
   ];
 }
 
-function checkDeploymentTarget(directory: string): Expectation[] {
+function checkEntitlements(directory: string): Expectation[] {
+  const entitlements = IOSConfig.Paths.getAllEntitlementsPaths(directory)
+    .map((filePath) => readFileSync(filePath, 'utf8'))
+    .join('\n');
+  return ['com.apple.developer.applesignin', `applinks:${LINK_HOST}`].map((value) => [
+    `the entitlements to have ${value}`,
+    entitlements.includes(value),
+  ]);
+}
+
+function checkXcodeProject(directory: string): Expectation[] {
   const podProperties = readFileSync(path.join(directory, 'ios/Podfile.properties.json'), 'utf8');
   const project = readFileSync(IOSConfig.Paths.getPBXProjectPath(directory), 'utf8');
   return [
@@ -69,6 +79,10 @@ function checkDeploymentTarget(directory: string): Expectation[] {
     [
       `the app to target iOS ${IOS_TARGET}`,
       project.includes(`IPHONEOS_DEPLOYMENT_TARGET = ${IOS_TARGET};`),
+    ],
+    [
+      'the app to bundle a privacy manifest',
+      project.includes('PrivacyInfo.xcprivacy in Resources'),
     ],
   ];
 }
@@ -88,6 +102,12 @@ async function checkManifest(directory: string): Promise<Expectation[]> {
     document,
     'com.google.ar.core',
   );
+  const intentFilters =
+    AndroidConfig.Manifest.getMainActivityOrThrow(document)['intent-filter'] ?? [];
+  const verifiedHosts = intentFilters
+    .filter((filter) => filter.$?.['android:autoVerify'] === 'true')
+    .flatMap((filter) => filter.data ?? [])
+    .map((data) => data.$['android:host']);
 
   return [
     ['the manifest to request CAMERA', requested.includes('android.permission.CAMERA')],
@@ -96,6 +116,7 @@ async function checkManifest(directory: string): Promise<Expectation[]> {
       `the manifest not to request ${name}`,
       ALLOWED_ANDROID_PERMISSIONS.includes(name),
     ]),
+    [`the manifest to verify links to ${LINK_HOST}`, verifiedHosts.includes(LINK_HOST)],
     ['the manifest to declare ARCore as optional', arCoreMode === 'optional'],
     [
       'the manifest to require no hardware feature',
@@ -115,8 +136,15 @@ function checkAutolinking(directory: string, moduleClasses: NativeModuleClass[])
     ]);
   const resolvedJson = { swift: resolveModules('apple'), kotlin: resolveModules('android') };
 
-  return moduleClasses.map(({ language, className }) => [
-    `autolinking to resolve ${className}`,
-    resolvedJson[language].includes(`"${className}"`),
-  ]);
+  return [
+    ...moduleClasses.map(({ language, className }): Expectation => [
+      `autolinking to resolve ${className}`,
+      resolvedJson[language].includes(`"${className}"`),
+    ]),
+    // Autolinking ignores the dependencies of the dev workspace.
+    [
+      'autolinking to resolve expo-dev-launcher',
+      Object.values(resolvedJson).every((json) => json.includes('"expo-dev-launcher"')),
+    ],
+  ];
 }

@@ -2,6 +2,9 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
+/** Only an https server address adds the settings for share links. Nothing connects to it. */
+export const LINK_HOST = 'roomwright.example';
+
 const COPIED_PATHS = ['package.json', 'app.config.ts', 'plugins', 'modules'];
 const LINKED_PATHS = ['node_modules', 'assets'];
 
@@ -22,7 +25,13 @@ export function prebuildCopy(projectDirectory: string, outputDirectory: string):
 export function runPackageCommand(directory: string, commandArguments: string[]): string {
   return execFileSync('npx', ['--no', '--', ...commandArguments], {
     cwd: directory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: `https://${LINK_HOST}`,
+    },
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'pipe'],
   });

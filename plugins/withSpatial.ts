@@ -79,7 +79,7 @@ const withOptionalArCore: ConfigPlugin = (config) =>
 
     const features = modResults.manifest['uses-feature'] ?? [];
     modResults.manifest['uses-feature'] = [
-      ...features.filter((feature) => !CAMERA_FEATURES.includes(feature.$['android:name'] ?? '')),
+      ...features.filter((feature) => !CAMERA_FEATURES.includes(feature.$['android:name'])),
       ...CAMERA_FEATURES.map((name) => ({
         $: { 'android:name': name, 'android:required': 'false' as const },
       })),

@@ -1,7 +1,4 @@
 import * as account from './account';
-import * as ar from './ar';
-import * as auth from './auth';
-import * as explore from './explore';
 import * as fit from './fit';
 import * as links from './links';
 import * as models from './models';
@@ -12,9 +9,6 @@ import * as view from './view';
 
 const seeds = {
   ...account,
-  ...ar,
-  ...auth,
-  ...explore,
   ...fit,
   ...links,
   ...models,

@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
@@ -23,7 +23,8 @@ const ignoreEvent = () => undefined;
 export function SimulatedFeed({ ar, entities, edges, children }: SimulatedFeedProps) {
   const viewRef = useRef<ArViewHandle>(null);
   const positions = useMemo(() => edges.flat(), [edges]);
-  const points = useProjectedPoints(viewRef, positions);
+  const getView = useCallback(() => viewRef.current, []);
+  const points = useProjectedPoints(getView, positions);
 
   return (
     <>

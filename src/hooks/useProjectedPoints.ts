@@ -1,16 +1,16 @@
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { ScreenPoint, Vector3 } from '@/domain/ar/geometry';
 import type { ArViewHandle } from '@/services/ar';
 
-const POLL_INTERVAL_MS = 33;
+const POLL_INTERVAL_MS = 16;
 
 /**
  * Follows `positions` on screen, with null for one behind the camera. The camera moves without
- * events, so this polls. `positions` must keep its identity while it is unchanged.
+ * events, so this polls. Both arguments must keep their identity while they are unchanged.
  */
 export function useProjectedPoints(
-  viewRef: RefObject<ArViewHandle | null>,
+  getView: () => ArViewHandle | null,
   positions: readonly Vector3[],
 ): (ScreenPoint | null)[] {
   const [points, setPoints] = useState<(ScreenPoint | null)[]>([]);
@@ -22,7 +22,9 @@ export function useProjectedPoints(
 
     async function projectPositions(): Promise<void> {
       // A failed projection hides the points until the next one succeeds.
-      const nextPoints = await viewRef.current?.projectPoints([...positions]).catch(() => []);
+      const nextPoints = await getView()
+        ?.projectPoints([...positions])
+        .catch(() => []);
       if (!isActive) return;
       const json = JSON.stringify(nextPoints);
       if (json !== previousJson) setPoints(nextPoints ?? []);
@@ -35,7 +37,7 @@ export function useProjectedPoints(
       isActive = false;
       clearTimeout(timer);
     };
-  }, [viewRef, positions]);
+  }, [getView, positions]);
 
   return points;
 }

@@ -159,7 +159,7 @@ export const scenes: Scene[] = [
         await addCorner(page, corner);
       }
       await aimAt(page, { x: -1.6, y: ROOM.floorY, z: ROOM.minZ + 0.01 });
-      await page.getByText('110 cm', { exact: true }).waitFor();
+      await page.getByText(/^1(09|10)(\.\d)? cm$/).waitFor();
       await capture('measuring');
       await aimAt(page, SURFACE_POINTS.table);
       await pressControl(page, 'Add corner');

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 
 import { computeOutlineEdges, type ScreenSegment } from '@/domain/ar/outline';
 import type { ArPlacement } from '@/domain/ar/placement';
+import { useProjectedPoints } from '@/hooks/useProjectedPoints';
 
 import type { ArController } from './arController';
 
@@ -9,49 +10,17 @@ export interface ProjectedEdge extends ScreenSegment {
   lengthCm: number | null;
 }
 
-const POLL_INTERVAL_MS = 16;
-
-/** Follows the outline of `placement` on screen. The camera moves without events, so this polls. */
+/** Follows the outline of `placement` on screen. */
 export function useProjectedEdges(
   controller: ArController,
   placement: ArPlacement,
 ): ProjectedEdge[] {
-  const [projectedEdges, setProjectedEdges] = useState<ProjectedEdge[]>([]);
+  const edges = useMemo(() => computeOutlineEdges(placement), [placement]);
+  const positions = useMemo(() => edges.flatMap(({ start, end }) => [start, end]), [edges]);
+  const points = useProjectedPoints(controller.getView, positions);
 
-  useEffect(() => {
-    const edges = computeOutlineEdges(placement);
-    const positions = edges.flatMap(({ start, end }) => [start, end]);
-    let isActive = true;
-    let previousJson = '';
-    let timer: ReturnType<typeof setTimeout> | undefined;
-
-    async function projectEdges(): Promise<void> {
-      // A failed projection hides the outline until the next one succeeds.
-      const points = await controller
-        .getView()
-        .projectPoints(positions)
-        .catch(() => []);
-      if (!isActive) return;
-
-      const json = JSON.stringify(points);
-      if (json !== previousJson) {
-        previousJson = json;
-        setProjectedEdges(
-          edges.flatMap(({ lengthCm }, index) => {
-            const [start, end] = points.slice(2 * index);
-            return start && end ? [{ start, end, lengthCm }] : [];
-          }),
-        );
-      }
-      timer = setTimeout(() => void projectEdges(), POLL_INTERVAL_MS);
-    }
-
-    void projectEdges();
-    return () => {
-      isActive = false;
-      clearTimeout(timer);
-    };
-  }, [controller, placement]);
-
-  return projectedEdges;
+  return edges.flatMap(({ lengthCm }, index) => {
+    const [start, end] = points.slice(2 * index);
+    return start && end ? [{ start, end, lengthCm }] : [];
+  });
 }

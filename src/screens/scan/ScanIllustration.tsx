@@ -23,7 +23,13 @@ export function ScanIllustration({ subject }: { subject: 'object' | 'room' }) {
           fill="none"
         >
           {subject === 'object' ? <ObjectScene /> : <RoomScene />}
-          <Rect x={240} y={104} width={30} height={54} rx={7} fill={colors.onModelBackdrop} />
+          <Rect
+            transform="translate(240 104)"
+            width={30}
+            height={54}
+            rx={7}
+            fill={colors.onModelBackdrop}
+          />
           <Circle cx={255} cy={131} r={7} stroke={colors.accent} />
         </G>
       </Svg>
@@ -39,10 +45,34 @@ function ObjectScene() {
       <Path d="M48 126a112 34 0 0 0 186 25.5" stroke={colors.accent} strokeWidth={4} />
       <Path d="M246 112 196 40v84Z" stroke="none" fill={colors.accent} fillOpacity={0.18} />
       <Path d="M131 116l-4 18M189 116l4 18" strokeWidth={3} />
-      <Rect x={130} y={34} width={60} height={66} rx={16} fill={colors.qrBackground} />
-      <Rect x={128} y={92} width={64} height={24} rx={6} fill={colors.qrBackground} />
-      <Rect x={116} y={72} width={18} height={44} rx={9} fill={colors.qrBackground} />
-      <Rect x={186} y={72} width={18} height={44} rx={9} fill={colors.qrBackground} />
+      <Rect
+        transform="translate(130 34)"
+        width={60}
+        height={66}
+        rx={16}
+        fill={colors.qrBackground}
+      />
+      <Rect
+        transform="translate(128 92)"
+        width={64}
+        height={24}
+        rx={6}
+        fill={colors.qrBackground}
+      />
+      <Rect
+        transform="translate(116 72)"
+        width={18}
+        height={44}
+        rx={9}
+        fill={colors.qrBackground}
+      />
+      <Rect
+        transform="translate(186 72)"
+        width={18}
+        height={44}
+        rx={9}
+        fill={colors.qrBackground}
+      />
       <Path d="M98 34v100M93 34h10M93 134h10" strokeWidth={1} />
     </>
   );

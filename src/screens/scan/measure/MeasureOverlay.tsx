@@ -1,4 +1,4 @@
-import { useMemo, type RefObject } from 'react';
+import { useCallback, useMemo, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 
@@ -27,7 +27,8 @@ const PIECES_PER_WALL = 8;
 export function MeasureOverlay({ viewRef, corners, reticle, isOnTarget }: MeasureOverlayProps) {
   const { colors } = useTheme();
   const positions = useMemo(() => subdividePath(corners), [corners]);
-  const points = useProjectedPoints(viewRef, positions);
+  const getView = useCallback(() => viewRef.current, [viewRef]);
+  const points = useProjectedPoints(getView, positions);
   const lastCorner = points.at(-1);
 
   return (

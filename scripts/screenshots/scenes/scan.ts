@@ -155,6 +155,12 @@ export const scenes: Scene[] = [
       await pressControl(page, 'Measure with camera');
       await page.getByText('Aim at a corner of the floor').waitFor();
       await capture('measure-start');
+      await page.evaluate(() => {
+        window.simulatedAr?.loseContext();
+      });
+      await page.getByText('AR stopped').waitFor();
+      await capture('measure-failed');
+      await pressControl(page, 'Try again');
       for (const corner of [...FLOOR_CORNERS.slice(3), ...FLOOR_CORNERS.slice(0, 1)]) {
         await addCorner(page, corner);
       }

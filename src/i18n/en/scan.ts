@@ -45,7 +45,7 @@ export const scan = {
       not_found: 'Include the floor or table it stands on',
       adjust_box: 'Fit the box around your object',
       orbit: 'Move slowly around the object',
-      pass_complete: 'Pass complete. Go again higher or lower for more detail',
+      pass_complete: 'Pass complete. Go higher or lower for more detail',
       finishing: 'Saving your photos',
       tracking_limited: 'Move device slowly',
       too_dark: 'It’s too dark. Turn on more light',
@@ -162,6 +162,7 @@ export const scan = {
   },
   measure: {
     cameraReason: 'Roomwright needs the camera to measure between the corners of your floor.',
+    noLength: '—',
     addCorner: 'Add corner',
     undo: 'Undo corner',
     close: 'Close outline',

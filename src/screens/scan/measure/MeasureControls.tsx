@@ -35,14 +35,15 @@ export function MeasureControls({
   const { t } = useTranslation();
   const unit = useLengthUnit();
   const lastCorner = corners.at(-1);
-  const runningCm = lastCorner && aimedPoint ? computeFloorDistanceCm(lastCorner, aimedPoint) : 0;
+  const runningCm =
+    lastCorner && aimedPoint ? computeFloorDistanceCm(lastCorner, aimedPoint) : null;
 
   return (
     <>
       <View style={styles.readout}>
         <View style={styles.texts}>
           <Text variant="title" maxFontSizeMultiplier={1.4}>
-            {formatLength(runningCm, unit)}
+            {runningCm === null ? t('scan.measure.noLength') : formatLength(runningCm, unit)}
           </Text>
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {t('scan.measure.total', {

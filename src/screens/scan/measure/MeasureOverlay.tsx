@@ -37,7 +37,18 @@ export function MeasureOverlay({ viewRef, corners, reticle, isOnTarget }: Measur
         {points.map((start, index) => {
           const end = points[index + 1];
           return (
-            start && end && <Line key={index} x1={start.x} y1={start.y} x2={end.x} y2={end.y} />
+            start &&
+            end && (
+              <Line
+                key={index}
+                stroke={colors.accent}
+                strokeWidth={4}
+                x1={start.x}
+                y1={start.y}
+                x2={end.x}
+                y2={end.y}
+              />
+            )
           );
         })}
         {lastCorner && isOnTarget && (
@@ -46,7 +57,9 @@ export function MeasureOverlay({ viewRef, corners, reticle, isOnTarget }: Measur
             y1={lastCorner.y}
             x2={reticle.x}
             y2={reticle.y}
-            strokeDasharray="1 8"
+            stroke={colors.accent}
+            strokeWidth={4}
+            strokeDasharray="6 9"
           />
         )}
         {points.map(

@@ -18,6 +18,10 @@ export function createCommonFakes(scenario: ScenarioStore) {
     haptics: createFakeHaptics(),
     idGenerator: createFakeIdGenerator(),
     keepAwake: createFakeKeepAwake(),
+    legalUrls: {
+      termsUrl: 'https://roomwright.test/terms',
+      privacyUrl: 'https://roomwright.test/privacy',
+    },
     linking: createFakeLinking(),
     mediaLibrary: createFakeMediaLibrary({ scenario }),
     network: createFakeNetwork({ scenario }),

@@ -16,6 +16,7 @@ import type { IdGenerator } from './idGenerator';
 import type { ImageEditor } from './imageEditor';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
+import type { LegalUrls } from './legalUrls';
 import type { Linking } from './linking';
 import type { MediaLibrary } from './mediaLibrary';
 import type { ModelEngine } from './modelEngine';
@@ -45,6 +46,7 @@ export interface Services {
   imageEditor: ImageEditor;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
+  legalUrls: LegalUrls;
   linking: Linking;
   mediaLibrary: MediaLibrary;
   modelEngine: ModelEngine;

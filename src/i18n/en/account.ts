@@ -39,6 +39,7 @@ export const account = {
   units: { cm: 'Centimeters', in: 'Inches' },
   themes: { dark: 'Dark', light: 'Light', system: 'System' },
   storage: { phone: 'On this phone', cloud: 'In the cloud' },
+  legal: { terms: 'Terms of Use', privacy: 'Privacy Policy' },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

@@ -25,7 +25,7 @@ export const auth = {
     message: 'Enter your email and we’ll send you a 6-digit code.',
     sendCode: 'Send code',
     codeTitle: 'Check your email',
-    codeMessage: 'If {{email}} has an account, a 6-digit code is on its way there.',
+    codeMessage: 'We’ve sent a code to {{email}}, if it has an account.',
     submit: 'Save and sign in',
     resend: 'Send a new code',
     resent: 'New code sent',

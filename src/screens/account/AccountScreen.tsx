@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { AccountButtons } from '@/components/AccountButtons';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { LegalLinks } from '@/components/LegalLinks';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -37,6 +38,7 @@ export function AccountScreen() {
   return (
     <Screen title={t('account.title')}>
       {user ? <SignedInAccount email={user.email} /> : <GuestAccount />}
+      <LegalLinks />
     </Screen>
   );
 }

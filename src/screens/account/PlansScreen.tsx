@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/ErrorState';
+import { LegalLinks } from '@/components/LegalLinks';
 import { Notice } from '@/components/Notice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
@@ -107,6 +108,7 @@ export function PlansScreen({ planId: initialPlanId }: { planId?: PlanId }) {
       <Text variant="caption" color="textSecondary">
         {t('account.plans.terms')}
       </Text>
+      <LegalLinks />
       {isSignedIn && <SubscriptionActions canManage={false} />}
       <PurchaseOutcomeSheet requestedPlanId={requestedPlanId} />
     </Screen>

@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { useStores } from '@/hooks/useAppContext';
+import { spacing } from '@/theme/tokens';
 
 import { AppleSignInButton } from './AppleSignInButton';
 import { EmailField, PasswordField } from './AuthFields';
@@ -48,6 +50,17 @@ export function CredentialsForm({ mode }: { mode: 'signIn' | 'signUp' }) {
         isNew={mode === 'signUp'}
         onSubmitEditing={submitForm}
       />
+      {mode === 'signIn' && (
+        <Button
+          label={t('auth.signInScreen.forgotPassword')}
+          variant="ghost"
+          isCompact
+          style={styles.forgotPassword}
+          onPress={() => {
+            navigation.navigate('ResetPassword', { email: getValues('email') });
+          }}
+        />
+      )}
       <ErrorNotice error={submission.error} />
       <Button
         label={t(mode === 'signUp' ? 'auth.createAccount' : 'auth.signIn')}
@@ -55,16 +68,10 @@ export function CredentialsForm({ mode }: { mode: 'signIn' | 'signUp' }) {
         onPress={submitForm}
       />
       <AppleSignInButton />
-      {mode === 'signIn' && (
-        <Button
-          label={t('auth.signInScreen.forgotPassword')}
-          variant="ghost"
-          isCompact
-          onPress={() => {
-            navigation.navigate('ResetPassword', { email: getValues('email') });
-          }}
-        />
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md, marginRight: -spacing.md },
+});

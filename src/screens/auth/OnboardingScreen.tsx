@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
+import { LegalLinks } from '@/components/LegalLinks';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useStores } from '@/hooks/useAppContext';
@@ -70,10 +71,12 @@ export function OnboardingScreen() {
         <Button
           label={t('auth.onboarding.guest')}
           variant="ghost"
+          isCompact
           onPress={() => {
             continueAsGuest().catch(toast.showError);
           }}
         />
+        <LegalLinks />
       </View>
     </ScrollView>
   );
@@ -83,8 +86,8 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: spacing.page },
   picture: { flexGrow: 1, minHeight: 160, marginHorizontal: -spacing.md },
-  heading: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
-  promise: { maxWidth: 280 },
+  heading: { alignItems: 'center', gap: spacing.xs },
+  promise: { maxWidth: 240 },
   actions: { gap: spacing.md },
   emailActions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   emailAction: { flexGrow: 1, minWidth: '45%' },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
+import { LegalLinks } from '@/components/LegalLinks';
 import { useStores } from '@/hooks/useAppContext';
 
 import { AuthLayout } from './AuthLayout';
@@ -27,6 +28,7 @@ export function SignUpScreen() {
           navigation.dispatch(StackActions.replace('SignIn'));
         }}
       />
+      <LegalLinks />
     </AuthLayout>
   );
 }

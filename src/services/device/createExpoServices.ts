@@ -46,6 +46,10 @@ export function createExpoServices() {
     imageEditor: createDeviceImageEditor({ fileStorage, idGenerator }),
     keepAwake: createDeviceKeepAwake(),
     keyValueStore: createDeviceKeyValueStore(),
+    legalUrls: {
+      termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
+      privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    },
     linking: createDeviceLinking(),
     mediaLibrary: createDeviceMediaLibrary(),
     modelEngine: createDeviceModelEngine({ fileStorage }),

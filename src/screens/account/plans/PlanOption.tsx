@@ -9,6 +9,7 @@ import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 const LIMIT_NAMES = ['maxCloudModels', 'maxActiveLinks', 'maxViewsPerLink'] as const;
+const RADIO_SIZE = 20;
 
 interface PlanOptionProps {
   plan: SubscriptionPlan;
@@ -50,7 +51,9 @@ export function PlanOption({ plan, price, isCurrent, isSelected, onPress }: Plan
             {price}
           </Text>
         </View>
-        <Text color="textSecondary">{t(`account.plans.audiences.${plan.id}`)}</Text>
+        <Text color="textSecondary" style={styles.audience}>
+          {t(`account.plans.audiences.${plan.id}`)}
+        </Text>
       </View>
       <View style={styles.limits}>
         {limits.map(({ value, label }) => (
@@ -78,13 +81,14 @@ const useStyles = createThemedStyles((colors) => ({
   selectedCard: { borderColor: colors.accent },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   radio: {
-    width: 20,
-    height: 20,
+    width: RADIO_SIZE,
+    height: RADIO_SIZE,
     borderRadius: radius.pill,
     borderWidth: 1.5,
     borderColor: colors.textSecondary,
   },
   selectedRadio: { borderWidth: 6, borderColor: colors.accent },
+  audience: { marginLeft: RADIO_SIZE + spacing.sm },
   price: { marginLeft: 'auto' },
   limits: {
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { PlanComparison } from '@/components/PlanComparison';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { useSubscriptionPlans } from '@/hooks/queries/accountQueries';
 import { useStores } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
@@ -79,7 +80,7 @@ export function PurchaseOutcomeSheet({ requestedPlanId }: { requestedPlanId?: Pl
       isVisible={status.kind === 'nothingToRestore'}
       title={t('account.purchase.nothingToRestore.title')}
     >
-      <Notice message={t('account.purchase.nothingToRestore.message')} />
+      <Text color="textSecondary">{t('account.purchase.nothingToRestore.message')}</Text>
     </Sheet>
   );
 }

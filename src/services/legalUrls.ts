@@ -1,0 +1,5 @@
+/** The publisher's documents. Each is an optional build setting. */
+export interface LegalUrls {
+  termsUrl?: string;
+  privacyUrl?: string;
+}

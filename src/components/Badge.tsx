@@ -1,14 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/useTheme';
+import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { TONE_COLORS, type Tone } from './tone';
+import { TONE_COLORS, TONE_SURFACES, type Tone } from './tone';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;
@@ -16,9 +16,9 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon, dotColor }: BadgeProps) {
-  const styles = useStyles();
+  const backgroundColor = useTheme().colors[TONE_SURFACES[tone]];
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, { backgroundColor }]}>
       {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
       {icon && <Icon icon={icon} color={TONE_COLORS[tone]} size={14} />}
       <Text
@@ -33,7 +33,7 @@ export function Badge({ label, tone = 'neutral', icon, dotColor }: BadgeProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   badge: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
@@ -43,8 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radius.pill,
-    backgroundColor: colors.surfaceRaised,
   },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   label: { flexShrink: 1 },
-}));
+});

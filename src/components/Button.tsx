@@ -41,7 +41,9 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = LABEL_COLORS[variant];
+  // Faded coral turns muddy, so a disabled primary button takes the neutral fill.
+  const shownVariant = isDisabled && variant === 'primary' ? 'secondary' : variant;
+  const color = LABEL_COLORS[shownVariant];
 
   return (
     <Touchable
@@ -49,7 +51,7 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isLoading}
       aria-busy={isLoading}
-      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+      style={[styles.button, styles[shownVariant], isCompact && styles.compact, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && icon && <Icon icon={icon} color={color} size={isCompact ? 18 : 20} />}

@@ -3,15 +3,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, spacing } from '@/theme/tokens';
-import { createThemedStyles } from '@/theme/useTheme';
+import { useTheme } from '@/theme/useTheme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { TONE_COLORS, type Tone } from './tone';
+import { TONE_COLORS, TONE_SURFACES, type Tone } from './tone';
 
 interface NoticeProps {
   message: string;
@@ -29,9 +30,16 @@ const TONE_ICONS: Partial<Record<Tone, LucideIcon>> = {
 
 /** An inline message that stays on screen while its cause lasts. */
 export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps) {
-  const styles = useStyles();
+  const backgroundColor = useTheme().colors[TONE_SURFACES[tone]];
+  const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
+
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={styles.notice}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      aria-live={isError ? undefined : 'polite'}
+      style={[styles.notice, { backgroundColor }]}
+    >
       <Icon icon={icon ?? TONE_ICONS[tone] ?? Info} color={TONE_COLORS[tone]} />
       <View style={styles.texts}>
         {title !== undefined && <Text variant="bodyStrong">{title}</Text>}
@@ -42,13 +50,12 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     gap: spacing.md,
     padding: spacing.md,
     borderRadius: radius.button,
-    backgroundColor: colors.surfaceRaised,
   },
   texts: { flex: 1, gap: 2 },
   action: {
@@ -57,4 +64,4 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: -spacing.sm,
     marginTop: -spacing.xs,
   },
-}));
+});

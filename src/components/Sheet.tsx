@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -14,7 +14,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationMs, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { SheetLayer } from './SheetLayer';
 import { Text } from './Text';
 
@@ -57,6 +59,11 @@ function SheetPanel({ title, message, onClose, children, footer }: SheetProps) {
     opacity.set(withTiming(1, { duration: durationMs.fast }));
   }, [offset, opacity]);
 
+  // The frame learns of the keyboard only when it opens, so one that is open would cover the sheet.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   const dismissGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(spacing.sm)
@@ -70,11 +77,14 @@ function SheetPanel({ title, message, onClose, children, footer }: SheetProps) {
 
   return (
     <Animated.View style={[styles.root, fadeStyle]} onAccessibilityEscape={onClose}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
-      >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <KeyboardAvoidingFrame style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}>
         <Animated.View
           style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }, slideStyle]}
         >
@@ -95,17 +105,13 @@ function SheetPanel({ title, message, onClose, children, footer }: SheetProps) {
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            bounces={false}
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView bounces={false} contentContainerStyle={styles.content}>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingFrame>
     </Animated.View>
   );
 }
@@ -131,12 +137,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: spacing.page,
     paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.page },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.page },
 }));

@@ -10,3 +10,12 @@ export const TONE_COLORS: Record<Tone, ColorRole> = {
   warning: 'warning',
   danger: 'danger',
 };
+
+export const TONE_SURFACES: Record<Tone, ColorRole> = {
+  neutral: 'surfaceRaised',
+  accent: 'surfaceRaised',
+  info: 'infoSurface',
+  success: 'successSurface',
+  warning: 'warningSurface',
+  danger: 'dangerSurface',
+};

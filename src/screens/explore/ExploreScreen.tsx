@@ -79,7 +79,7 @@ export function ExploreScreen() {
               />
             )}
             {matches.length > 0 && (
-              <View style={[styles.gridTitle, featuredSample && styles.belowFeatured]}>
+              <View style={styles.gridTitle}>
                 <Text role="heading" variant="heading">
                   {isSearching ? t('explore.results') : browsingTitle}
                 </Text>
@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
+    marginTop: spacing.sm,
   },
-  belowFeatured: { marginTop: spacing.md },
 });

@@ -20,7 +20,7 @@ export function FeaturedSample({ sample, onPress }: { sample: Sample; onPress: (
   return (
     <Touchable
       label={t('explore.featuredLabel', { name: sample.name })}
-      accessibilityHint={sizeText}
+      details={[sizeText]}
       onPress={onPress}
       style={styles.card}
     >

@@ -1,4 +1,4 @@
-import Armchair from 'lucide-react-native/icons/armchair';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -31,9 +31,10 @@ export function NoResults({ query, onChangeQuery }: NoResultsProps) {
         };
 
   return (
-    <EmptyState icon={Armchair} title={t('explore.noResults.title')} message={message}>
+    <EmptyState icon={SearchX} title={t('explore.noResults.title')} message={message}>
       <Button
         label={actionLabel}
+        variant="secondary"
         onPress={() => {
           onChangeQuery(nextQuery);
         }}

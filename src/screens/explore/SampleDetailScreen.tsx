@@ -61,8 +61,8 @@ function SampleDetail({ sample }: { sample: Sample }) {
         </Text>
         <Text color="textSecondary">{sample.description}</Text>
       </View>
-      <SampleActions sample={sample} />
       <SizeFigures sizeCm={sample.sizeCm} />
+      <SampleActions sample={sample} />
       <Section title={t('explore.detail.materials')}>
         <View style={styles.materials}>
           {sample.materials.map((material) => (

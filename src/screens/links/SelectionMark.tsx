@@ -32,7 +32,8 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
     borderWidth: 1.5,
-    borderColor: colors.onModelBackdropSecondary,
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Box from 'lucide-react-native/icons/box';
-import ScanEye from 'lucide-react-native/icons/scan-eye';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -97,7 +97,9 @@ function RoomPreview({ plan }: { plan: RoomPlan }) {
 
   const counts = [
     t('roomPlans.list.rooms', { count: topology.rooms.length }),
-    t('roomPlans.preview.items', { count: plan.placements.length }),
+    ...(plan.placements.length > 0
+      ? [t('roomPlans.preview.items', { count: plan.placements.length })]
+      : []),
   ];
   return (
     <View style={styles.screen}>
@@ -148,7 +150,7 @@ function RoomPreview({ plan }: { plan: RoomPlan }) {
         </View>
         <Button
           label={t('roomPlans.preview.viewInAr')}
-          icon={ScanEye}
+          icon={Rotate3d}
           isDisabled={!roomFile}
           onPress={openAr}
         />

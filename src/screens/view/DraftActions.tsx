@@ -1,4 +1,4 @@
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +17,11 @@ interface DraftActionsProps {
   /** Null while the photo is missing or the size is invalid. */
   draft: ViewItemDraft | null;
   onPlace: (item: ViewItem) => void;
+  /** Absent for an item that hangs on a wall. */
+  onCheckFit?: (item: ViewItem) => void;
 }
 
-export function DraftActions({ draft, onPlace }: DraftActionsProps) {
+export function DraftActions({ draft, onPlace, onCheckFit }: DraftActionsProps) {
   const { t } = useTranslation();
   const { showSuccess, showError } = useToast();
   const { records, createItem, addFavorite, removeFavorite } = useStore(useStores().viewItems);
@@ -59,9 +61,17 @@ export function DraftActions({ draft, onPlace }: DraftActionsProps) {
         isDisabled={!draft || isBusy}
         onPress={() => void runWithItem(toggleFavorite)}
       />
+      {onCheckFit && (
+        <Button
+          label={t('fit.check.title')}
+          variant="secondary"
+          isDisabled={!draft || isBusy}
+          onPress={() => void runWithItem(onCheckFit)}
+        />
+      )}
       <Button
         label={t('view.place')}
-        icon={ScanLine}
+        icon={Rotate3d}
         isDisabled={!draft}
         isLoading={isBusy}
         onPress={() => void runWithItem(onPlace)}
@@ -72,6 +82,6 @@ export function DraftActions({ draft, onPlace }: DraftActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  place: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  place: { flexGrow: 1 },
 });

@@ -13,6 +13,9 @@ const TEXT_ROLES = [
 ];
 const PAIRS = [
   ...TEXT_ROLES.flatMap((text) => SURFACES.map((surface) => [text, surface])),
+  ...['info', 'success', 'warning', 'danger'].flatMap((tone) =>
+    [tone, 'textPrimary', 'textSecondary', 'accentText'].map((text) => [text, `${tone}Surface`]),
+  ),
   ['onAccent', 'accent'],
   ['background', 'textPrimary'],
   ['background', 'danger'],

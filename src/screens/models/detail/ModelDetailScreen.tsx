@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Scan from 'lucide-react-native/icons/scan';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { getTrueSizeCm, type Model } from '@/domain/model/model';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsGuestMigrationPending } from '@/hooks/useIsGuestMigrationPending';
 import { radius } from '@/theme/tokens';
 
 import { LibraryModelPreview } from './LibraryModelPreview';
@@ -26,11 +27,10 @@ import { useModelForm } from './useModelForm';
 export function ModelDetailScreen({ modelId }: { modelId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { models, localData } = useStores();
+  const { models } = useStores();
   const model = useStore(models, (state) => state.records.get(modelId));
   const isLoading = useStore(models, (state) => state.status === 'loading');
-  // A guest's model reappears when it has moved to the account.
-  const isMigrating = useStore(localData, (state) => state.guestMigration.status !== 'idle');
+  const isMigrating = useIsGuestMigrationPending();
 
   if (model) return <ModelDetail key={model.id} model={model} />;
   return (
@@ -94,7 +94,7 @@ function ModelDetail({ model }: { model: Model }) {
         ) : (
           <Button
             label={t('models.detail.placeInAr')}
-            icon={Scan}
+            icon={Rotate3d}
             onPress={() => {
               navigation.navigate('ArPlacement', { source: { kind: 'model', modelId: model.id } });
             }}

@@ -1,5 +1,5 @@
 // Usage: npm run screenshots -- [--phone large|small] [--theme dark|light] [--scale 2] [--audit]
-//   [area[/scene]]...
+//   [--jobs 2] [area[/scene]]...
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -20,6 +20,7 @@ const { values: options, positionals: filters } = parseArgs({
     phone: { type: 'string' },
     theme: { type: 'string' },
     scale: { type: 'string', default: '1' },
+    jobs: { type: 'string', default: '1' },
     audit: { type: 'boolean', default: false },
   },
 });
@@ -89,19 +90,32 @@ async function runScene(
 }
 
 runScript(async () => {
-  const scenes = await loadScenes();
+  const jobCount = Number(options.jobs);
+  if (!Number.isInteger(jobCount) || jobCount < 1) {
+    throw new Error(`--jobs must be a positive integer, but is "${options.jobs}".`);
+  }
+  const queue = (await loadScenes()).flatMap((scene) => phones.map((phone) => ({ scene, phone })));
+  if (queue.length === 0) throw new Error(`No scene matches "${process.argv.slice(2).join(' ')}".`);
   const preview = await servePreview();
-  const browser = await launchChromium();
-  try {
-    for (const scene of scenes) {
-      for (const phone of phones) {
+
+  // Each job has its own browser, because the pages of one browser share a single GPU process.
+  async function runJob() {
+    const browser = await launchChromium();
+    try {
+      for (let task = queue.shift(); task; task = queue.shift()) {
+        const { scene, phone } = task;
         const problems = await runScene(browser, preview.url, scene, phone);
         console.log([`${scene.name} on the ${phone[0]} phone`, ...problems].join('\n  '));
         if (problems.length > 0) process.exitCode = 1;
       }
+    } finally {
+      await browser.close();
     }
+  }
+
+  try {
+    await Promise.all(Array.from({ length: jobCount }, runJob));
   } finally {
-    await browser.close();
     preview.close();
   }
   console.log(`Screenshots are in ${path.join(OUTPUT_DIRECTORY, 'screenshots')}`);

@@ -39,7 +39,13 @@ export const account = {
   units: { cm: 'Centimeters', in: 'Inches' },
   themes: { dark: 'Dark', light: 'Light', system: 'System' },
   storage: { phone: 'On this phone', cloud: 'In the cloud' },
-  legal: { terms: 'Terms of Use', privacy: 'Privacy Policy' },
+  legal: {
+    terms: 'Terms of Use',
+    privacy: 'Privacy Policy',
+    googlePrivacy: 'Google Privacy Policy',
+    arCore:
+      'This application runs on Google Play Services for AR (ARCore), which is provided by Google and governed by the Google Privacy Policy.',
+  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

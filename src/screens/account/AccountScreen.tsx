@@ -23,6 +23,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { PlanId } from '@/services/api/types';
 import { spacing } from '@/theme/tokens';
 
+import { ArCoreDisclosure } from './ArCoreDisclosure';
 import { PlanCard } from './PlanCard';
 import { PendingPurchaseNotice, PurchaseOutcomeSheet } from './plans/PurchaseOutcome';
 import { Preferences } from './Preferences';
@@ -38,6 +39,7 @@ export function AccountScreen() {
   return (
     <Screen title={t('account.title')}>
       {user ? <SignedInAccount email={user.email} /> : <GuestAccount />}
+      <ArCoreDisclosure />
       <LegalLinks />
     </Screen>
   );

@@ -17,5 +17,7 @@ export function createI18n(): i18n {
     // React renders strings as text, so HTML escaping would show entities to the user.
     interpolation: { escapeValue: false },
   });
+  // `{{length, noBreak}}` keeps a number and its unit on one line.
+  instance.services.formatter?.add('noBreak', (value: string) => value.replaceAll(' ', '\u00A0'));
   return instance;
 }

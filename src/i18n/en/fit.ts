@@ -22,8 +22,9 @@ export const fit = {
     changeRoom: 'Change',
     pickRoom: 'Choose a room',
     noRoomsTitle: 'First, add your room',
-    noRoomsMessage: 'Scan it or type its size, and get a yes or a no.',
-    typeRoom: 'Type its size',
+    noRoomsMessage: 'Scan it, measure it or type its size, and get a yes or a no.',
+    scanRoom: 'Scan or measure a room',
+    typeRoom: 'Type a room’s size',
     missingTitle: 'This model is gone',
     missingMessage: 'It was deleted from your library.',
     loadFailed: 'Your rooms couldn’t be opened',
@@ -37,13 +38,15 @@ export const fit = {
       tooLarge: 'It doesn’t fit',
       tooTall: 'It’s too tall',
     },
-    spare: '{{width}} to spare beside it, {{depth}} front to back, and {{height}} above.',
+    spare:
+      '{{width, noBreak}} to spare beside it, {{depth, noBreak}} front to back, and {{height, noBreak}} above.',
     excess: {
       notThroughDoor:
-        'There is space for it, but it is {{length}} too large for a door on the way.',
-      crowded: 'It is {{length}} too large for the space between your furniture.',
-      tooLarge: 'Standing square to a wall and clear of the doors, it is {{length}} too large.',
-      tooTall: 'It is {{length}} taller than this room.',
+        'There is space for it, but it is {{length, noBreak}} too large for a door on the way.',
+      crowded: 'It is {{length, noBreak}} too large for the space between your furniture.',
+      tooLarge:
+        'Standing square to a wall and clear of the doors, it is {{length, noBreak}} too large.',
+      tooTall: 'It is {{length, noBreak}} taller than this room.',
     },
   },
   doors: {
@@ -51,11 +54,11 @@ export const fit = {
     entrance: 'Entrance to {{room}}',
     numberedEntrance: '{{name}} ({{number}})',
     between: 'Between {{first}} and {{second}}',
-    size: '{{width}} × {{height}}',
+    size: '{{width, noBreak}}\u00A0×\u00A0{{height, noBreak}}',
     noEntrance: 'This plan has no outside door. Add one in the plan to check the way in.',
     noRoute: 'No doors lead from this entrance to the room.',
-    passes: 'Passes {{orientation}}, with {{length}} to spare',
-    fails: 'Too large by {{length}}, however it is turned',
+    passes: 'Passes {{orientation}}, with {{length, noBreak}} to spare',
+    fails: 'Too large by {{length, noBreak}}, however it is turned',
     tightest: 'Tightest',
     orientations: {
       upright: 'upright',

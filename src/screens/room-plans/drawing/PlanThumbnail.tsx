@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { computePlanBounds, sortByStacking } from '@/domain/roomPlan/drawing/planDrawing';
 import { drawStructure } from '@/domain/roomPlan/drawing/structureLayers';
+import type { Bounds } from '@/domain/roomPlan/geometry/bounds';
 import type { PlanLayout } from '@/domain/roomPlan/roomPlan';
 import type { FloorTopology } from '@/domain/roomPlan/rooms';
 import { fitViewport, getVisibleBounds, type ScreenSize } from '@/domain/roomPlan/viewport';
@@ -18,6 +19,8 @@ const INSETS = { top: 14, bottom: 14, horizontal: 14 };
 interface PlanThumbnailProps {
   layout: PlanLayout;
   topology: FloorTopology;
+  /** The part of the plan to fill the view with. Defaults to the whole plan. */
+  focusBounds?: Bounds;
   /** Gives the size. */
   style: StyleProp<ViewStyle>;
   /** Returns views to draw above the walls. */
@@ -26,10 +29,11 @@ interface PlanThumbnailProps {
   children?: ReactNode;
 }
 
-/** The whole plan on paper, without labels. */
+/** A plan on paper, without labels. */
 export function PlanThumbnail({
   layout,
   topology,
+  focusBounds,
   style,
   renderOverlay,
   children,
@@ -37,11 +41,11 @@ export function PlanThumbnail({
   const [size, setSize] = useState<ScreenSize | null>(null);
   const layers = useMemo(() => drawStructure(layout, topology), [layout, topology]);
   const window = useMemo(() => {
-    const planBounds = computePlanBounds(layout);
+    const planBounds = focusBounds ?? computePlanBounds(layout);
     if (!size || !planBounds) return null;
     const viewport = fitViewport(planBounds, size, INSETS);
     return { viewport, bounds: getVisibleBounds(viewport, size) };
-  }, [layout, size]);
+  }, [focusBounds, layout, size]);
 
   return (
     <View

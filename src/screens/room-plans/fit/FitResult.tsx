@@ -15,6 +15,7 @@ import { createPlanSpace } from '@/domain/fit/obstacles';
 import { checkRoomFit } from '@/domain/fit/roomFit';
 import { getPlacementDetails } from '@/domain/model/modelPlacementDetails';
 import type { Pose } from '@/domain/roomPlan/edit/placementEdits';
+import { computeBounds, expandBounds } from '@/domain/roomPlan/geometry/bounds';
 import { findMinimum } from '@/domain/roomPlan/geometry/findMinimum';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
@@ -28,10 +29,13 @@ import { FitVerdict } from './FitVerdict';
 import type { FitSubject } from './useFitSubject';
 import type { RoomChoice } from './useRoomChoices';
 
+/** Shows the walls, and the start of the rooms around. */
+const ROOM_MARGIN_CM = 30;
+
 interface FitResultProps {
   subject: FitSubject;
   choice: RoomChoice;
-  onChangeRoom?: () => void;
+  onChangeRoom: () => void;
 }
 
 export function FitResult({ subject, choice, onChangeRoom }: FitResultProps) {
@@ -43,6 +47,7 @@ export function FitResult({ subject, choice, onChangeRoom }: FitResultProps) {
     () => checkRoomFit(plan, createPlanSpace(plan, topology), room, item),
     [plan, topology, room, item],
   );
+  const roomBounds = useMemo(() => expandBounds(computeBounds(room.shell), ROOM_MARGIN_CM), [room]);
   const doorCheck = useDoorCheck(choice, subject);
   const placing = usePlacing(choice, subject);
   const doorMarginCm = doorCheck.route?.tightestStep.marginCm ?? Infinity;
@@ -71,6 +76,7 @@ export function FitResult({ subject, choice, onChangeRoom }: FitResultProps) {
         <PlanThumbnail
           layout={plan}
           topology={topology}
+          focusBounds={roomBounds}
           style={styles.drawing}
           renderOverlay={(window) => (
             <FitOverlay
@@ -86,11 +92,9 @@ export function FitResult({ subject, choice, onChangeRoom }: FitResultProps) {
           {...describeRoomChoice(choice)}
           onPress={onChangeRoom}
           trailing={
-            onChangeRoom && (
-              <Text variant="bodyStrong" color="accentText">
-                {t('fit.check.changeRoom')}
-              </Text>
-            )
+            <Text variant="bodyStrong" color="accentText">
+              {t('fit.check.changeRoom')}
+            </Text>
           }
         />
       </Card>

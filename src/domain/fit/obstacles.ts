@@ -2,7 +2,7 @@ import { getFootprintCorners } from '../roomPlan/footprint';
 import { computeBounds } from '../roomPlan/geometry/bounds';
 import type { Polygon } from '../roomPlan/geometry/polygon';
 import { createSpatialSearch, type SpatialSearch } from '../roomPlan/geometry/spatialIndex';
-import { getDoorSwingPolygon, listWallOpenings } from '../roomPlan/openings';
+import { getDoorSwingPolygon, isHingedDoor, listWallOpenings } from '../roomPlan/openings';
 import type { DetectedObject, Opening, Placement, PlanLayout, Wall } from '../roomPlan/roomPlan';
 import type { FloorTopology, Room } from '../roomPlan/rooms';
 import { getPointOnWall, getWallLengthCm } from '../roomPlan/walls';
@@ -27,7 +27,7 @@ export function createPlanSpace(layout: PlanLayout, topology: FloorTopology): Pl
       .filter(({ kind }) => kind === 'solid')
       .flatMap((wall) => createWallObstacles(wall, doorways)),
     ...listWallOpenings(layout)
-      .filter(({ opening }) => opening.kind === 'door')
+      .filter(isHingedDoor)
       .map((door): Obstacle => ({
         kind: 'doorSwing',
         polygon: getDoorSwingPolygon(door),

@@ -16,6 +16,7 @@ import { getPointOnWall, getWallLine } from './walls';
 /** Rooms that were scanned one by one lie up to a wall's thickness away from each other's doors. */
 const ROOM_PROBE_DISTANCES_CM = [6, 20, 35];
 const SWING_SEGMENT_COUNT = 8;
+const MAX_HINGED_DOOR_WIDTH_CM = 150;
 
 export interface WallOpening {
   opening: Opening;
@@ -46,6 +47,11 @@ export function getOpeningSegment({ opening, wall }: WallOpening): Segment {
     start: getPointOnWall(wall, opening.offsetCm),
     end: getPointOnWall(wall, opening.offsetCm + opening.widthCm),
   };
+}
+
+/** No single leaf is wider than the limit: a wider door is taken to slide, and sweeps no floor. */
+export function isHingedDoor({ opening }: WallOpening): boolean {
+  return opening.kind === 'door' && opening.widthCm <= MAX_HINGED_DOOR_WIDTH_CM;
 }
 
 export function getDoorSwing(door: WallOpening): DoorSwing {

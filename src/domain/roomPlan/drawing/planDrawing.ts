@@ -1,6 +1,6 @@
 import { getFootprintCorners } from '../footprint';
 import { computeBounds, expandBounds, type Bounds } from '../geometry/bounds';
-import { getDoorSwingPolygon, listWallOpenings } from '../openings';
+import { getDoorSwingPolygon, isHingedDoor, listWallOpenings } from '../openings';
 import type { Placement, PlanLayout } from '../roomPlan';
 import { buildFloorTopology } from '../rooms';
 import { EXTERIOR_WALL_THICKNESS_CM } from '../wallBodies';
@@ -52,9 +52,7 @@ export function computePlanBounds(layout: PlanLayout): Bounds | null {
   const points = [
     ...layout.walls.flatMap(getWallEnds),
     ...[...layout.placements, ...layout.detectedObjects].flatMap(getFootprintCorners),
-    ...listWallOpenings(layout)
-      .filter(({ opening }) => opening.kind === 'door')
-      .flatMap(getDoorSwingPolygon),
+    ...listWallOpenings(layout).filter(isHingedDoor).flatMap(getDoorSwingPolygon),
   ];
   if (points.length === 0) return null;
   return expandBounds(computeBounds(points), EXTERIOR_WALL_THICKNESS_CM);

@@ -1,7 +1,20 @@
 import { getFootprintCorners, type Footprint } from '../footprint';
-import { getAngleDeg, getRightNormal, offsetPoint } from '../geometry/point';
+import {
+  getAngleDeg,
+  getDirection,
+  getRightNormal,
+  interpolatePoints,
+  offsetPoint,
+  type Point,
+} from '../geometry/point';
 import { getMidpoint, getSegmentLine, projectOntoLine } from '../geometry/segment';
-import { getDoorSwing, getOpeningSegment, listWallOpenings, type WallOpening } from '../openings';
+import {
+  getDoorSwing,
+  getOpeningSegment,
+  isHingedDoor,
+  listWallOpenings,
+  type WallOpening,
+} from '../openings';
 import type { FloorTopology, PlanStructure, Room } from '../rooms';
 import {
   buildWallBodies,
@@ -10,6 +23,9 @@ import {
   type WallSlice,
 } from '../wallBodies';
 import { createLine, createPolygon, type PlanShape } from './shapes';
+
+const SLIDING_PANEL_FRACTION = 0.55;
+const SLIDING_TRACK_OFFSET_CM = 2.5;
 
 /** The parts of a drawing that do not depend on its scale, listed from bottom to top. */
 export interface StructureLayers {
@@ -42,8 +58,8 @@ export function drawStructure(structure: PlanStructure, topology: FloorTopology)
       .filter(({ opening }) => opening && opening.kind !== 'window')
       .map((slice) => createPolygon(slice.outline)),
     columns: topology.columns.map(createPolygon),
-    doorSwings: doors.map(drawDoorSwing),
-    doorLeaves: doors.map(drawDoorLeaf),
+    doorSwings: doors.filter(isHingedDoor).map(drawDoorSwing),
+    doorLeaves: doors.flatMap(drawDoorLeaves),
     windows: bodies.flatMap((body) =>
       body.slices
         .filter(({ opening }) => opening?.kind === 'window')
@@ -67,12 +83,12 @@ export function drawFootprint(box: Footprint): PlanShape {
 /** Returns an outline around the opening, and a door's leaf and swing. */
 export function drawOpeningSymbol(wallOpening: WallOpening): PlanShape[] {
   const segment = getOpeningSegment(wallOpening);
-  const { kind, widthCm } = wallOpening.opening;
+  const { widthCm } = wallOpening.opening;
   const rotationDeg = getAngleDeg(getSegmentLine(segment).direction);
   const depthCm = EXTERIOR_WALL_THICKNESS_CM;
   const outline = drawFootprint({ ...getMidpoint(segment), rotationDeg, widthCm, depthCm });
-  return kind === 'door'
-    ? [outline, drawDoorLeaf(wallOpening), drawDoorSwing(wallOpening)]
+  return isHingedDoor(wallOpening)
+    ? [outline, ...drawDoorLeaves(wallOpening), drawDoorSwing(wallOpening)]
     : [outline];
 }
 
@@ -81,9 +97,23 @@ function drawDoorSwing(door: WallOpening): PlanShape {
   return { kind: 'arc', center: hinge, radiusCm, startDeg, endDeg };
 }
 
-function drawDoorLeaf(door: WallOpening): PlanShape {
-  const { hinge, openTip } = getDoorSwing(door);
-  return createLine(hinge, openTip);
+function drawDoorLeaves(door: WallOpening): PlanShape[] {
+  if (isHingedDoor(door)) {
+    const { hinge, openTip } = getDoorSwing(door);
+    return [createLine(hinge, openTip)];
+  }
+
+  const { start, end } = getOpeningSegment(door);
+  const normal = getRightNormal(getDirection(start, end));
+  const drawPanel = (from: Point, to: Point, offsetCm: number) =>
+    createLine(
+      offsetPoint(from, normal, offsetCm),
+      offsetPoint(interpolatePoints(from, to, SLIDING_PANEL_FRACTION), normal, offsetCm),
+    );
+  return [
+    drawPanel(start, end, -SLIDING_TRACK_OFFSET_CM),
+    drawPanel(end, start, SLIDING_TRACK_OFFSET_CM),
+  ];
 }
 
 function drawWindow(body: WallBody, slice: WallSlice): PlanShape[] {

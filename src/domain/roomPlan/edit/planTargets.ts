@@ -5,7 +5,12 @@ import { findMinimum } from '../geometry/findMinimum';
 import { computeDistance, type Point } from '../geometry/point';
 import { isPointInPolygon } from '../geometry/polygon';
 import { computeSegmentDistance } from '../geometry/segment';
-import { getDoorSwingPolygon, getOpeningSegment, listWallOpenings } from '../openings';
+import {
+  getDoorSwingPolygon,
+  getOpeningSegment,
+  isHingedDoor,
+  listWallOpenings,
+} from '../openings';
 import type { PlanBox, PlanLayout } from '../roomPlan';
 import { findRoomAt, type Room } from '../rooms';
 import { EXTERIOR_WALL_THICKNESS_CM } from '../wallBodies';
@@ -71,7 +76,7 @@ function findWallTarget(layout: PlanLayout, point: Point, reachCm: number): Plan
 function findDoorSwingTarget(layout: PlanLayout, point: Point): PlanTarget | undefined {
   const door = listWallOpenings(layout).find(
     (candidate) =>
-      candidate.opening.kind === 'door' && isPointInPolygon(point, getDoorSwingPolygon(candidate)),
+      isHingedDoor(candidate) && isPointInPolygon(point, getDoorSwingPolygon(candidate)),
   );
   return door && { kind: 'opening', id: door.opening.id };
 }

@@ -1,11 +1,13 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { CameraHint } from '@/components/CameraHint';
-import { Notice } from '@/components/Notice';
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
 import type { TrackingState } from '@/domain/ar/session';
 import {
   createMeasuredLayout,
@@ -39,19 +41,20 @@ export function MeasureStep({ onDone }: MeasureStepProps) {
   if (errorCode === null) return <MeasureSession onDone={onDone} onSessionError={setErrorCode} />;
 
   return (
-    <CameraLayout feed={null} hint={null}>
-      <Notice
-        tone="danger"
+    <Screen>
+      <EmptyState
+        icon={VideoOff}
         title={t('ar.sessionError.title')}
         message={t(`ar.sessionError.${errorCode}`)}
-      />
-      <Button
-        label={t('common.retry')}
-        onPress={() => {
-          setErrorCode(null);
-        }}
-      />
-    </CameraLayout>
+      >
+        <Button
+          label={t('common.retry')}
+          onPress={() => {
+            setErrorCode(null);
+          }}
+        />
+      </EmptyState>
+    </Screen>
   );
 }
 

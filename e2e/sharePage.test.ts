@@ -96,7 +96,7 @@ it('switches the size to inches', async () => {
 
   await page.getByRole('radio', { name: 'in' }).check();
 
-  expect(await page.locator('dd').allTextContents()).toEqual(['50 in', '100 in', '20 in']);
+  expect(await page.locator('dd').allTextContents()).toEqual(['50 in', '20 in', '100 in']);
 });
 
 it('loads the model on "Try again" after a failed download', async () => {

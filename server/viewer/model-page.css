@@ -51,6 +51,11 @@ model-viewer,
   pointer-events: none;
 }
 
+/* The width and depth lines meet at the bottom of the stage. */
+.hint {
+  inset: 4px 0 auto;
+}
+
 .dimension-lines {
   opacity: 0;
   pointer-events: none;

@@ -86,8 +86,8 @@ export class PageRenderer {
   private describeModel({ slug, name, widthCm, heightCm, depthCm }: SharedLink) {
     const sides = [
       { axis: 'width', label: 'Width', lengthCm: widthCm, text: formatCm(widthCm) },
-      { axis: 'height', label: 'Height', lengthCm: heightCm, text: formatCm(heightCm) },
       { axis: 'depth', label: 'Depth', lengthCm: depthCm, text: formatCm(depthCm) },
+      { axis: 'height', label: 'Height', lengthCm: heightCm, text: formatCm(heightCm) },
     ];
     const size = sides.map((side) => side.text).join(' × ');
     return {

@@ -25,6 +25,7 @@ export function Badge({ label, tone = 'neutral', icon, dotColor }: BadgeProps) {
         variant="captionStrong"
         color={TONE_COLORS[tone]}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {label}

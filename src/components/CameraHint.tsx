@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
@@ -20,10 +20,7 @@ interface CameraHintProps {
 export function CameraHint({ message, icon, isWarning }: CameraHintProps) {
   const styles = useStyles();
   const color = isWarning ? 'background' : 'textPrimary';
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View role="status" style={[styles.banner, isWarning && styles.warning]}>

@@ -12,7 +12,13 @@ export function DimensionLine({ label, style }: { label: string; style?: StylePr
     <View style={[styles.row, style]}>
       <View style={styles.tick} />
       <View style={styles.line} />
-      <Text variant="captionStrong" color="accentText" isCentered style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color="accentText"
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </Text>
       <View style={styles.line} />

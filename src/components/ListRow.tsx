@@ -17,6 +17,8 @@ export interface ListRowProps {
   icon?: LucideIcon;
   /** Replaces the chevron of a pressable row; null hides it. */
   trailing?: ReactNode;
+  /** What `trailing` shows on a pressable row, in words for a screen reader. */
+  trailingLabel?: string;
   onPress?: () => void;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -27,6 +29,7 @@ export function ListRow({
   description,
   icon,
   trailing,
+  trailingLabel,
   onPress,
   isDestructive,
   isDisabled,
@@ -62,7 +65,7 @@ export function ListRow({
   return (
     <Touchable
       label={label}
-      accessibilityHint={description}
+      details={[description, trailingLabel]}
       onPress={onPress}
       disabled={isDisabled}
       style={styles.row}

@@ -1,7 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { formatLength, type SizeCm } from '@/domain/length';
 import { useServices, useStores } from '@/hooks/useAppContext';
@@ -9,7 +9,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLengthUnit } from '@/hooks/useLengthUnit';
 import { isConnectionError } from '@/services/api/apiError';
 import type { EngineJobOptions } from '@/services/modelEngine';
-import { radius, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { ColorSchemeContext, createThemedStyles } from '@/theme/useTheme';
 
 import { Notice } from './Notice';
@@ -122,12 +122,14 @@ function PreviewAttempt({
                 />
               </View>
             ) : (
-              <Notice
-                tone="danger"
-                title={t('explore.preview.failed')}
-                message={getErrorMessage(error)}
-                action={{ label: t('common.retry'), onPress: onRetry }}
-              />
+              <ScrollView style={styles.error}>
+                <Notice
+                  tone="danger"
+                  title={t('explore.preview.failed')}
+                  message={getErrorMessage(error)}
+                  action={{ label: t('common.retry'), onPress: onRetry }}
+                />
+              </ScrollView>
             )}
           </ColorSchemeContext>
         </View>
@@ -143,6 +145,8 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.md,
     backgroundColor: colors.modelBackdrop,
   },
+  // Large text scrolls below the back button instead of growing under it.
+  error: { flexGrow: 0, marginTop: MIN_TOUCH_SIZE },
   progress: {
     alignSelf: 'center',
     gap: spacing.sm,

@@ -20,12 +20,22 @@ interface ModelCardProps {
   badge?: ReactNode;
   /** Sits below the size. */
   children?: ReactNode;
+  /** What `badge` and `children` show, in words for a screen reader. */
+  details?: readonly (string | undefined)[];
 }
 
-export function ModelCard({ name, sizeCm, thumbnail, onPress, badge, children }: ModelCardProps) {
+export function ModelCard({
+  name,
+  sizeCm,
+  thumbnail,
+  onPress,
+  badge,
+  children,
+  details = [],
+}: ModelCardProps) {
   const sizeText = formatSize(sizeCm, useLengthUnit());
   return (
-    <Touchable label={name} accessibilityHint={sizeText} onPress={onPress} style={styles.card}>
+    <Touchable label={name} details={[sizeText, ...details]} onPress={onPress} style={styles.card}>
       <Thumbnail source={thumbnail} style={styles.thumbnail}>
         <View style={styles.badge}>{badge}</View>
       </Thumbnail>

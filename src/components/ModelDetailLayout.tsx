@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { FocusedStatusBar } from './FocusedStatusBar';
+import { FormScrollView } from './FormScrollView';
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { PinnedFooter } from './PinnedFooter';
 import { BackButton } from './ScreenHeader';
 
@@ -37,7 +39,7 @@ export function ModelDetailLayout({
   const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_FRACTION + radius.sheet;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingFrame style={styles.screen}>
       <FocusedStatusBar style="dark" />
       <View style={[styles.preview, { flexBasis: previewHeight, paddingTop: insets.top }]}>
         {preview}
@@ -47,16 +49,12 @@ export function ModelDetailLayout({
         <View style={styles.actions}>{actions}</View>
       </View>
       <View style={styles.details}>
-        <ScrollView
-          key={contentKey}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView key={contentKey} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       </View>
       <PinnedFooter>{footer}</PinnedFooter>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }
 

@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 const COMPARED_LIMITS = ['maxCloudModels', 'maxActiveLinks', 'maxViewsPerLink', 'apiKeys'] as const;
 /** Four columns share the screen's width, so their text cannot grow as far as body text does. */
-const MAX_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.1;
 
 export type ComparedLimit = (typeof COMPARED_LIMITS)[number];
 

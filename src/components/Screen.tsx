@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
+import { FormScrollView } from './FormScrollView';
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { PinnedFooter } from './PinnedFooter';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -23,17 +25,16 @@ export function Screen({ title, headerActions, footer, refreshControl, children 
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingFrame style={styles.screen}>
       <ScreenHeader title={title} actions={headerActions} />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer && <PinnedFooter>{footer}</PinnedFooter>}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }
 

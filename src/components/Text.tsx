@@ -11,7 +11,11 @@ interface TextProps extends NativeTextProps {
 }
 
 /** As on iOS, large type grows less than body text, so that one word still fits a line. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.6,
+};
 
 export function Text({
   variant = 'body',

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { fontFamily, radius, spacing } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
@@ -20,6 +21,7 @@ export function TextField({ label, error, hint, trailing, style, ...inputProps }
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>
@@ -49,7 +51,7 @@ export function TextField({ label, error, hint, trailing, style, ...inputProps }
         {trailing}
       </View>
       {error !== undefined && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        <Text variant="caption" color="danger" role="alert">
           {error}
         </Text>
       )}

@@ -35,7 +35,7 @@ export function ThumbnailStrip({ tiles }: { tiles: readonly ThumbnailTile[] }) {
           style={styles.tile}
         >
           <Thumbnail source={source} />
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.2}>
             {caption === undefined ? name : `${name}\n${caption}`}
           </Text>
         </Touchable>

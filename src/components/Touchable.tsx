@@ -6,6 +6,8 @@ import { useServices } from '@/hooks/useAppContext';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   label: string;
+  /** What the control shows besides `label`. A screen reader does not read its children. */
+  details?: readonly (string | undefined)[];
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -16,7 +18,7 @@ const PRESS_SPRING = { duration: 220, dampingRatio: 0.7 };
 const DISABLED_OPACITY = 0.45;
 
 /** The base of every control: a label, a haptic tick, and a spring that reduced motion skips. */
-export function Touchable({ label, onPress, style, disabled, ...props }: TouchableProps) {
+export function Touchable({ label, details, onPress, style, disabled, ...props }: TouchableProps) {
   const { haptics } = useServices();
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
@@ -28,6 +30,7 @@ export function Touchable({ label, onPress, style, disabled, ...props }: Touchab
     <AnimatedPressable
       role="button"
       aria-label={label}
+      accessibilityValue={{ text: details?.filter(Boolean).join(', ') }}
       disabled={disabled}
       {...props}
       onPressIn={() => {

@@ -22,6 +22,12 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which takes over orbiting a 3D preview.
+  fullScreenGestureEnabled: false,
+};
+
 const MAIN_SCREENS = {
   ...accountScreens,
   ...arScreens,
@@ -55,7 +61,7 @@ export function RootNavigator() {
   const isOnboarding = status === 'onboarding';
 
   return (
-    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
       {isOnboarding ? (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       ) : (

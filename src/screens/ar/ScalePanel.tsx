@@ -27,7 +27,9 @@ export function ScalePanel({ userScale, onChange }: ScalePanelProps) {
         {percentText}
       </Text>
       <Slider
-        aria-label={t('ar.scale')}
+        // The native slider ignores `aria-*` props.
+        accessibilityLabel={t('ar.scale')}
+        accessibilityValue={{ text: percentText }}
         aria-valuenow={Math.round(userScale * 100)}
         aria-valuetext={percentText}
         value={Math.log2(userScale)}

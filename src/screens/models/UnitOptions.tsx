@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/Badge';
+import { Badge, type BadgeProps } from '@/components/Badge';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { scaleSize, type SizeCm } from '@/domain/length';
 import { formatReadableSize } from '@/domain/model/readableSize';
@@ -27,29 +27,33 @@ export function UnitOptions({ sizeCm, currentUnit, onChoose }: UnitOptionsProps)
   const lengthUnit = useLengthUnit();
   const suggestedUnit = suggestModelUnit(sizeCm);
 
-  function renderBadge(unit: ModelUnit) {
-    if (unit === currentUnit) return <Badge label={t('models.unit.current')} />;
-    if (unit === suggestedUnit) return <Badge label={t('models.unit.suggested')} tone="success" />;
-    return null;
+  function getBadge(unit: ModelUnit): BadgeProps | undefined {
+    if (unit === currentUnit) return { label: t('models.unit.current') };
+    if (unit === suggestedUnit) return { label: t('models.unit.suggested'), tone: 'success' };
+    return undefined;
   }
 
   return (
     <ListGroup>
-      {MODEL_UNITS.map((unit) => (
-        <ListRow
-          key={unit}
-          label={
-            unit === 'm' && !currentUnit
-              ? t('models.unit.keepMeters')
-              : t(`models.unit.names.${unit}`)
-          }
-          description={formatReadableSize(scaleSize(sizeCm, UNIT_FACTORS[unit]), lengthUnit)}
-          trailing={<View>{renderBadge(unit)}</View>}
-          onPress={() => {
-            onChoose(unit);
-          }}
-        />
-      ))}
+      {MODEL_UNITS.map((unit) => {
+        const badge = getBadge(unit);
+        return (
+          <ListRow
+            key={unit}
+            label={
+              unit === 'm' && !currentUnit
+                ? t('models.unit.keepMeters')
+                : t(`models.unit.names.${unit}`)
+            }
+            description={formatReadableSize(scaleSize(sizeCm, UNIT_FACTORS[unit]), lengthUnit)}
+            trailing={<View>{badge && <Badge {...badge} />}</View>}
+            trailingLabel={badge?.label}
+            onPress={() => {
+              onChoose(unit);
+            }}
+          />
+        );
+      })}
     </ListGroup>
   );
 }

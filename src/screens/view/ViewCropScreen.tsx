@@ -93,7 +93,8 @@ export function ViewCropScreen({ photo: initialPhoto, shape }: ViewCropParams) {
         <View style={styles.zoom}>
           <Icon icon={ZoomIn} color="textSecondary" />
           <Slider
-            aria-label={t('view.crop.zoom')}
+            // The native slider ignores `aria-*` props.
+            accessibilityLabel={t('view.crop.zoom')}
             aria-valuenow={photo.crop.zoom}
             value={photo.crop.zoom}
             minimumValue={MIN_CROP_ZOOM}

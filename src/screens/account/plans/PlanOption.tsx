@@ -58,8 +58,10 @@ export function PlanOption({ plan, price, isCurrent, isSelected, onPress }: Plan
       <View style={styles.limits}>
         {limits.map(({ value, label }) => (
           <View key={label} style={styles.limit}>
-            <Text variant="bodyLargeStrong">{value}</Text>
-            <Text variant="caption" color="textSecondary">
+            <Text variant="bodyLargeStrong" maxFontSizeMultiplier={1.5}>
+              {value}
+            </Text>
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {label}
             </Text>
           </View>

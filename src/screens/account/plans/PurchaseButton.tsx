@@ -70,7 +70,7 @@ export function PurchaseButton({
         }}
       />
       {storePlan && (
-        <Text variant="caption" color="textSecondary" isCentered>
+        <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
           {t('account.plans.renewal', { price: formatPrice(storePlan, t) })}
         </Text>
       )}

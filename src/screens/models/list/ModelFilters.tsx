@@ -84,6 +84,7 @@ export function ModelFilters({ query, onChange }: ModelFiltersProps) {
         }}
         actions={MODEL_SORT_ORDERS.map((sortOrder) => ({
           label: t(`models.sort.${sortOrder}`),
+          trailingLabel: sortOrder === query.sortOrder ? t('models.sort.selected') : undefined,
           trailing: sortOrder === query.sortOrder && (
             <View role="img" aria-label={t('models.sort.selected')}>
               <Icon icon={Check} color="accentText" />

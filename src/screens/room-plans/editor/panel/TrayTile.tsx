@@ -40,7 +40,7 @@ export function TrayTile({ item, controller }: { item: TrayItem; controller: Tra
       <View collapsable={false}>
         <Touchable
           label={t('roomPlans.tray.add', { name: item.name })}
-          accessibilityHint={formatSize(item.sizeCm, unit)}
+          details={[formatSize(item.sizeCm, unit)]}
           onPress={() => {
             controller.add(item);
           }}

@@ -12,6 +12,8 @@ export interface ByteRange {
 
 /** Scratch files go below this directory, which is emptied at every launch. */
 export const TEMPORARY_DIRECTORY = 'tmp';
+/** For files that can be made again. Backups skip it, and the system may empty it at any time. */
+export const CACHE_DIRECTORY = 'cache';
 
 /**
  * The app's private files. Every `path` is relative and uses `/`, because iOS moves the app

@@ -1,5 +1,6 @@
 import { FileStorageError } from '../fileStorage';
 import type { FileTransfer, TransferResponse } from '../fileTransfer';
+import { createStallTimer } from '../stallTimer';
 import type { ApiClient } from './apiClient';
 import { ApiError, parseApiError } from './apiError';
 import { REQUEST_TIMEOUT_MS } from './transport';
@@ -39,12 +40,13 @@ export async function runTransfer(
   const abort = () => {
     controller.abort();
   };
-  let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+  // A transfer goes on while iOS suspends the app, and a plain timeout would fire on its return.
+  const stallTimer = createStallTimer(REQUEST_TIMEOUT_MS, abort);
+  stallTimer.restart();
   signal?.addEventListener('abort', abort);
 
   function reportProgress(transferredByteLength: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    stallTimer.restart();
     onProgress?.(transferredByteLength);
   }
 
@@ -63,7 +65,7 @@ export async function runTransfer(
     const code = controller.signal.aborted ? abortCode : 'network_error';
     throw new ApiError(code, `The transfer of ${url} did not complete`, { cause });
   } finally {
-    clearTimeout(timer);
+    stallTimer.stop();
     signal?.removeEventListener('abort', abort);
   }
   if (response.status >= 300) throw parseApiError(response.status, response.body);

@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 // Only the legacy API encodes a byte range as base64 natively. Hermes is too slow to do it.
 import { readAsStringAsync } from 'expo-file-system/legacy';
 
-import { FileStorageError, type FileStorage } from '../fileStorage';
+import { CACHE_DIRECTORY, FileStorageError, type FileStorage } from '../fileStorage';
 
 /** Text that is still being written. */
 const PARTIAL_SUFFIX = '.partial';
@@ -13,7 +13,7 @@ const LOW_DISK_BYTE_LENGTH = 32 * 1024 * 1024;
 
 export function createDeviceFileStorage(): FileStorage {
   return {
-    getUri: (path) => Paths.join(Paths.document, path),
+    getUri,
     exists: (path) => runOperation(path, () => getPathInfo(path).exists),
     getByteLength: (path) =>
       runOperation(path, () => {
@@ -122,17 +122,24 @@ function applyCommittedText(path: string): void {
   if (committedFile.exists) committedFile.moveSync(getFile(path), { overwrite: true });
 }
 
+// `Paths.join` leaves brackets unescaped, and Android parses the result with the stricter
+// `java.net.URI`, which rejects them.
+function getUri(path: string): string {
+  const root = path.startsWith(`${CACHE_DIRECTORY}/`) ? Paths.cache : Paths.document;
+  return root.uri + path.split('/').map(encodeURIComponent).join('/');
+}
+
 function getPathInfo(path: string) {
   applyCommittedText(path);
-  return Paths.info(Paths.join(Paths.document, path));
+  return Paths.info(getUri(path));
 }
 
 function getFile(path: string): File {
-  return new File(Paths.document, path);
+  return new File(getUri(path));
 }
 
 function getDirectory(path: string): Directory {
-  return new Directory(Paths.document, path);
+  return new Directory(getUri(path));
 }
 
 function getExistingFile(path: string): File {

@@ -4,9 +4,9 @@ import type { EngineBridge, EngineJob } from '@/domain/modelFile/engineProtocol'
 import { ModelEngineError } from '@/domain/modelFile/modelEngineError';
 
 import type { EngineJobOptions } from '../modelEngine';
+import { createStallTimer } from '../stallTimer';
 import { createPendingJob, type PendingJob } from './pendingJob';
 import type { EngineStorage } from './readModelFile';
-import { createStallTimer } from './stallTimer';
 
 /** Exceeds the longest step without a bridge call: parsing or exporting a 200 MB model. */
 export const STALL_TIMEOUT_MS = 180_000;

@@ -44,3 +44,15 @@ it('reads a byte range of appended chunks', async () => {
 it('rejects a read of a missing file with file_not_found', async () => {
   await expect(fileStorage.readText('missing')).rejects.toMatchObject({ code: 'file_not_found' });
 });
+
+it('escapes the characters of a file name that a URI cannot hold', () => {
+  expect(fileStorage.getUri('exports/Sofa [v2] é.glb')).toBe(
+    `${Paths.document.uri}exports/Sofa%20%5Bv2%5D%20%C3%A9.glb`,
+  );
+});
+
+it('lists a file under its unescaped name', async () => {
+  await fileStorage.writeText('records/Sofa [v2].json', 'text');
+
+  expect(await fileStorage.listNames('records')).toEqual(['a.json', 'Sofa [v2].json']);
+});

@@ -30,6 +30,7 @@ type JsonOf<Message> = Message extends { content: { 'application/json': infer Bo
 
 export interface RouteRequest<Body = unknown, Params = unknown, Query = unknown> {
   state: ServerState;
+  bearerToken: string;
   /** Returns the account of the Bearer token, or throws a 401. */
   authenticate: () => AccountRecord;
   params: Params;

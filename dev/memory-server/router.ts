@@ -38,10 +38,12 @@ export function matchRoute(url: string, { method = 'GET', headers, body }: Reque
   return {
     name: route.name,
     respond(state: ServerState): Response {
+      const bearerToken = new Headers(headers).get('Authorization')?.replace(/^Bearer /, '') ?? '';
       try {
         const reply = route.handler({
           state,
-          authenticate: () => authenticate(state, new Headers(headers).get('Authorization')),
+          bearerToken,
+          authenticate: () => authenticate(state, bearerToken),
           params: route.pattern.exec(requestLine)?.groups,
           query: Object.fromEntries(searchParams),
           body: typeof body === 'string' ? JSON.parse(body) : undefined,

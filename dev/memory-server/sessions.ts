@@ -1,14 +1,16 @@
 import { HttpError, type Schemas } from './route';
 import { createId, type AccountRecord, type ServerState, type SessionRecord } from './state';
 
+type TokenType = 'access' | 'refresh';
+
 export function startSession(state: ServerState, account: AccountRecord): Schemas['Session'] {
   const sessionId = createId();
   state.sessions.set(sessionId, createSessionRecord(account.user.id, 0));
   return issueTokens(account, sessionId, 0);
 }
 
-export function authenticate(state: ServerState, authorization: string | null): AccountRecord {
-  const claims = readToken(state, 'access', authorization?.replace(/^Bearer /, '') ?? '');
+export function authenticate(state: ServerState, accessToken: string): AccountRecord {
+  const claims = readToken(state, 'access', accessToken);
   if (!claims || claims.generation < claims.session.minAccessGeneration) {
     throw new HttpError(401, 'unauthorized');
   }
@@ -19,15 +21,15 @@ export function authenticate(state: ServerState, authorization: string | null): 
 export function refreshSession(state: ServerState, refreshToken: string): Schemas['Session'] {
   const claims = readToken(state, 'refresh', refreshToken);
   if (!claims || claims.generation < claims.session.generation - 1) {
-    endSession(state, refreshToken);
+    endSession(state, 'refresh', refreshToken);
     throw new HttpError(401, 'invalid_refresh_token');
   }
   claims.session.generation = claims.generation + 1;
   return issueTokens(claims.account, claims.sessionId, claims.session.generation);
 }
 
-export function endSession(state: ServerState, refreshToken: string): void {
-  const claims = readToken(state, 'refresh', refreshToken);
+export function endSession(state: ServerState, tokenType: TokenType, token: string): void {
+  const claims = readToken(state, tokenType, token);
   if (claims) claims.session.isRevoked = true;
 }
 
@@ -40,7 +42,7 @@ function issueTokens({ user }: AccountRecord, sessionId: string, generation: num
   return { accessToken: `access:${claims}`, refreshToken: `refresh:${claims}`, user };
 }
 
-function readToken(state: ServerState, expectedType: 'access' | 'refresh', token: string) {
+function readToken(state: ServerState, expectedType: TokenType, token: string) {
   const [type, userId = '', sessionId = '', generationText] = token.split(':');
   const account = state.accounts.get(userId);
   if (type !== expectedType || !account) return undefined;

@@ -65,6 +65,14 @@ export function describeAccounts(getBackend: () => Backend): void {
       await expect(client.GET('/account')).rejects.toMatchObject({ status: 401 });
     });
 
+    it('ends the session of the Bearer token at a logout with no refresh token', async () => {
+      const { client } = await createUser(getBackend());
+
+      await client.POST('/auth/logout', { body: {} });
+
+      await expect(client.GET('/account')).rejects.toMatchObject({ status: 401 });
+    });
+
     it('accepts an Apple nonce once', async () => {
       const { nonce } = await readData(getPublicClient().POST('/auth/apple/nonce'));
       const body = { identityToken: `fake:${randomUUID()}:${nonce}` };

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import {
   ConsoleLogger,
   type LoggerService,
@@ -5,16 +6,19 @@ import {
 } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
 import { AppModule } from './app.module.js';
 import type { Dependencies } from './dependencies.js';
 import { ErrorFilter } from './http/error.filter.js';
-import { rejectUnstorableText } from './http/reject-unstorable-text.js';
+import { createJsonBodyHandlers } from './http/json-body.js';
+import { parseQuery } from './http/parse-query.js';
 import { logRequest } from './http/request-logger.js';
 import { ValidationPipe } from './http/validation.pipe.js';
 import { InfrastructureModule } from './infrastructure.module.js';
 import { serveApiReference } from './openapi.js';
 
-const MAX_JSON_BODY_BYTES = 1024 * 1024;
+// Files are served in ranges, and are compressed already.
+const COMPRESSED_ROUTES = /^\/(?:changes|models|links|links\/batch|room-plans)$/;
 
 export interface AppOptions {
   logger?: LoggerService | false;
@@ -39,13 +43,15 @@ export async function createApp(
 
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
+  app.set('query parser', parseQuery);
   app.use(logRequest);
   app.useSecurityHeaders({
     // Every resource is same-origin, and the upgrade would break a server reached over plain HTTP.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
   configure?.(app);
-  app.useBodyParser('json', { limit: MAX_JSON_BODY_BYTES, reviver: rejectUnstorableText });
+  app.use(COMPRESSED_ROUTES, compression({ level: constants.Z_BEST_SPEED }));
+  app.use(createJsonBodyHandlers());
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   app.useGlobalFilters(new ErrorFilter());

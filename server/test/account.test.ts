@@ -72,7 +72,8 @@ it('ends the links of a deleted account', async () => {
 
   await user.http.delete('/account');
 
-  expect((await server.http.get(`/v/${link.slug}`)).status).toBe(404);
+  const { text } = await server.http.get(`/v/${link.slug}`).expect(404);
+  expect(text).toContain('This link is no longer available');
 });
 
 it('frees the email of a deleted account', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { PAGE_SIZE } from '../src/http/pagination.js';
 import {
   createLink,
   createModel,
@@ -149,9 +150,12 @@ describe('GET /links', () => {
   it('lists newest first across pages', async () => {
     const user = await createUser(server, 'business');
     const model = await createModel(user);
-    const expectedIds: string[] = [];
-    while (expectedIds.length < 51)
+    const revokedLink = await createLink(user, { modelId: model.id });
+    await user.http.post(`/links/${revokedLink.id}/revoke`).expect(200);
+    const expectedIds = [revokedLink.id];
+    while (expectedIds.length <= PAGE_SIZE) {
       expectedIds.unshift((await createLink(user, { modelId: model.id })).id);
+    }
 
     const firstPage = (await user.http.get('/links')).body;
     const lastPage = (await user.http.get('/links').query({ cursor: firstPage.nextCursor })).body;

@@ -59,6 +59,16 @@ describe('upload', () => {
     expect((await upload.readResponse()).body.fileVersion).toBe(1);
   });
 
+  it('derives the share files again when the same bytes arrive after a failure', async () => {
+    const user = await createUser(server);
+    const { id } = await createModel(user);
+    await server.database.query("UPDATE models SET share_state = 'failed' WHERE id = $1", [id]);
+
+    const { body } = await user.http.put(`/models/${id}/file`).send(createGlb());
+
+    expect(body.shareState).toBe('preparing');
+  });
+
   it('changes nothing when the same bytes arrive again', async () => {
     const model = await createModel(user);
 

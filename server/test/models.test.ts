@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { PAGE_SIZE } from '../src/http/pagination.js';
 import {
   createLink,
   createModel,
@@ -114,8 +115,8 @@ describe('maxCloudModels', () => {
 
 describe('GET /models', () => {
   it('returns every model once across pages', async () => {
-    const user = await createUser(server, 'pro');
-    const requests = Array.from({ length: 51 }, () => createModelBody());
+    const user = await createUser(server, 'business');
+    const requests = Array.from({ length: PAGE_SIZE + 1 }, () => createModelBody());
     await Promise.all(requests.map((request) => user.http.post('/models').send(request)));
 
     const firstPage = (await user.http.get('/models')).body;

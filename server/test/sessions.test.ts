@@ -1,7 +1,7 @@
 import { decodeJwt } from 'jose';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createEmail, createHttpClient, createUser, PASSWORD } from './support/factories.js';
-import { dumpDatabase } from './support/state.js';
+import { dumpDatabase, waitForBlockedQuery } from './support/state.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
 let server: TestServer;
@@ -90,6 +90,20 @@ describe('login', () => {
     expect(wrongPassword.body).toEqual(unknownEmail.body);
   });
 
+  it('starts no session when the password is reset during its verification', async () => {
+    const user = await createUser(server);
+    const resetClient = await server.database.pool.connect();
+    await resetClient.query('BEGIN');
+    await resetClient.query("UPDATE users SET password_hash = 'new hash' WHERE id = $1", [user.id]);
+
+    const login = Promise.resolve(logIn(user.email));
+    await Promise.race([login, waitForBlockedQuery(server)]);
+    await resetClient.query('COMMIT');
+    resetClient.release();
+
+    expect((await login).body.code).toBe('invalid_credentials');
+  });
+
   it('refuses the eleventh attempt, and says when to retry', async () => {
     const { email } = await createUser(server);
     await Promise.all(Array.from({ length: 10 }, () => logIn(email, 'wrong password')));
@@ -171,6 +185,14 @@ describe('logout', () => {
     await server.http.post('/auth/logout').send({ refreshToken: user.refreshToken }).expect(204);
 
     expect((await user.http.get('/account')).status).toBe(401);
+    expect((await refreshSession(user.refreshToken)).status).toBe(401);
+  });
+
+  it('ends the session of the Bearer token when there is no body', async () => {
+    const user = await createUser(server);
+
+    await user.http.post('/auth/logout').expect(204);
+
     expect((await refreshSession(user.refreshToken)).status).toBe(401);
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { PAGE_SIZE } from '../src/http/pagination.js';
 import {
   createCategoryBody,
   createModel,
@@ -123,10 +124,10 @@ describe('room plans', () => {
   });
 
   it("shortens a copy's name to 60 characters without splitting an emoji", async () => {
-    const name = '🛋'.repeat(30);
+    const name = '🛋'.repeat(60);
     await saveRoomPlan({ ...FIRST_EDIT, name });
 
-    expect((await saveRoomPlan(SECOND_EDIT)).conflictCopy.name).toBe(`${'🛋'.repeat(26)} (copy)`);
+    expect((await saveRoomPlan(SECOND_EDIT)).conflictCopy.name).toBe(`${'🛋'.repeat(53)} (copy)`);
   });
 
   it('refuses a request above 1 MiB', async () => {
@@ -199,17 +200,33 @@ describe('GET /changes', () => {
   });
 
   it('splits a backlog of mixed records into pages', async () => {
-    await Promise.all(Array.from({ length: 50 }, () => saveCategory(randomUUID())));
+    await Promise.all(Array.from({ length: PAGE_SIZE }, () => saveCategory(randomUUID())));
     const { roomPlan } = await saveRoomPlan();
 
     const firstPage = await getChanges();
 
-    expect(firstPage).toMatchObject({ categories: { length: 50 }, roomPlans: [], hasMore: true });
+    expect(firstPage).toMatchObject({
+      categories: { length: PAGE_SIZE },
+      roomPlans: [],
+      hasMore: true,
+    });
     expect(await getChanges(firstPage.cursor)).toMatchObject({
       categories: [],
       roomPlans: [roomPlan],
       hasMore: false,
     });
+  });
+
+  it('ends a page after 2 MiB of layouts', async () => {
+    const body = createRoomPlanBody({ layout: { notes: 'x'.repeat(800_000) } });
+    for (let index = 0; index < 4; index++) {
+      await user.http.put(`/room-plans/${randomUUID()}`).send(body).expect(200);
+    }
+
+    const firstPage = await getChanges();
+    const lastPage = await getChanges(firstPage.cursor);
+
+    expect([firstPage.roomPlans.length, lastPage.roomPlans.length]).toEqual([3, 1]);
   });
 
   it('skips no write that commits while a phone is pulling', async () => {

@@ -23,8 +23,9 @@ export const authRoutes: Routes = {
     body: refreshSession(state, body.refreshToken),
   }),
 
-  'POST /auth/logout': ({ state, body }) => {
-    endSession(state, body.refreshToken);
+  'POST /auth/logout': ({ state, body, bearerToken }) => {
+    if (body.refreshToken) endSession(state, 'refresh', body.refreshToken);
+    else endSession(state, 'access', bearerToken);
     return { status: 204 };
   },
 

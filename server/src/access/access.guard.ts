@@ -9,6 +9,7 @@ import {
   type AuthenticatedRequest,
   type Caller,
 } from './access.decorators.js';
+import { readBearerToken } from './read-bearer-token.js';
 
 /** Applies to every route, and denies one that declares no `@Access` rule. */
 @Injectable()
@@ -29,9 +30,7 @@ export class AccessGuard implements CanActivate {
     if (rule === 'public') return true;
 
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-    const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-    if (!token) throw new ApiError('unauthorized', 'The Authorization header has no Bearer token');
-    request.caller = await this.authenticateToken(token, rule);
+    request.caller = await this.authenticateToken(readBearerToken(request), rule);
     return true;
   }
 

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { Inject, Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { z } from 'zod';
 import { AppleIdentityProvider } from '../apple/apple-identity-provider.js';
+import { Database } from '../database/database.js';
 import { ApiError } from '../http/api-error.js';
 import type { JobDefinition } from '../jobs/job-definition.js';
 import { JobRunner } from '../jobs/job-runner.js';
@@ -22,6 +23,7 @@ export class AppleAuthService implements OnModuleInit {
 
   constructor(
     @Inject(AppleIdentityProvider) private readonly provider: AppleIdentityProvider | null,
+    private readonly database: Database,
     private readonly jobRunner: JobRunner,
     private readonly jobs: JobsRepository,
     private readonly nonces: AppleNoncesRepository,
@@ -52,12 +54,15 @@ export class AppleAuthService implements OnModuleInit {
       );
     }
     const refreshToken = authorizationCode ? await this.exchangeCode(authorizationCode) : undefined;
-    const user = await this.users.upsertAppleUser(
-      identity.subject,
-      identity.email?.toLowerCase(),
-      refreshToken,
-    );
-    return { ...(await this.sessionsService.startSession(user.id)), isNewUser: user.isNewUser };
+    // The upsert locks the user's row, so a concurrent deletion waits for the session.
+    return this.database.runInTransaction(async () => {
+      const user = await this.users.upsertAppleUser(
+        identity.subject,
+        identity.email?.toLowerCase(),
+        refreshToken,
+      );
+      return { ...(await this.sessionsService.startSession(user.id)), isNewUser: user.isNewUser };
+    });
   }
 
   /** A job retries the revocation, so an outage at Apple does not block account deletion. */

@@ -1,6 +1,8 @@
-import { Body, Controller, Post, UseGuards } from '@nestjs/common';
+import { Body, Controller, Post, Req, UseGuards } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
+import type { Request } from 'express';
 import { Access } from '../access/access.decorators.js';
+import { readBearerToken } from '../access/read-bearer-token.js';
 import { EmptyResponse, JsonResponse } from '../http/response.decorators.js';
 import { AddressLimitGuard } from './address-limit.guard.js';
 import { AppleAuthService } from './apple-auth.service.js';
@@ -11,6 +13,8 @@ import {
   appleSignInSchema,
   type Credentials,
   loginSchema,
+  type LogoutRequest,
+  logoutSchema,
   type PasswordResetConfirmation,
   passwordResetConfirmationSchema,
   type PasswordResetRequest,
@@ -58,10 +62,12 @@ export class AuthController {
   }
 
   @Post('logout')
-  @ApiOperation({ summary: 'End the session of a refresh token' })
+  @ApiOperation({ summary: 'End the session of `refreshToken`, or else of the Bearer token' })
   @EmptyResponse()
-  logOut(@Body({ schema: refreshTokenRequestSchema }) body: RefreshTokenRequest) {
-    return this.sessions.endSession(body.refreshToken);
+  logOut(@Body({ schema: logoutSchema }) body: LogoutRequest, @Req() request: Request) {
+    return body?.refreshToken
+      ? this.sessions.endSessionByRefreshToken(body.refreshToken)
+      : this.sessions.endSessionByAccessToken(readBearerToken(request));
   }
 
   @Post('apple/nonce')

@@ -25,6 +25,11 @@ export const refreshTokenRequestSchema = z
   .object({ refreshToken: tokenSchema })
   .meta({ id: 'RefreshTokenRequest' });
 
+export const logoutSchema = refreshTokenRequestSchema
+  .partial()
+  .meta({ id: 'LogoutRequest' })
+  .optional();
+
 export const appleSignInSchema = z
   .object({
     identityToken: tokenSchema.describe('Its `nonce` claim must come from POST /auth/apple/nonce.'),
@@ -58,6 +63,7 @@ export const appleSessionSchema = sessionSchema
 
 export type Credentials = z.infer<typeof loginSchema>;
 export type RefreshTokenRequest = z.infer<typeof refreshTokenRequestSchema>;
+export type LogoutRequest = z.infer<typeof logoutSchema>;
 export type AppleSignInRequest = z.infer<typeof appleSignInSchema>;
 export type PasswordResetRequest = z.infer<typeof passwordResetRequestSchema>;
 export type PasswordResetConfirmation = z.infer<typeof passwordResetConfirmationSchema>;

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../http/api-error.js';
 import { UsersRepository } from '../users/users.repository.js';
+import { UsersService } from '../users/users.service.js';
 import { AttemptLimiter } from './attempt-limiter.js';
 import type { Credentials, Session } from './auth.schemas.js';
 import { hashPassword, verifyPassword } from './password-hash.js';
@@ -10,6 +11,7 @@ import { SessionsService } from './sessions.service.js';
 export class PasswordAuthService {
   constructor(
     private readonly users: UsersRepository,
+    private readonly usersService: UsersService,
     private readonly sessionsService: SessionsService,
     private readonly attemptLimiter: AttemptLimiter,
   ) {}
@@ -26,9 +28,19 @@ export class PasswordAuthService {
     // An unknown email costs one hash too, so that the response time does not reveal it.
     if (!user) await hashPassword(password);
     if (!user || !(await verifyPassword(user.passwordHash, password))) {
-      throw new ApiError('invalid_credentials', 'email or password is incorrect');
+      throw createCredentialsError();
     }
     await this.attemptLimiter.resetAttempts('login', email);
-    return this.sessionsService.startSession(user.id);
+
+    // A reset during the verification must not leave a session that the old password started.
+    return this.usersService.runLocked(user.id, async () => {
+      const currentUser = await this.users.findByLoginEmail(email);
+      if (currentUser?.passwordHash !== user.passwordHash) throw createCredentialsError();
+      return this.sessionsService.startSession(user.id);
+    });
   }
+}
+
+function createCredentialsError(): ApiError {
+  return new ApiError('invalid_credentials', 'email or password is incorrect');
 }

@@ -62,15 +62,16 @@ export class PasswordResetService implements OnModuleInit {
     const user = await this.users.findByLoginEmail(email);
     if (!user) throw invalidCodeError;
 
-    await this.usersService.runLocked(user.id, async () => {
+    const session = await this.usersService.runLocked(user.id, async () => {
       if (!(await this.passwordResets.consumeCode(user.id, this.hashCode(code))))
         throw invalidCodeError;
       await this.users.setPasswordHash(user.id, passwordHash);
       await this.sessions.deleteByUser(user.id);
+      return this.sessionsService.startSession(user.id);
     });
     await this.attemptLimiter.resetAttempts('login', email);
     await this.attemptLimiter.resetAttempts('resetConfirmation', email);
-    return this.sessionsService.startSession(user.id);
+    return session;
   }
 
   private async sendCode(mailer: Mailer, email: string): Promise<void> {

@@ -29,9 +29,15 @@ export class SessionsService {
     throw new ApiError('invalid_refresh_token', 'refreshToken is expired, revoked or reused');
   }
 
-  async endSession(refreshToken: string): Promise<void> {
+  async endSessionByRefreshToken(refreshToken: string): Promise<void> {
     const claims = await this.tokens.readRefreshToken(refreshToken);
     if (claims) await this.sessions.delete(claims.sessionId);
+  }
+
+  async endSessionByAccessToken(accessToken: string): Promise<void> {
+    const claims = await this.tokens.readAccessToken(accessToken);
+    if (!claims) throw new ApiError('unauthorized', 'The access token is invalid or expired');
+    await this.sessions.delete(claims.sessionId);
   }
 
   /** Reads the session's row, so that sign-out and account deletion take effect at once. */

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../http/api-error.js';
-import { createPage, type Page, PAGE_SIZE } from '../http/pagination.js';
+import { type Page, readPage } from '../http/pagination.js';
 import { RecordDeleter } from '../sync/record-deleter.js';
 import { assertNewerThanTombstone, isLiveRecord } from '../sync/sync-record.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -19,8 +19,11 @@ export class CategoriesService {
     private readonly usersService: UsersService,
   ) {}
 
-  async listCategories(ownerId: string, cursor: string | undefined): Promise<Page<Category>> {
-    return createPage(await this.categories.list(ownerId, cursor, PAGE_SIZE + 1), (row) => row.id);
+  listCategories(ownerId: string, cursor: string | undefined): Promise<Page<Category>> {
+    return readPage(
+      (limit) => this.categories.list(ownerId, cursor, limit),
+      (row) => row.id,
+    );
   }
 
   /** Returns the stored category, which is not `category` when the stored one is newer. */

@@ -1,16 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import { CategoriesRepository } from '../categories/categories.repository.js';
-import { PAGE_SIZE } from '../http/pagination.js';
 import { ModelsRepository } from '../models/models.repository.js';
 import { RoomPlansRepository } from '../room-plans/room-plans.repository.js';
 import { isLiveRecord, type RecordType, type SyncRecord } from '../sync/sync-record.js';
 import { UsersRepository } from '../users/users.repository.js';
+import { ChangesRepository } from './changes.repository.js';
 import type { Changes, Tombstone } from './changes.schemas.js';
 
 @Injectable()
 export class ChangesService {
   constructor(
     private readonly categories: CategoriesRepository,
+    private readonly changes: ChangesRepository,
     private readonly models: ModelsRepository,
     private readonly roomPlans: RoomPlansRepository,
     private readonly users: UsersRepository,
@@ -21,31 +22,28 @@ export class ChangesService {
    * queries below. A record that changes meanwhile moves past that number, into the next response.
    */
   async listChanges(ownerId: string, cursor = 0): Promise<Changes> {
-    const through = await this.users.getLastChangeNumber(ownerId);
+    const lastChangeNumber = await this.users.getLastChangeNumber(ownerId);
     // A cursor beyond the last change was issued before a restore from backup.
-    const range = { after: cursor > through ? 0 : cursor, through, limit: PAGE_SIZE };
+    const after = cursor > lastChangeNumber ? 0 : cursor;
+    const through = await this.changes.findPageEnd(ownerId, { after, through: lastChangeNumber });
     const [models, categories, roomPlans] = await Promise.all([
-      this.models.listChanges(ownerId, range),
-      this.categories.listChanges(ownerId, range),
-      this.roomPlans.listChanges(ownerId, range),
+      this.models.listChanges(ownerId, { after, through }),
+      this.categories.listChanges(ownerId, { after, through }),
+      this.roomPlans.listChanges(ownerId, { after, through }),
     ]);
 
-    const changeNumbers = [...models, ...categories, ...roomPlans]
-      .map((row) => row.changeNumber)
-      .sort((first, second) => first - second);
-    const pageEnd = changeNumbers[PAGE_SIZE - 1] ?? through;
-    const isOnPage = (row: SyncRecord) => row.changeNumber <= pageEnd;
     return {
-      models: models.filter(isOnPage).filter(isLiveRecord),
-      categories: categories.filter(isOnPage).filter(isLiveRecord),
-      roomPlans: roomPlans.filter(isOnPage).filter(isLiveRecord),
+      // Another phone could not open a model whose file is still to be uploaded.
+      models: models.filter((model) => isLiveRecord(model) && model.fileVersion > 0),
+      categories: categories.filter(isLiveRecord),
+      roomPlans: roomPlans.filter(isLiveRecord),
       tombstones: [
-        ...toTombstones('model', models.filter(isOnPage)),
-        ...toTombstones('category', categories.filter(isOnPage)),
-        ...toTombstones('roomPlan', roomPlans.filter(isOnPage)),
+        ...toTombstones('model', models),
+        ...toTombstones('category', categories),
+        ...toTombstones('roomPlan', roomPlans),
       ],
-      cursor: `${pageEnd}`,
-      hasMore: pageEnd < through,
+      cursor: `${through}`,
+      hasMore: through < lastChangeNumber,
     };
   }
 }

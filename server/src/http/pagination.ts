@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './common.schemas.js';
 
-export const PAGE_SIZE = 50;
+export const PAGE_SIZE = 200;
 
 export const idCursorQuerySchema = z.object({ cursor: idSchema.optional() });
 
@@ -21,9 +21,14 @@ export function createPageSchema<ItemSchema extends z.ZodType>(id: string, itemS
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() }).meta({ id });
 }
 
-/** `rows` is the result of a query with `LIMIT PAGE_SIZE + 1`; the extra row means another page. */
-export function createPage<Item>(rows: Item[], getCursor: (item: Item) => string): Page<Item> {
-  const items = rows.slice(0, PAGE_SIZE);
+/** Reads one row more than `pageSize`, which shows whether another page follows. */
+export async function readPage<Item>(
+  readRows: (limit: number) => Promise<Item[]>,
+  getCursor: (item: Item) => string,
+  pageSize = PAGE_SIZE,
+): Promise<Page<Item>> {
+  const rows = await readRows(pageSize + 1);
+  const items = rows.slice(0, pageSize);
   const lastItem = items.at(-1);
-  return { items, nextCursor: rows.length > PAGE_SIZE && lastItem ? getCursor(lastItem) : null };
+  return { items, nextCursor: rows.length > pageSize && lastItem ? getCursor(lastItem) : null };
 }

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   type BeforeApplicationShutdown,
@@ -15,9 +16,11 @@ import {
   type RunnerOptions,
   runOnce,
   type TaskList,
+  type WorkerEvents,
 } from 'graphile-worker';
 import { type Config, InjectConfig } from '../config/config.js';
 import type { JobDefinition } from './job-definition.js';
+import { JobsRepository } from './jobs.repository.js';
 
 const RESTART_DELAY_MS = 2000;
 
@@ -29,8 +32,13 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   private readonly cronItems: CronItem[] = [];
   private readonly shutdown = new AbortController();
   private supervision: Promise<void> | undefined;
+  /** The latest runner locks its jobs under this id. */
+  private poolId = '';
 
-  constructor(@InjectConfig() private readonly config: Config) {}
+  constructor(
+    @InjectConfig() private readonly config: Config,
+    private readonly jobs: JobsRepository,
+  ) {}
 
   registerJob<Payload>(
     job: JobDefinition<Payload>,
@@ -56,15 +64,18 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
       this.supervision = this.superviseRunner(await this.startRunner());
   }
 
-  /** Waits for the running jobs to finish. */
+  /** Waits for the running jobs, whose `abortSignal` fires after 5 s. */
   async beforeApplicationShutdown(): Promise<void> {
     this.shutdown.abort();
     await this.supervision;
   }
 
   private startRunner(): Promise<Runner> {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => (this.poolId = workerPool.id));
     return run({
       ...this.createRunnerOptions(),
+      events,
       concurrency: this.config.WORKER_CONCURRENCY,
       parsedCronItems: parseCronItems(this.cronItems),
       // Without batching, a failure to record a result is an unhandled rejection.
@@ -94,6 +105,8 @@ export class JobRunner implements OnApplicationBootstrap, BeforeApplicationShutd
   private async restartRunner(): Promise<Runner | undefined> {
     while (!this.shutdown.signal.aborted) {
       try {
+        // The stopped runner still holds the jobs whose results it could not record.
+        await this.jobs.unlockJobs(this.poolId);
         return await this.startRunner();
       } catch (error) {
         this.logger.error(`Restarting the job runner failed: ${String(error)}`);

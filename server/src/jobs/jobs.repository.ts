@@ -2,22 +2,30 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import type { JobDefinition } from './job-definition.js';
 
+interface EnqueueOptions {
+  /** Replaces a waiting job that has the same key. */
+  jobKey?: string;
+  /** Lower values run first. The default is 0. */
+  priority?: number;
+}
+
 @Injectable()
 export class JobsRepository {
   constructor(private readonly database: Database) {}
 
-  /**
-   * Joins the current transaction, so the job exists only if the transaction commits.
-   * It replaces a waiting job that has the same `jobKey`.
-   */
+  /** Joins the current transaction, so the job exists only if the transaction commits. */
   async enqueue<Payload>(
     job: JobDefinition<Payload>,
     payload: Payload,
-    jobKey?: string,
+    { jobKey, priority }: EnqueueOptions = {},
   ): Promise<void> {
     await this.database.query(
-      'SELECT graphile_worker.add_job($1, $2::json, max_attempts => $3, job_key => $4)',
-      [job.name, JSON.stringify(payload), job.maxAttempts, jobKey],
+      'SELECT graphile_worker.add_job($1, $2::json, max_attempts => $3, job_key => $4, priority => $5)',
+      [job.name, JSON.stringify(payload), job.maxAttempts, jobKey, priority],
     );
+  }
+
+  async unlockJobs(poolId: string): Promise<void> {
+    await this.database.query('SELECT graphile_worker.force_unlock_workers($1)', [[poolId]]);
   }
 }

@@ -85,7 +85,6 @@ export const updateLinkSchema = z
 
 export type Link = z.infer<typeof linkSchema>;
 export type LinkViews = z.infer<typeof linkViewsSchema>;
-export type LinkSettings = z.infer<typeof linkSettingsSchema>;
 export type ListLinksQuery = z.infer<typeof listLinksQuerySchema>;
 export type CreateLinkRequest = z.infer<typeof createLinkSchema>;
 export type CreateLinksRequest = z.infer<typeof createLinksSchema>;

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
-import type { Link, LinkSettings, LinkViews, ListLinksQuery } from './link.schemas.js';
+import type { CreateLinksRequest, Link, LinkViews, ListLinksQuery } from './link.schemas.js';
 
 export interface LinkRow extends Omit<Link, 'url' | 'embedSnippet' | 'thumbnailUrl'> {
   sequenceNumber: number;
@@ -63,25 +63,39 @@ export class LinksRepository {
     return count;
   }
 
-  findLinkableModel(ownerId: string, modelId: string): Promise<{ hasFile: boolean } | undefined> {
-    return this.database.queryOptional(
-      `SELECT file_version > 0 AS "hasFile" FROM models
-       WHERE owner_id = $1 AND id = $2 AND deleted_at IS NULL`,
-      [ownerId, modelId],
+  listByIds(ids: string[]): Promise<LinkRow[]> {
+    return this.database.query(
+      `${SELECT_LINKS} WHERE links.id = ANY($1) ORDER BY sequence_number`,
+      [ids],
     );
   }
 
-  /** Returns the new link's id. */
-  async insert(
-    link: LinkSettings & Pick<LinkRow, 'ownerId' | 'modelId' | 'slug'>,
-  ): Promise<string> {
-    // Hours, because a day of an interval follows daylight saving time in the session's time zone.
-    const { id } = await this.database.queryOne<{ id: string }>(
-      `INSERT INTO links (owner_id, model_id, slug, view_limit, buy_url, expires_at)
-       VALUES ($1, $2, $3, $4, $5, now() + make_interval(hours => 24 * $6)) RETURNING id`,
-      [link.ownerId, link.modelId, link.slug, link.viewLimit, link.buyUrl, link.expiryDays],
+  listLinkableModels(
+    ownerId: string,
+    modelIds: string[],
+  ): Promise<{ id: string; hasFile: boolean }[]> {
+    return this.database.query(
+      `SELECT id, file_version > 0 AS "hasFile" FROM models
+       WHERE owner_id = $1 AND id = ANY($2) AND deleted_at IS NULL`,
+      [ownerId, modelIds],
     );
-    return id;
+  }
+
+  /** Inserts one link for each of `modelIds`, with the slug at the same index. Returns their ids. */
+  async insertMany(
+    ownerId: string,
+    request: CreateLinksRequest,
+    slugs: string[],
+  ): Promise<string[]> {
+    // Hours, because a day of an interval follows daylight saving time in the session's time zone.
+    const rows = await this.database.query<{ id: string }>(
+      `INSERT INTO links (owner_id, model_id, slug, view_limit, buy_url, expires_at)
+       SELECT $1, model_id, slug, $4, $5, now() + make_interval(hours => 24 * $6)
+       FROM unnest($2::uuid[], $3::text[]) WITH ORDINALITY AS new_links (model_id, slug, index)
+       ORDER BY index RETURNING id`,
+      [ownerId, request.modelIds, slugs, request.viewLimit, request.buyUrl, request.expiryDays],
+    );
+    return rows.map((row) => row.id);
   }
 
   async update(id: string, state: LinkState): Promise<void> {

@@ -1,8 +1,9 @@
+import assert from 'node:assert';
 import { randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { type Config, InjectConfig } from '../config/config.js';
 import { ApiError } from '../http/api-error.js';
-import { createPage, type Page, PAGE_SIZE } from '../http/pagination.js';
+import { type Page, readPage } from '../http/pagination.js';
 import { SUBSCRIPTION_PLANS } from '../plans/subscription-plan.js';
 import type { User } from '../users/user.schemas.js';
 import { UsersService } from '../users/users.service.js';
@@ -12,7 +13,6 @@ import type {
   CreateLinkRequest,
   CreateLinksRequest,
   Link,
-  LinkSettings,
   LinkViews,
   ListLinksQuery,
   UpdateLinkRequest,
@@ -34,8 +34,10 @@ export class LinksService {
   ) {}
 
   async listLinks(ownerId: string, query: ListLinksQuery): Promise<Page<Link>> {
-    const rows = await this.links.list(ownerId, query, PAGE_SIZE + 1);
-    const { items, nextCursor } = createPage(rows, (row) => `${row.sequenceNumber}`);
+    const { items, nextCursor } = await readPage(
+      (limit) => this.links.list(ownerId, query, limit),
+      (row) => `${row.sequenceNumber}`,
+    );
     return { items: items.map((row) => toLinkResponse(row, this.config.PUBLIC_URL)), nextCursor };
   }
 
@@ -48,21 +50,20 @@ export class LinksService {
     return { items: await this.links.listDailyViews(link.id, VIEW_HISTORY_DAYS) };
   }
 
-  createLink(ownerId: string, request: CreateLinkRequest): Promise<Link> {
-    return this.usersService.runLocked(ownerId, async (owner) => {
-      const link = await this.insertLink(owner, request.modelId, request);
-      await this.assertActiveLinksWithinPlan(owner);
-      return link;
-    });
+  async createLink(ownerId: string, { modelId, ...settings }: CreateLinkRequest): Promise<Link> {
+    const [link] = await this.createLinks(ownerId, { ...settings, modelIds: [modelId] });
+    assert(link, 'createLinks returns one link for each model');
+    return link;
   }
 
   createLinks(ownerId: string, request: CreateLinksRequest): Promise<Link[]> {
     return this.usersService.runLocked(ownerId, async (owner) => {
-      const links: Link[] = [];
-      for (const modelId of request.modelIds)
-        links.push(await this.insertLink(owner, modelId, request));
+      await this.assertLinkableModels(ownerId, request.modelIds);
+      assertViewLimitWithinPlan(owner, request.viewLimit);
+      const ids = await this.links.insertMany(ownerId, request, request.modelIds.map(createSlug));
       await this.assertActiveLinksWithinPlan(owner);
-      return links;
+      const rows = await this.links.listByIds(ids);
+      return rows.map((row) => toLinkResponse(row, this.config.PUBLIC_URL));
     });
   }
 
@@ -92,20 +93,15 @@ export class LinksService {
     return row;
   }
 
-  private async insertLink(owner: User, modelId: string, settings: LinkSettings): Promise<Link> {
-    const model = await this.links.findLinkableModel(owner.id, modelId);
-    if (!model) throw new ApiError('not_found', `No model with id ${modelId}`);
-    if (!model.hasFile)
-      throw new ApiError('model_not_uploaded', `Model ${modelId} has no file yet`);
-    assertViewLimitWithinPlan(owner, settings.viewLimit);
-
-    const id = await this.links.insert({
-      ...settings,
-      ownerId: owner.id,
-      modelId,
-      slug: createSlug(),
-    });
-    return this.getLink(owner.id, id);
+  private async assertLinkableModels(ownerId: string, modelIds: string[]): Promise<void> {
+    const models = await this.links.listLinkableModels(ownerId, modelIds);
+    for (const modelId of modelIds) {
+      const model = models.find(({ id }) => id === modelId);
+      if (!model) throw new ApiError('not_found', `No model with id ${modelId}`);
+      if (!model.hasFile) {
+        throw new ApiError('model_not_uploaded', `Model ${modelId} has no file yet`);
+      }
+    }
   }
 
   private async assertActiveLinksWithinPlan({ id, planId }: User): Promise<void> {
@@ -114,9 +110,7 @@ export class LinksService {
       throw new ApiError(
         'plan_limit',
         `maxActiveLinks of the ${planId} plan is ${maxActiveLinks}`,
-        {
-          limit: 'active_links',
-        },
+        { limit: 'active_links' },
       );
     }
   }
@@ -128,9 +122,7 @@ function assertViewLimitWithinPlan({ planId }: User, viewLimit: number): void {
     throw new ApiError(
       'plan_limit',
       `maxViewsPerLink of the ${planId} plan is ${maxViewsPerLink}`,
-      {
-        limit: 'views_per_link',
-      },
+      { limit: 'views_per_link' },
     );
   }
 }

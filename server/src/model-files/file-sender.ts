@@ -50,7 +50,8 @@ function parseRange(
   byteLength: number,
 ): ByteRange | undefined {
   const ranges = request.range(byteLength, { combine: true });
-  if (ranges === -1) {
+  // The parser also refuses another unit, and a suffix longer than the file. Both get the whole file.
+  if (ranges === -1 && /^bytes=\d/.test(request.get('Range') ?? '')) {
     response.set('Content-Range', `bytes */${byteLength}`);
     throw new ApiError('range_not_satisfiable', `Range is outside the file's ${byteLength} bytes`);
   }

@@ -5,6 +5,7 @@ import {
   type FileDescription,
   hasPositiveSide,
   type ModelSize,
+  NO_POSITIVE_SIDE_MESSAGE,
   type UpdateModelRequest,
 } from './model.schemas.js';
 import type { ModelRecord } from './models.repository.js';
@@ -87,7 +88,7 @@ function applySize<Target extends ModelSize>(target: Target, update: Partial<Mod
     scale: update.scale ?? target.scale,
   };
   if (!hasPositiveSide(size)) {
-    throw new ApiError('invalid_request', 'One of widthCm, heightCm and depthCm must be above 0');
+    throw new ApiError('invalid_request', NO_POSITIVE_SIDE_MESSAGE);
   }
   return { ...target, ...size };
 }

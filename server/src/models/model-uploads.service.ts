@@ -69,7 +69,9 @@ export class ModelUploadsService {
     return this.storeUpload(upload, rules, async (model, file) => {
       const description = findDeclaredFile(model, declared.fileId);
       const isDeclaredReplacement = description === model.pendingFile;
-      if (!isDeclaredReplacement && (await this.isStored(model, 'original', file))) return;
+      if (!isDeclaredReplacement && (await this.isStored(model, 'original', file))) {
+        return this.retryFailedDerivation(model);
+      }
 
       // The app converts what the server cannot decode. For an API key, the job reports a failure.
       const requiresGlb = file.requiresGlb && upload.caller.credential === 'session';
@@ -88,7 +90,7 @@ export class ModelUploadsService {
       // Everything that was made from the previous file is outdated.
       if (model.fileVersion > 0) await this.modelFilesService.detachFiles([model.id]);
       await this.modelFilesService.attachFile(model.id, 'original', file);
-      await this.modelsService.rederiveShareFiles(model.id, { hasSource: !requiresGlb });
+      await this.modelsService.rederiveShareFiles(model, { hasSource: !requiresGlb });
     });
   }
 
@@ -96,10 +98,10 @@ export class ModelUploadsService {
     const { fileId } = assertCurrentFile(await this.getModel(upload), upload.fileId);
     return this.storeUpload(upload, GLB_RULES, async (model, file) => {
       assertCurrentFile(model, fileId);
-      if (await this.isStored(model, 'glb', file)) return;
+      if (await this.isStored(model, 'glb', file)) return this.retryFailedDerivation(model);
       await this.modelsService.saveModel(model);
       await this.modelFilesService.attachFile(model.id, 'glb', file);
-      await this.modelsService.rederiveShareFiles(model.id, { hasSource: true });
+      await this.modelsService.rederiveShareFiles(model, { hasSource: true });
     });
   }
 
@@ -138,6 +140,12 @@ export class ModelUploadsService {
 
   private getModel({ caller, modelId }: Upload): Promise<ModelRow> {
     return this.modelsService.getModel(caller.userId, modelId);
+  }
+
+  /** Uploading the same bytes again is how an owner retries after `timeout` or `internal_error`. */
+  private async retryFailedDerivation(model: ModelRow): Promise<void> {
+    if (model.shareState !== 'failed') return;
+    await this.modelsService.rederiveShareFiles(model, { hasSource: true });
   }
 
   /** True for a retry of an upload that already completed. */

@@ -8,17 +8,27 @@ import {
 import { createPageSchema } from '../http/pagination.js';
 
 export const MAX_MODEL_FILE_BYTES = 200 * 1024 * 1024;
+export const NO_POSITIVE_SIDE_MESSAGE = 'One of widthCm, heightCm and depthCm must be above 0';
+const MIN_NONZERO_SIDE_CM = 1e-9;
 const MAX_SIDE_CM = 100_000_000;
 
 const referenceSchema = z.string().min(1).max(100);
-const sideSchema = z.number().min(0).max(MAX_SIDE_CM).describe('Excludes `scale`.');
+// A flat model's side can be rounding noise, which underflows in PostgreSQL when it is scaled.
+const sideSchema = z
+  .number()
+  .min(0)
+  .max(MAX_SIDE_CM)
+  .overwrite((side) => (side < MIN_NONZERO_SIDE_CM ? 0 : side))
+  .describe('Excludes `scale`.');
+// A category's id is stored in lower case, so a reference to it has to be too.
+const categoryIdSchema = referenceSchema.overwrite((id) => idSchema.safeParse(id).data ?? id);
 const formatSchema = z.enum(['glb', 'usdz']);
 const sourceSchema = z.enum(['scan', 'import', 'sample']);
 
 const detailsSchema = z.object({
   name: createNameSchema(60),
-  categoryId: referenceSchema.nullable(),
-  kind: z.enum(['rug', 'chair', 'table', 'other']),
+  categoryId: categoryIdSchema.nullable(),
+  kind: z.enum(['rug', 'chair', 'table', 'room', 'other']),
   notes: z.string().max(500),
 });
 
@@ -78,7 +88,7 @@ export const createModelSchema = z
     createdAt: clientTimestampSchema.optional(),
     updatedAt: clientTimestampSchema,
   })
-  .refine(hasPositiveSide, 'One of widthCm, heightCm and depthCm must be above 0')
+  .refine(hasPositiveSide, NO_POSITIVE_SIDE_MESSAGE)
   .meta({ id: 'CreateModelRequest' });
 
 export const createdModelSchema = z

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
-import { type ChangeRange, SYNC_RECORD_COLUMNS, type SyncRecord } from '../sync/sync-record.js';
+import type { SyncRecord } from '../sync/sync-record.js';
+import { SyncRecordRepository } from '../sync/sync-record.repository.js';
 import type { FileDescription, Model } from './model.schemas.js';
 
 /** The fields that `save` writes. */
@@ -18,7 +19,7 @@ const HAS_GLB = "EXISTS (SELECT FROM model_files WHERE model_id = models.id AND 
 const HAS_THUMBNAIL =
   "EXISTS (SELECT FROM model_files WHERE model_id = models.id AND kind = 'thumbnail')";
 
-const MODEL_COLUMNS = `${SYNC_RECORD_COLUMNS},
+const CONTENT_COLUMNS = `
   name, category_id AS "categoryId", source, kind, sample_id AS "sampleId", notes, scale,
   file_id AS "fileId", file_unit AS "fileUnit", format, byte_length AS "byteLength",
   width_cm AS "widthCm", height_cm AS "heightCm", depth_cm AS "depthCm",
@@ -28,35 +29,9 @@ const MODEL_COLUMNS = `${SYNC_RECORD_COLUMNS},
   share_state AS "shareState", share_failure_code AS "shareFailureCode", created_at AS "createdAt"`;
 
 @Injectable()
-export class ModelsRepository {
-  constructor(private readonly database: Database) {}
-
-  /** Includes a tombstone. */
-  find(ownerId: string, id: string): Promise<ModelRow | undefined> {
-    return this.database.queryOptional(
-      `SELECT ${MODEL_COLUMNS} FROM models WHERE owner_id = $1 AND id = $2`,
-      [ownerId, id],
-    );
-  }
-
-  list(ownerId: string, afterId: string | undefined, limit: number): Promise<ModelRow[]> {
-    return this.database.query(
-      `SELECT ${MODEL_COLUMNS} FROM models
-       WHERE owner_id = $1 AND deleted_at IS NULL AND ($2::uuid IS NULL OR id > $2)
-       ORDER BY id LIMIT $3`,
-      [ownerId, afterId, limit],
-    );
-  }
-
-  /** Omits a model whose file is still to be uploaded, which another phone could not open. */
-  listChanges(ownerId: string, { after, through, limit }: ChangeRange): Promise<ModelRow[]> {
-    return this.database.query(
-      `SELECT ${MODEL_COLUMNS} FROM models
-       WHERE owner_id = $1 AND change_number > $2 AND change_number <= $3
-         AND (file_version > 0 OR deleted_at IS NOT NULL)
-       ORDER BY change_number LIMIT $4`,
-      [ownerId, after, through, limit],
-    );
+export class ModelsRepository extends SyncRecordRepository<ModelRow> {
+  constructor(database: Database) {
+    super(database, 'models', CONTENT_COLUMNS);
   }
 
   /** Locks the rows, so that a running job cannot attach a file until the transaction ends. */
@@ -68,9 +43,9 @@ export class ModelsRepository {
     return rows.map((row) => row.id);
   }
 
-  async count(ownerId: string): Promise<number> {
+  async countPreparing(ownerId: string): Promise<number> {
     const { count } = await this.database.queryOne<{ count: number }>(
-      'SELECT count(*) FROM models WHERE owner_id = $1 AND deleted_at IS NULL',
+      "SELECT count(*) FROM models WHERE owner_id = $1 AND deleted_at IS NULL AND share_state = 'preparing'",
       [ownerId],
     );
     return count;
@@ -90,9 +65,9 @@ export class ModelsRepository {
          scale = $9, file_id = $10, file_unit = $11, format = $12, byte_length = $13,
          width_cm = $14, height_cm = $15, depth_cm = $16, pending_file = $17, requires_glb = $18,
          file_version = $19, thumbnail_version = $20, created_at = $21, updated_at = $22,
-         change_number = $23, deleted_at = NULL
+         change_number = $23, deleted_at = NULL, saved_at = now()
        WHERE models.owner_id = $2
-       RETURNING ${MODEL_COLUMNS}`,
+       RETURNING ${this.columns}`,
       [
         model.id,
         model.ownerId,
@@ -128,13 +103,6 @@ export class ModelsRepository {
        WHERE id = $1`,
       [id],
     );
-  }
-
-  async setChangeNumber({ id }: SyncRecord, changeNumber: number): Promise<void> {
-    await this.database.query('UPDATE models SET change_number = $2 WHERE id = $1', [
-      id,
-      changeNumber,
-    ]);
   }
 
   /** Keeps the name and size, which the model's revoked links still show. */

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Caller } from '../access/access.decorators.js';
 import { type Config, InjectConfig } from '../config/config.js';
 import { ApiError } from '../http/api-error.js';
-import { createPage, type Page, PAGE_SIZE } from '../http/pagination.js';
+import { type Page, readPage } from '../http/pagination.js';
 import { JobsRepository } from '../jobs/jobs.repository.js';
 import { LinksRepository } from '../links/links.repository.js';
 import { ModelFilesService } from '../model-files/model-files.service.js';
@@ -39,8 +39,11 @@ export class ModelsService {
     private readonly usersService: UsersService,
   ) {}
 
-  async listModels(ownerId: string, cursor: string | undefined): Promise<Page<Model>> {
-    return createPage(await this.models.list(ownerId, cursor, PAGE_SIZE + 1), (row) => row.id);
+  listModels(ownerId: string, cursor: string | undefined): Promise<Page<Model>> {
+    return readPage(
+      (limit) => this.models.list(ownerId, cursor, limit),
+      (row) => row.id,
+    );
   }
 
   async getModel(ownerId: string, id: string): Promise<ModelRow> {
@@ -104,21 +107,22 @@ export class ModelsService {
   }
 
   /** Stops the share page from serving the current files, in the transaction that outdated them. */
-  async rederiveShareFiles(id: string, { hasSource }: { hasSource: boolean }): Promise<void> {
+  async rederiveShareFiles(
+    { id, ownerId }: ModelRecord,
+    { hasSource }: { hasSource: boolean },
+  ): Promise<void> {
     await this.models.invalidateShareFiles(id);
-    if (hasSource) {
-      await this.jobs.enqueue(
-        DERIVE_SHARE_FILES_JOB,
-        { modelId: id },
-        `${DERIVE_SHARE_FILES_JOB.name}:${id}`,
-      );
-    }
+    if (!hasSource) return;
+    // Each waiting model lowers its owner's priority, so a bulk upload delays no other account.
+    const priority = await this.models.countPreparing(ownerId);
+    const jobKey = `${DERIVE_SHARE_FILES_JOB.name}:${id}`;
+    await this.jobs.enqueue(DERIVE_SHARE_FILES_JOB, { modelId: id }, { jobKey, priority });
   }
 
   private async saveEdit(stored: ModelRow, edited: ModelRecord): Promise<ModelRow> {
     if (edited.updatedAt < stored.updatedAt) return stored;
     if (!hasSameTrueSize(stored, edited)) {
-      await this.rederiveShareFiles(stored.id, {
+      await this.rederiveShareFiles(stored, {
         hasSource: stored.fileVersion > 0 && !stored.needsGlb,
       });
     }

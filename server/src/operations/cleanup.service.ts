@@ -42,6 +42,7 @@ export class CleanupService implements OnModuleInit {
 
   async deleteExpiredRows(): Promise<void> {
     await this.operations.deleteExpiredRows();
+    await this.operations.deleteAbandonedModels();
     await this.operations.deleteFailedJobs();
   }
 

@@ -19,6 +19,17 @@ export class OperationsRepository {
     );
   }
 
+  /**
+   * A model with no file counts toward the plan, and no other phone can see it to delete it.
+   * A phone that still has the model declares it again before its next upload attempt.
+   */
+  async deleteAbandonedModels(): Promise<void> {
+    await this.database.query(
+      `DELETE FROM models
+       WHERE file_version = 0 AND deleted_at IS NULL AND saved_at < now() - interval '1 day'`,
+    );
+  }
+
   /** The queue itself waits four hours before it retries a job whose instance was killed. */
   async unlockAbandonedJobs(lockedBefore: Date): Promise<void> {
     await this.database.query(

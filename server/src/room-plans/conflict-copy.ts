@@ -31,10 +31,8 @@ export function createConflictCopy(
   suffix: string,
 ): RoomPlanVersion {
   const { id, name, updatedAt, deviceId } = losingVersion;
-  // A cut can split a surrogate pair, which is then dropped.
-  const shortName = name
-    .slice(0, MAX_ROOM_PLAN_NAME_LENGTH - suffix.length)
-    .replace(/\p{Surrogate}$/u, '');
+  const maxNameLength = MAX_ROOM_PLAN_NAME_LENGTH - Array.from(suffix).length;
+  const shortName = Array.from(name).slice(0, maxNameLength).join('');
   return {
     ...losingVersion,
     id: createNameBasedUuid(`${id} ${updatedAt} ${deviceId}`, COPY_ID_NAMESPACE),

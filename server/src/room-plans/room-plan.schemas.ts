@@ -3,6 +3,7 @@ import {
   clientTimestampSchema,
   createNameSchema,
   idSchema,
+  offsetTimestampSchema,
   timestampSchema,
 } from '../http/common.schemas.js';
 import { createPageSchema } from '../http/pagination.js';
@@ -36,8 +37,7 @@ export const saveRoomPlanSchema = z
     name: createNameSchema(MAX_ROOM_PLAN_NAME_LENGTH),
     ...contentShape,
     updatedAt: clientTimestampSchema,
-    baseUpdatedAt: z.iso
-      .datetime({ offset: true })
+    baseUpdatedAt: offsetTimestampSchema
       .nullish()
       .describe(
         'The `updatedAt` that the server last returned to this phone; null for a new plan.',

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { ApiError } from '../http/api-error.js';
-import { createPage, type Page, PAGE_SIZE } from '../http/pagination.js';
+import { type Page, readPage } from '../http/pagination.js';
 import { RecordDeleter } from '../sync/record-deleter.js';
 import { assertNewerThanTombstone, isLiveRecord } from '../sync/sync-record.js';
 import { UsersRepository } from '../users/users.repository.js';
@@ -10,6 +10,8 @@ import type { RoomPlan, SavedRoomPlan, SaveRoomPlanRequest } from './room-plan.s
 import { RoomPlansRepository, type RoomPlanVersion } from './room-plans.repository.js';
 
 const MAX_ROOM_PLANS_PER_ACCOUNT = 2000;
+// A room plan can have 1 MiB.
+const ROOM_PLANS_PER_PAGE = 20;
 
 @Injectable()
 export class RoomPlansService {
@@ -20,8 +22,12 @@ export class RoomPlansService {
     private readonly usersService: UsersService,
   ) {}
 
-  async listRoomPlans(ownerId: string, cursor: string | undefined): Promise<Page<RoomPlan>> {
-    return createPage(await this.roomPlans.list(ownerId, cursor, PAGE_SIZE + 1), (row) => row.id);
+  listRoomPlans(ownerId: string, cursor: string | undefined): Promise<Page<RoomPlan>> {
+    return readPage(
+      (limit) => this.roomPlans.list(ownerId, cursor, limit),
+      (row) => row.id,
+      ROOM_PLANS_PER_PAGE,
+    );
   }
 
   async getRoomPlan(ownerId: string, id: string): Promise<RoomPlan> {

@@ -89,7 +89,7 @@ export class SharePageController {
     const visitorId = isViewer ? this.visitorCookie.identifyVisitor(request, response) : null;
     // A shopper gets a page, not the API's JSON error, when the database is down.
     const page = await this.sharePage.visitLink(slug, visitorId).catch((error: unknown): Page => {
-      this.logger.error(error);
+      this.logger.error(`Reading a link failed: ${String(error)}`);
       return { state: 'unavailable' };
     });
 

@@ -3,12 +3,7 @@ import { ApiError } from '../http/api-error.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
 import type { SyncRecord } from './sync-record.js';
-
-export interface DeletableRecordRepository {
-  find(ownerId: string, id: string): Promise<SyncRecord | undefined>;
-  setChangeNumber(record: SyncRecord, changeNumber: number): Promise<void>;
-  markDeleted(record: SyncRecord, deletedAt: string): Promise<void>;
-}
+import type { SyncRecordRepository } from './sync-record.repository.js';
 
 export interface Deletion {
   ownerId: string;
@@ -27,7 +22,10 @@ export class RecordDeleter {
     private readonly usersService: UsersService,
   ) {}
 
-  async deleteRecord(repository: DeletableRecordRepository, deletion: Deletion): Promise<void> {
+  async deleteRecord(
+    repository: SyncRecordRepository<SyncRecord>,
+    deletion: Deletion,
+  ): Promise<void> {
     const { ownerId, id, deletedAt } = deletion;
     const isStale = await this.usersService.runLocked(ownerId, async () => {
       const stored = await repository.find(ownerId, id);

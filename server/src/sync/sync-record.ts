@@ -22,15 +22,10 @@ export interface SyncRecord {
   deletedAt: string | null;
 }
 
-export const SYNC_RECORD_COLUMNS = `
-  id, owner_id AS "ownerId", change_number AS "changeNumber", updated_at AS "updatedAt",
-  deleted_at AS "deletedAt"`;
-
 /** Change numbers above `after`, up to and including `through`. */
 export interface ChangeRange {
   after: number;
   through: number;
-  limit: number;
 }
 
 /** Only an edit made after the deletion restores a deleted record. */

@@ -1,4 +1,4 @@
-import { vi } from 'vitest';
+import { expect, vi } from 'vitest';
 import type { FileStore } from '../../src/file-store/file-store.js';
 import type { TestServer } from './test-server.js';
 
@@ -45,4 +45,10 @@ export function countStatuses(responses: { status: number }[]): Record<number, n
 /** Retries `assertion` until it passes, for state that changes outside the awaited request. */
 export function waitUntil<Result>(assertion: () => Result | Promise<Result>): Promise<Result> {
   return vi.waitFor(assertion, { timeout: 100_000, interval: 50 });
+}
+
+/** Resolves once a query on the server's database is waiting for a lock. */
+export function waitForBlockedQuery({ database }: TestServer): Promise<void> {
+  const sql = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return waitUntil(async () => expect(await database.query(sql)).toHaveLength(1));
 }

@@ -39,6 +39,7 @@ export const scenes: Scene[] = [
       await pressControl(page, 'Save to my Models');
       await page.getByRole('button', { name: 'Open in my Models' }).waitFor();
       await capture('saved');
+      await page.getByText(/is in your Models/).waitFor({ state: 'hidden' });
       await pressControl(page, 'Back');
 
       await setScenario(page, { isStorageFull: true });

@@ -22,7 +22,7 @@ export const auth = {
   },
   reset: {
     title: 'Reset your password',
-    message: 'Enter your email and we’ll send you a 6-digit code.',
+    message: 'Enter your email, and we’ll send you a code to set a new one.',
     sendCode: 'Send code',
     codeTitle: 'Check your email',
     codeMessage: 'We’ve sent a code to {{email}}, if it has an account.',

@@ -32,10 +32,6 @@ export const explore = {
     openSaved: 'Open in my Models',
     checkFit: 'Will it fit?',
   },
-  missing: {
-    title: 'This item is gone',
-    message: 'It’s no longer part of the collection.',
-  },
   preview: {
     label: '3D preview of {{name}}',
     loading: 'Loading the 3D preview',

@@ -75,7 +75,7 @@ function SignedInAccount({ email }: { email: string | null }) {
       <OfflineBanner message={t('account.offline')} />
       <View style={styles.identity}>
         <Icon icon={UserRound} color="textSecondary" />
-        <Text variant="bodyLarge" numberOfLines={1} style={styles.email}>
+        <Text variant="bodyLarge" style={styles.email}>
           {email ?? t('account.appleAccount')}
         </Text>
       </View>

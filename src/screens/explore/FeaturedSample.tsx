@@ -28,10 +28,10 @@ export function FeaturedSample({ sample, onPress }: { sample: Sample; onPress: (
         <Text variant="overline" color="onModelBackdropSecondary" maxFontSizeMultiplier={1.3}>
           {t('explore.featured')}
         </Text>
-        <Text variant="title" color="onModelBackdrop" maxFontSizeMultiplier={1.15}>
+        <Text variant="title" color="onModelBackdrop" maxFontSizeMultiplier={1.1}>
           {sample.name}
         </Text>
-        <Text variant="caption" color="onModelBackdropSecondary">
+        <Text variant="caption" color="onModelBackdropSecondary" maxFontSizeMultiplier={1.3}>
           {sizeText}
         </Text>
         <View style={styles.arrow}>
@@ -65,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },
-  picture: { width: '56%', aspectRatio: 1 },
+  picture: { width: '54%', aspectRatio: 1 },
 }));

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Armchair from 'lucide-react-native/icons/armchair';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { MeasuredPreview } from '@/components/MeasuredPreview';
-import { MessageScreen } from '@/components/MessageScreen';
 import { ModelDetailLayout } from '@/components/ModelDetailLayout';
 import { Section } from '@/components/Section';
 import { SizeFigures } from '@/components/SizeFigures';
@@ -23,7 +20,8 @@ import { SampleActions } from './SampleActions';
 
 export function SampleDetailScreen({ sampleId }: { sampleId: string }) {
   const sample = findSample(sampleId);
-  return sample ? <SampleDetail key={sample.id} sample={sample} /> : <MissingSample />;
+  if (!sample) throw new Error(`sampleId "${sampleId}" is not in the bundled catalog.`);
+  return <SampleDetail key={sample.id} sample={sample} />;
 }
 
 function SampleDetail({ sample }: { sample: Sample }) {
@@ -71,27 +69,6 @@ function SampleDetail({ sample }: { sample: Sample }) {
         </View>
       </Section>
     </ModelDetailLayout>
-  );
-}
-
-function MissingSample() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <MessageScreen>
-      <EmptyState
-        icon={Armchair}
-        title={t('explore.missing.title')}
-        message={t('explore.missing.message')}
-      >
-        <Button
-          label={t('common.back')}
-          onPress={() => {
-            navigation.goBack();
-          }}
-        />
-      </EmptyState>
-    </MessageScreen>
   );
 }
 

@@ -50,7 +50,7 @@ export function getOpeningSegment({ opening, wall }: WallOpening): Segment {
 }
 
 /** No single leaf is wider than the limit: a wider door is taken to slide, and sweeps no floor. */
-export function isHingedDoor({ opening }: WallOpening): boolean {
+export function isHingedDoor({ opening }: Pick<WallOpening, 'opening'>): boolean {
   return opening.kind === 'door' && opening.widthCm <= MAX_HINGED_DOOR_WIDTH_CM;
 }
 

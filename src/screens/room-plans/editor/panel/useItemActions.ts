@@ -19,6 +19,7 @@ import { deleteItem, type ItemKind } from '@/domain/roomPlan/edit/planTargets';
 import type { SelectedItem } from '@/domain/roomPlan/edit/selection';
 import { findPoseAgainstWall } from '@/domain/roomPlan/edit/snapPlacement';
 import { splitWall, updateWalls } from '@/domain/roomPlan/edit/wallEdits';
+import { isHingedDoor } from '@/domain/roomPlan/openings';
 import type { Opening, Placement, Wall } from '@/domain/roomPlan/roomPlan';
 import { useToast } from '@/hooks/useToast';
 import type { roomPlans } from '@/i18n/en/roomPlans';
@@ -74,7 +75,8 @@ export function useItemActions(item: SelectedItem, startMoving: () => void): Too
     ];
   }
 
-  function listOpeningActions({ id, kind }: Opening): ToolButtonProps[] {
+  function listOpeningActions(opening: Opening): ToolButtonProps[] {
+    const { id } = opening;
     const doorActions = [
       createAction('flipSide', FlipVertical, () => {
         commit(flipDoorSwing(layout, id, 'side'));
@@ -88,7 +90,7 @@ export function useItemActions(item: SelectedItem, startMoving: () => void): Too
         openSheet('openingSize');
       }),
       moveAction,
-      ...(kind === 'door' ? doorActions : []),
+      ...(isHingedDoor({ opening }) ? doorActions : []),
       createDeleteAction('opening', id),
     ];
   }

@@ -10,6 +10,9 @@ import { Text } from './Text';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 
+/** Two cards share the screen's width. */
+const MAX_FONT_SCALE = 1.5;
+
 interface ModelCardProps {
   name: string;
   /** The true size, with any scale applied. */
@@ -40,10 +43,10 @@ export function ModelCard({
         <View style={styles.badge}>{badge}</View>
       </Thumbnail>
       <View>
-        <Text variant="bodyLargeStrong" numberOfLines={2}>
+        <Text variant="bodyLargeStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {name}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {sizeText}
         </Text>
       </View>

@@ -59,5 +59,5 @@ it('acceptance check 12: AR placement works offline', async () => {
   await tapPosition(services.ar, SURFACE_POINTS.floor);
 
   expect(services.ar.getEntities()).toHaveLength(1);
-  expect(screen.getByText('Drag to move. Twist to turn.')).toBeOnTheScreen();
+  expect(screen.getByText('Drag to move, twist to turn')).toBeOnTheScreen();
 });

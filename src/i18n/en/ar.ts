@@ -22,8 +22,8 @@ export const ar = {
       wall: 'This goes on a wall. Tap a wall instead.',
     },
     adjust: {
-      floor: 'Drag to move. Twist to turn.',
-      horizontal: 'Drag to move. Twist to turn.',
+      floor: 'Drag to move, twist to turn',
+      horizontal: 'Drag to move, twist to turn',
       wall: 'Drag to move it',
     },
   },

@@ -23,6 +23,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { describeLink } from './linkDisplay';
 import { LinkThumbnail } from './LinkThumbnail';
 import { SelectionMark, toggleId } from './SelectionMark';
+import { ExpiryNotice } from './tags/ExpiryNotice';
 import { useShelfTagExport } from './tags/useShelfTagExport';
 import { useServerTimeMs } from './useServerTime';
 
@@ -69,6 +70,7 @@ export function ShelfTagsScreen({ linkIds }: { linkIds?: string[] }) {
       />
       <FlashList
         data={links}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyExtractor={(link) => link.id}
         renderItem={({ item }) => (
           <TagRow
@@ -88,6 +90,7 @@ export function ShelfTagsScreen({ linkIds }: { linkIds?: string[] }) {
         contentContainerStyle={styles.content}
       />
       <PinnedFooter>
+        <ExpiryNotice links={selectedLinks} />
         <Button
           label={t('links.tags.submit', { count: selectedLinks.length })}
           icon={Printer}
@@ -130,7 +133,7 @@ function TagRow({ link, serverTimeMs, isSelected, onPress }: TagRowProps) {
     >
       <LinkThumbnail modelId={link.modelId} width={60} />
       <View style={styles.texts}>
-        <Text variant="bodyLargeStrong" numberOfLines={1}>
+        <Text variant="bodyLargeStrong" numberOfLines={2}>
           {link.modelName}
         </Text>
         <Text variant="caption" color={endingCause ? 'warning' : 'textSecondary'}>

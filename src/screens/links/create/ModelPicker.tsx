@@ -132,10 +132,10 @@ function ModelTile({ model, isSelected, onPress }: ModelTileProps) {
       <Thumbnail source={useModelThumbnail(model)} style={styles.thumbnail}>
         <SelectionMark isSelected={isSelected} style={styles.mark} />
       </Thumbnail>
-      <Text variant="bodyStrong" numberOfLines={1}>
+      <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {model.name}
       </Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {size}
       </Text>
     </Touchable>

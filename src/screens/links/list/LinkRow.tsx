@@ -36,7 +36,7 @@ export function LinkRow({ link, serverTimeMs }: { link: Link; serverTimeMs: numb
       <Card style={styles.card}>
         <LinkThumbnail modelId={link.modelId} width={88} />
         <View style={styles.details}>
-          <Text variant="bodyLargeStrong" numberOfLines={1}>
+          <Text variant="bodyLargeStrong" numberOfLines={2}>
             {link.modelName}
           </Text>
           <LinkBadges link={link} serverTimeMs={serverTimeMs} />

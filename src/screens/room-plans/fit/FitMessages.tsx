@@ -77,7 +77,7 @@ function MessagePill({ text, isError }: { text: string; isError: boolean }) {
   return (
     <View role="status" aria-live="polite" style={styles.pill}>
       <Icon icon={isError ? TriangleAlert : Info} color={isError ? 'danger' : 'info'} size={16} />
-      <Text variant="captionStrong" style={styles.text}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.4} style={styles.text}>
         {text}
       </Text>
     </View>

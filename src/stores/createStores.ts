@@ -19,6 +19,7 @@ export function createStores(services: Services) {
   const connectivity = createConnectivityStore(services);
   const owner = createOwnerStore(session);
   const queryClient = createQueryClient();
+  const toasts = createToastStore();
   const upgradePrompt = createUpgradePromptStore();
   const serverState = { ...services, queryClient, session, connectivity };
   const purchase = createPurchaseStore(serverState);
@@ -34,6 +35,7 @@ export function createStores(services: Services) {
     session,
     connectivity,
     upgradePrompt,
+    toasts,
     owner,
     otherDataSources: [viewItems.getState(), scanSessions.getState()],
   });
@@ -47,7 +49,7 @@ export function createStores(services: Services) {
     scanSessions,
     session,
     settings,
-    toasts: createToastStore(),
+    toasts,
     upgradePrompt,
     viewItems,
 
@@ -57,6 +59,7 @@ export function createStores(services: Services) {
         settings.persist.rehydrate(),
         session.getState().restore(),
         restoreQueryCache(serverState),
+        library.restore(),
       ]);
     },
 

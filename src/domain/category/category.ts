@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { storableTextSchema } from '../storableText';
+
 export const MAX_CATEGORY_NAME_LENGTH = 30;
 
 /** Names, not values, so that each theme supplies its own shade. */
@@ -14,7 +16,7 @@ export const CATEGORY_COLORS = [
   'stone',
 ] as const;
 
-export const categoryNameSchema = z.string().trim().min(1).max(MAX_CATEGORY_NAME_LENGTH);
+export const categoryNameSchema = storableTextSchema.trim().min(1).max(MAX_CATEGORY_NAME_LENGTH);
 
 export const categorySchema = z.object({
   id: z.string().min(1),

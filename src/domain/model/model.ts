@@ -3,14 +3,15 @@ import { z } from 'zod';
 import { scaleSize, type SizeCm } from '../length';
 import { MODEL_FORMATS } from '../modelFile/modelFormat';
 import { MODEL_UNITS, UNIT_FACTORS, type ModelUnit } from '../modelFile/modelUnit';
+import { storableTextSchema } from '../storableText';
 
 export const MAX_MODEL_NAME_LENGTH = 60;
 export const MAX_MODEL_NOTES_LENGTH = 500;
 export const MIN_MODEL_SCALE = 0.1;
 export const MAX_MODEL_SCALE = 10;
 
-export const modelNameSchema = z.string().trim().min(1).max(MAX_MODEL_NAME_LENGTH);
-export const modelNotesSchema = z.string().max(MAX_MODEL_NOTES_LENGTH);
+export const modelNameSchema = storableTextSchema.trim().min(1).max(MAX_MODEL_NAME_LENGTH);
+export const modelNotesSchema = storableTextSchema.max(MAX_MODEL_NOTES_LENGTH);
 export const modelScaleSchema = z.number().min(MIN_MODEL_SCALE).max(MAX_MODEL_SCALE);
 
 export const modelSchema = z.object({
@@ -20,9 +21,12 @@ export const modelSchema = z.object({
   /** May name a deleted category, which means no category. */
   categoryId: z.string().nullable(),
   source: z.enum(['scan', 'import', 'sample']),
-  /** How the model shares floor space: a chair slides under a table, anything stands on a rug. */
-  kind: z.enum(['rug', 'chair', 'table', 'other']),
-  /** The sample or favorite rug that the model was made from. */
+  /**
+   * How the model shares floor space: a chair slides under a table, anything stands on a rug.
+   * A room is a furnished plan that was saved for a link.
+   */
+  kind: z.enum(['rug', 'chair', 'table', 'room', 'other']),
+  /** The sample, favorite rug or room plan that the model was made from. */
   sampleId: z.string().nullable(),
   notes: modelNotesSchema,
 
@@ -50,6 +54,14 @@ export type Model = z.infer<typeof modelSchema>;
 export type ModelEdits = Partial<
   Pick<Model, 'name' | 'categoryId' | 'notes' | 'scale' | 'fileUnit'>
 >;
+
+/** Returns the model that was made from the sample, favorite rug or room plan `originId`. */
+export function findModelByOrigin(
+  models: ReadonlyMap<string, Model>,
+  originId: string,
+): Model | undefined {
+  return [...models.values()].find(({ sampleId }) => sampleId === originId);
+}
 
 /** Returns the size in the real world: the stored sides times `scale`. */
 export function getTrueSizeCm(model: SizeCm & Pick<Model, 'scale'>): SizeCm {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { storableTextSchema } from '../storableText';
+
 // Plan coordinates are centimeters, with x to the right and y down. Rotations are clockwise.
 
 export const MAX_PLAN_NAME_LENGTH = 60;
@@ -11,7 +13,7 @@ const idSchema = z.string().min(1);
 const coordinateSchema = z.number().min(-MAX_COORDINATE_CM).max(MAX_COORDINATE_CM);
 const extentSchema = z.number().nonnegative();
 
-export const planNameSchema = z.string().trim().min(1).max(MAX_PLAN_NAME_LENGTH);
+export const planNameSchema = storableTextSchema.trim().min(1).max(MAX_PLAN_NAME_LENGTH);
 
 /** An interior wall face with no thickness. A virtual wall closes a gap in a scan. */
 export const wallSchema = z.object({
@@ -65,7 +67,7 @@ export const detectedObjectSchema = planBoxSchema.extend({
 /** Names the room that contains its point. */
 export const roomLabelSchema = z.object({
   id: idSchema,
-  name: z.string().max(MAX_ROOM_NAME_LENGTH),
+  name: storableTextSchema.max(MAX_ROOM_NAME_LENGTH),
   x: coordinateSchema,
   y: coordinateSchema,
 });

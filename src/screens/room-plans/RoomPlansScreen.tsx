@@ -11,16 +11,19 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Notice } from '@/components/Notice';
-import { Skeleton } from '@/components/Skeleton';
+import { SkeletonGroup } from '@/components/SkeletonGroup';
+import { SyncNotices } from '@/components/SyncNotices';
 import { TabScreen, TabScrollView } from '@/components/TabScreen';
 import { useStores } from '@/hooks/useAppContext';
 import { useTabBarHeight } from '@/hooks/useTabBarHeight';
 import { useToast } from '@/hooks/useToast';
-import { radius, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { NewPlanSheet } from './list/NewPlanSheet';
 import { CARD_DRAWING_HEIGHT, PlanCard } from './list/PlanCard';
 import { PlanOptionsSheet } from './list/PlanOptionsSheet';
+
+const CARD_HEIGHT = CARD_DRAWING_HEIGHT + 66;
 
 export function RoomPlansScreen() {
   const { t } = useTranslation();
@@ -75,6 +78,7 @@ export function RoomPlansScreen() {
             <View style={styles.header}>
               <View style={styles.actions}>{renderActions(true)}</View>
               {corruptNotice}
+              <SyncNotices />
             </View>
           }
           renderItem={({ item: plan }) => (
@@ -94,8 +98,8 @@ export function RoomPlansScreen() {
       ) : (
         <TabScrollView>
           {corruptNotice}
-          {status === 'loading' &&
-            [0, 1].map((key) => <Skeleton key={key} style={styles.skeleton} />)}
+          <SyncNotices />
+          {status === 'loading' && <SkeletonGroup heights={[CARD_HEIGHT, CARD_HEIGHT]} />}
           {status === 'error' && (
             <ErrorState
               title={t('roomPlans.list.loadFailed')}
@@ -116,6 +120,9 @@ export function RoomPlansScreen() {
       )}
       {isCreating && (
         <NewPlanSheet
+          onCreated={({ id }) => {
+            navigation.navigate('PlanEditor', { roomPlanId: id });
+          }}
           onClose={() => {
             setIsCreating(false);
           }}
@@ -138,5 +145,4 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   rowAction: { flexGrow: 1 },
   card: { paddingBottom: spacing.lg },
-  skeleton: { height: CARD_DRAWING_HEIGHT + 66, borderRadius: radius.card },
 });

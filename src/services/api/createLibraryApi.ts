@@ -1,4 +1,5 @@
-import type { Model } from '@/domain/model/model';
+import { categorySchema } from '@/domain/category/category';
+import { modelSchema, type Model } from '@/domain/model/model';
 import { getLayout, roomPlanSchema } from '@/domain/roomPlan/roomPlan';
 
 import type { FileTransfer } from '../fileTransfer';
@@ -20,6 +21,12 @@ const PATHS_BY_KIND = {
   categories: '/categories/{id}',
   roomPlans: '/room-plans/{id}',
 } as const;
+
+const remoteModelSchema = modelSchema.omit({
+  isFileUploaded: true,
+  isThumbnailUploaded: true,
+  thumbnailPath: true,
+});
 
 export function createLibraryApi(services: {
   api: ApiClient;
@@ -51,9 +58,18 @@ export function createLibraryApi(services: {
     async fetchChanges(cursor, signal) {
       const params = { query: { cursor: cursor ?? undefined } };
       const page = await readData(client.GET('/changes', { params, signal }));
+      const models = page.models.filter((model) => remoteModelSchema.safeParse(model).success);
+      const categories = page.categories.filter((item) => categorySchema.safeParse(item).success);
+      const roomPlans = page.roomPlans.flatMap((plan) => parseRoomPlan(plan) ?? []);
+      const readableIds = new Set([...models, ...categories, ...roomPlans].map(({ id }) => id));
       return {
         ...page,
-        roomPlans: page.roomPlans.flatMap((plan) => parseRoomPlan(plan).data ?? []),
+        models,
+        categories,
+        roomPlans,
+        unreadableIds: [...page.models, ...page.categories, ...page.roomPlans]
+          .map(({ id }) => id)
+          .filter((id) => !readableIds.has(id)),
         tombstones: page.tombstones.map(({ type, id }) => ({ kind: KINDS_BY_TYPE[type], id })),
       };
     },
@@ -74,8 +90,8 @@ export function createLibraryApi(services: {
         client.PUT('/room-plans/{id}', { params: { path: { id } }, body, signal }),
       );
       return {
-        roomPlan: requireRoomPlan(roomPlan),
-        conflictCopy: conflictCopy && requireRoomPlan(conflictCopy),
+        roomPlan: parseRoomPlan(roomPlan),
+        conflictCopy: conflictCopy && parseRoomPlan(conflictCopy),
       };
     },
 
@@ -148,13 +164,10 @@ function getEdits(model: Model) {
   return { ...getDetails(model), fileId, fileUnit, widthCm, heightCm, depthCm, scale };
 }
 
-/** The server stores `layout` unchecked. A pull skips a plan that this version cannot read. */
-function parseRoomPlan({ layout, ...fields }: components['schemas']['RoomPlan']) {
-  return roomPlanSchema.safeParse({ ...layout, ...fields });
-}
-
-function requireRoomPlan(plan: components['schemas']['RoomPlan']): RemoteRoomPlan {
-  const result = parseRoomPlan(plan);
-  if (!result.success) throw result.error;
-  return result.data;
+/** The server stores `layout` unchecked. Returns null when this version cannot read it. */
+function parseRoomPlan({
+  layout,
+  ...fields
+}: components['schemas']['RoomPlan']): RemoteRoomPlan | null {
+  return roomPlanSchema.safeParse({ ...layout, ...fields }).data ?? null;
 }

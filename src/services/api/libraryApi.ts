@@ -25,6 +25,8 @@ export interface ChangePage {
   models: RemoteModel[];
   categories: RemoteCategory[];
   roomPlans: RemoteRoomPlan[];
+  /** Records that this version of the app cannot read, as when a later version saved them. */
+  unreadableIds: string[];
   tombstones: { kind: RecordKind; id: string }[];
   cursor: string;
   hasMore: boolean;
@@ -47,11 +49,12 @@ export interface LibraryApi {
   fetchChanges: (cursor: string | null, signal: AbortSignal) => Promise<ChangePage>;
   /** Each save resolves with the server's record, which is another phone's when that is later. */
   saveCategory: (category: Category, signal: AbortSignal) => Promise<RemoteCategory>;
+  /** A returned plan is null when this version of the app cannot read it. */
   saveRoomPlan: (
     plan: RoomPlan,
     save: RoomPlanSave,
     signal: AbortSignal,
-  ) => Promise<{ roomPlan: RemoteRoomPlan; conflictCopy: RemoteRoomPlan | null }>;
+  ) => Promise<{ roomPlan: RemoteRoomPlan | null; conflictCopy: RemoteRoomPlan | null }>;
   /** Without `deletedAt`, the deletion also wins over later edits. */
   deleteRecord: (
     record: { kind: RecordKind; id: string; deletedAt?: string },

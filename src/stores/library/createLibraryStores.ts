@@ -5,7 +5,9 @@ import type { Services } from '@/services/services';
 import type { ConnectivityStore } from '../connectivityStore';
 import type { OwnerDataSource, OwnerStore } from '../records/owner';
 import type { SessionStore } from '../sessionStore';
+import { createServerClock } from '../sync/serverClock';
 import { createSyncStore } from '../sync/syncStore';
+import type { ToastStore } from '../toastStore';
 import type { UpgradePromptStore } from '../upgradePromptStore';
 import { createCategoryStore } from './categoryStore';
 import { createCorruptRecords } from './corruptRecords';
@@ -23,13 +25,20 @@ interface LibraryDependencies {
   session: SessionStore;
   connectivity: ConnectivityStore;
   upgradePrompt: UpgradePromptStore;
+  toasts: ToastStore;
   owner: OwnerStore;
   otherDataSources: readonly OwnerDataSource[];
 }
 
 /** Creates the stores of models, categories and room plans, with their files and sync. */
-export function createLibraryStores({ services, owner, ...otherStores }: LibraryDependencies) {
-  const getCollections = createCollectionsGetter(services.fileStorage);
+export function createLibraryStores({
+  services,
+  owner,
+  toasts,
+  ...otherStores
+}: LibraryDependencies) {
+  const serverClock = createServerClock(services);
+  const getCollections = createCollectionsGetter(services.fileStorage, serverClock.getTimeMs);
   const waitForCleanup = createFileCleanup({ ...services, getCollections });
   const libraryApi = createLibraryApi(services);
   const shared = {
@@ -43,8 +52,14 @@ export function createLibraryStores({ services, owner, ...otherStores }: Library
 
   const modelFiles = createModelFileCache(shared);
   const modelImporter = createModelImporter(shared);
-  const { conflictCopySuffix } = modelTexts;
-  const sync = createSyncStore({ ...shared, modelFiles, conflictCopySuffix });
+  const sync = createSyncStore({
+    ...shared,
+    modelFiles,
+    conflictCopySuffix: modelTexts.conflictCopySuffix,
+    onConflictCopy() {
+      toasts.setState({ toast: { message: modelTexts.sync.conflictMessage, tone: 'info' } });
+    },
+  });
   const localData = createLocalDataStore(shared);
 
   return {
@@ -60,11 +75,16 @@ export function createLibraryStores({ services, owner, ...otherStores }: Library
       sync,
       localData,
     },
+    restore: () => serverClock.restore(),
     /** Starts sync and guest migration. Returns the function that stops them. */
     start(): () => void {
       const { ownerId } = owner.getState();
       if (ownerId !== null) void waitForCleanup(ownerId);
-      const stopFunctions = [sync.getState().start(), localData.getState().start()];
+      const stopFunctions = [
+        serverClock.start(),
+        sync.getState().start(),
+        localData.getState().start(),
+      ];
       return () => {
         for (const stop of stopFunctions) stop();
       };

@@ -2,7 +2,12 @@ import { TEMPORARY_DIRECTORY, type FileStorage } from '@/services/fileStorage';
 
 import { memoizeByOwner } from '../records/followOwner';
 import type { GetCollections } from './libraryCollections';
-import { getFileDirectory, getModelFilesDirectory } from './modelPaths';
+import {
+  getCacheDirectory,
+  getFileDirectory,
+  getModelCacheDirectory,
+  getModelFilesDirectory,
+} from './modelPaths';
 
 /**
  * Deletes what an earlier launch left behind: temporary files at once, and an owner's model files
@@ -16,15 +21,21 @@ export function createFileCleanup(options: {
 
   async function deleteUnreferencedFiles(ownerId: string): Promise<void> {
     const { models } = getCollections(ownerId);
-    const directory = getModelFilesDirectory(ownerId);
     const records = await models.load();
     // A corrupt record may name any of the files.
     if (models.store.getState().corruptPaths.length > 0) return;
 
-    const referencedPaths = new Set([...records.values()].map(getFileDirectory));
-    for (const name of await fileStorage.listNames(directory)) {
-      const path = `${directory}/${name}`;
-      if (!referencedPaths.has(path)) await fileStorage.delete(path);
+    const referencedPaths = new Set(
+      [...records.values()].flatMap((model) => [
+        getFileDirectory(model),
+        getModelCacheDirectory(model),
+      ]),
+    );
+    for (const directory of [getModelFilesDirectory(ownerId), getCacheDirectory(ownerId)]) {
+      for (const name of await fileStorage.listNames(directory)) {
+        const path = `${directory}/${name}`;
+        if (!referencedPaths.has(path)) await fileStorage.delete(path);
+      }
     }
   }
 

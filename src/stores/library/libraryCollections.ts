@@ -16,22 +16,28 @@ export interface LibraryCollections {
 
 export type GetCollections = (ownerId: string) => LibraryCollections;
 
-export function createCollectionsGetter(fileStorage: FileStorage): GetCollections {
+export function createCollectionsGetter(
+  fileStorage: FileStorage,
+  getTimeMs: () => number,
+): GetCollections {
   return memoizeByOwner((ownerId) => ({
     ownerId,
     models: createSyncedCollection({
       fileStorage,
       ownerId,
+      getTimeMs,
       type: { name: 'models', schemaVersion: 1, schema: modelSchema },
     }),
     categories: createSyncedCollection({
       fileStorage,
       ownerId,
+      getTimeMs,
       type: { name: 'categories', schemaVersion: 1, schema: categorySchema },
     }),
     roomPlans: createSyncedCollection({
       fileStorage,
       ownerId,
+      getTimeMs,
       type: { name: 'room-plans', schemaVersion: 1, schema: roomPlanSchema },
     }),
   }));

@@ -7,6 +7,7 @@ import { createMutex } from '../records/mutex';
 import { getOwnerDirectory, type OwnerDataSource, type OwnerStore } from '../records/owner';
 import { GUEST_OWNER_ID, type SessionStore } from '../sessionStore';
 import type { GetCollections } from './libraryCollections';
+import { getCacheDirectory } from './modelPaths';
 import { countLibraryItems, moveGuestLibrary } from './moveGuestLibrary';
 
 export interface GuestItemCounts {
@@ -124,13 +125,17 @@ export function createLocalDataStore(dependencies: LocalDataDependencies): Local
       set({ guestMigration: IDLE });
       await keyValueStore.setItem(getAnswerKey(session.getState().ownerId), 'keep');
     },
-    getUsedByteLength: () =>
-      fileStorage.getByteLength(getOwnerDirectory(session.getState().ownerId)),
+    async getUsedByteLength() {
+      const { ownerId } = session.getState();
+      const cacheByteLength = await fileStorage.getByteLength(getCacheDirectory(ownerId));
+      return cacheByteLength + (await fileStorage.getByteLength(getOwnerDirectory(ownerId)));
+    },
     async deleteAccountData(accountId) {
       const { models, categories, roomPlans } = getCollections(accountId);
       for (const { entries } of [models, categories, roomPlans]) await entries.clear();
       for (const source of otherDataSources) await source.deleteOwnerItems(accountId);
       await fileStorage.delete(getOwnerDirectory(accountId));
+      await fileStorage.delete(getCacheDirectory(accountId));
       await keyValueStore.removeItem(getAnswerKey(accountId));
     },
   }));

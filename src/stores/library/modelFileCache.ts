@@ -8,9 +8,18 @@ import { FileStorageError, TEMPORARY_DIRECTORY, type FileStorage } from '@/servi
 import type { EngineJobOptions, ModelEngine } from '@/services/modelEngine';
 
 import { createMutex, type Mutex } from '../records/mutex';
+import type { RecordChange } from '../records/recordCollection';
+import type { SyncEntry } from '../records/syncedCollection';
 import { GUEST_OWNER_ID } from '../sessionStore';
+import { createCacheEviction } from './cacheEviction';
 import type { GetCollections } from './libraryCollections';
-import { getDerivedPath, getOriginalPath, getThumbnailPath, getTopViewPath } from './modelPaths';
+import {
+  getDerivedPath,
+  getDownloadPath,
+  getOriginalPath,
+  getThumbnailPath,
+  getTopViewPath,
+} from './modelPaths';
 
 /**
  * Provides a model's files on demand; each method resolves with a `FileStorage` path. A failed
@@ -33,14 +42,16 @@ export interface ModelFileCache {
     format: ModelFormat | 'original',
     options?: EngineJobOptions,
   ) => Promise<string>;
-  /** Downloads or renders the thumbnail of a pulled model, and stores its path in the record. */
+  /** Downloads or renders the thumbnail of a pulled model. */
+  getThumbnailPath: (model: Model, options?: EngineJobOptions) => Promise<string>;
+  /** Like `getThumbnailPath`, and stores the path in the record. */
   fetchThumbnail: (model: Model, options?: EngineJobOptions) => Promise<void>;
 }
 
 interface ModelFileCacheDependencies {
   getCollections: GetCollections;
   fileStorage: FileStorage;
-  modelEngine: ModelEngine;
+  modelEngine: Pick<ModelEngine, 'convertModel' | 'renderThumbnail'>;
   libraryApi: LibraryApi;
   waitForCleanup: (ownerId: string) => Promise<void>;
 }
@@ -48,6 +59,7 @@ interface ModelFileCacheDependencies {
 export function createModelFileCache(dependencies: ModelFileCacheDependencies): ModelFileCache {
   const { getCollections, fileStorage, modelEngine, libraryApi, waitForCleanup } = dependencies;
   const mutexesByPath = new Map<string, Mutex>();
+  const eviction = createCacheEviction(fileStorage);
 
   /** Concurrent callers share one file: the second waits, and creates it only if the first fails. */
   async function ensureFile(model: Model, path: string, createFile: () => Promise<unknown>) {
@@ -60,6 +72,16 @@ export function createModelFileCache(dependencies: ModelFileCacheDependencies): 
     return path;
   }
 
+  async function ensureCachedFile(model: Model, path: string, createFile: () => Promise<unknown>) {
+    await eviction.recordUse(model);
+    return ensureFile(model, path, async () => {
+      await createFile();
+      // Again, because creating a large file can outlast the protection of the first use.
+      await eviction.recordUse(model);
+      await eviction.evictFiles(model.ownerId);
+    });
+  }
+
   async function downloadTo(path: string, download: (temporaryPath: string) => Promise<void>) {
     const temporaryPath = `${TEMPORARY_DIRECTORY}/download-${path.replaceAll('/', '-')}`;
     try {
@@ -70,12 +92,14 @@ export function createModelFileCache(dependencies: ModelFileCacheDependencies): 
     }
   }
 
-  function ensureOriginal(model: Model, { signal, onProgress }: EngineJobOptions = {}) {
-    const path = getOriginalPath(model);
-    return ensureFile(model, path, async () => {
-      if (model.ownerId === GUEST_OWNER_ID) {
-        throw new FileStorageError('file_not_found', `No file at path "${path}"`);
-      }
+  async function ensureOriginal(model: Model, { signal, onProgress }: EngineJobOptions = {}) {
+    const importedPath = getOriginalPath(model);
+    if (await fileStorage.exists(importedPath)) return importedPath;
+    if (model.ownerId === GUEST_OWNER_ID) {
+      throw new FileStorageError('file_not_found', `No file at path "${importedPath}"`);
+    }
+    const path = getDownloadPath(model);
+    return ensureCachedFile(model, path, async () => {
       if (model.byteLength > (await fileStorage.getFreeByteLength())) {
         throw new FileStorageError('storage_full', `No space for path "${path}"`);
       }
@@ -89,30 +113,29 @@ export function createModelFileCache(dependencies: ModelFileCacheDependencies): 
     });
   }
 
-  async function fetchThumbnail(model: Model, options?: EngineJobOptions): Promise<void> {
+  function ensureThumbnail(model: Model, options?: EngineJobOptions): Promise<string> {
     const outputPath = getThumbnailPath(model);
-    const path = getOriginalPath(model);
-    await ensureFile(model, outputPath, async () =>
-      (await fileStorage.exists(path))
-        ? modelEngine.renderThumbnail({ path, view: 'studio', outputPath }, options)
-        : downloadTo(outputPath, (temporaryPath) =>
-            libraryApi.downloadThumbnail(model, temporaryPath, options?.signal),
-          ),
-    );
-    // The path is local to this phone, so the entry's sync status stays as it is.
-    await getCollections(model.ownerId).models.entries.change(model.id, (entry) =>
-      entry?.record?.fileId === model.fileId
-        ? { ...entry, record: { ...entry.record, thumbnailPath: outputPath } }
-        : entry,
-    );
+    return ensureFile(model, outputPath, async () => {
+      if (model.isThumbnailUploaded) {
+        return downloadTo(outputPath, (temporaryPath) =>
+          libraryApi.downloadThumbnail(model, temporaryPath, options?.signal),
+        );
+      }
+      const path = await ensureOriginal(model, options);
+      return modelEngine.renderThumbnail({ path, view: 'studio', outputPath }, options);
+    });
   }
 
   return {
-    fetchThumbnail,
+    getThumbnailPath: ensureThumbnail,
+    async fetchThumbnail(model, options) {
+      await ensureThumbnail(model, options);
+      await getCollections(model.ownerId).models.entries.change(...toThumbnailChange(model));
+    },
     getOriginalPath: ensureOriginal,
     getDerivedPath(model, format, options) {
       const outputPath = getDerivedPath(model, format);
-      return ensureFile(model, outputPath, async () => {
+      return ensureCachedFile(model, outputPath, async () => {
         const path = await ensureOriginal(model, options);
         const unitFactor = UNIT_FACTORS[model.fileUnit];
         await modelEngine.convertModel({ path, format, outputPath, unitFactor }, options);
@@ -135,4 +158,15 @@ export function createModelFileCache(dependencies: ModelFileCacheDependencies): 
       });
     },
   };
+}
+
+/** Stores the thumbnail's path. It is local to this phone, so the sync status stays as it is. */
+export function toThumbnailChange(model: Model): RecordChange<SyncEntry<Model>> {
+  return [
+    model.id,
+    (entry) =>
+      entry?.record?.fileId === model.fileId
+        ? { ...entry, record: { ...entry.record, thumbnailPath: getThumbnailPath(model) } }
+        : entry,
+  ];
 }

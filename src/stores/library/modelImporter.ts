@@ -1,9 +1,10 @@
 import { scaleSize } from '@/domain/length';
-import type { Model } from '@/domain/model/model';
+import { findModelByOrigin, type Model } from '@/domain/model/model';
 import type { ModelInspection } from '@/domain/modelFile/engineJobs';
 import { ModelEngineError } from '@/domain/modelFile/modelEngineError';
 import { checkModelByteLength } from '@/domain/modelFile/modelFormat';
 import { UNIT_FACTORS, type ModelUnit } from '@/domain/modelFile/modelUnit';
+import type { RoomPlan } from '@/domain/roomPlan/roomPlan';
 import type { Sample } from '@/domain/sample/sample';
 import { FileStorageError, TEMPORARY_DIRECTORY, type FileStorage } from '@/services/fileStorage';
 import type { IdGenerator } from '@/services/idGenerator';
@@ -13,7 +14,12 @@ import type { SampleFiles } from '@/services/sampleFiles';
 import { createMutex } from '../records/mutex';
 import { requireOwnerId, type OwnerStore } from '../records/owner';
 import type { GetCollections } from './libraryCollections';
-import { getFileDirectory, getOriginalPath, getThumbnailPath } from './modelPaths';
+import {
+  deleteModelFiles,
+  getFileDirectory,
+  getOriginalPath,
+  getThumbnailPath,
+} from './modelPaths';
 import { editModel } from './modelStore';
 
 /** A file outside the storage, or a `FileStorage` path. It is copied and never changed. */
@@ -22,8 +28,11 @@ export type ModelFileLocation = { uri: string } | { path: string };
 /** A validated copy of a model file, with its thumbnail. No record names it yet. */
 export interface StagedModelFile extends Pick<ModelInspection, 'format' | 'sizeCm'> {
   fileId: string;
+  /** Who started the import. A sign-out during it must not give the file to the next user. */
+  ownerId: string;
   byteLength: number;
   hasDeclaredUnit: boolean;
+  hasMissingTextures: boolean;
 }
 
 export type NewModelFields = Pick<Model, 'name' | 'source'> &
@@ -39,6 +48,12 @@ export interface ModelImporter {
   ) => Promise<Model>;
   /** Resolves with the owner's model of `sample`, which it creates when there is none. */
   saveSample: (sample: Sample) => Promise<Model>;
+  /** Saves the built room at `path` as the one model of `plan`, and resolves with the model's ID. */
+  saveRoom: (
+    plan: Pick<RoomPlan, 'id' | 'name'>,
+    path: string,
+    options?: EngineJobOptions,
+  ) => Promise<string>;
 
   /** Starts an import whose unit may need a question. One of the three methods below ends it. */
   stageFile: (location: ModelFileLocation, options?: EngineJobOptions) => Promise<StagedModelFile>;
@@ -69,12 +84,13 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
   }
 
   async function stage(
-    writeFiles: (paths: StagingPaths) => Promise<Omit<StagedModelFile, 'fileId'>>,
+    ownerId: string,
+    writeFiles: (paths: StagingPaths) => Promise<Omit<StagedModelFile, 'fileId' | 'ownerId'>>,
   ): Promise<StagedModelFile> {
-    await waitForCleanup(requireOwnerId(ownerStore));
+    await waitForCleanup(ownerId);
     const fileId = idGenerator.createId();
     try {
-      return { ...(await writeFiles(getStagingPaths(fileId))), fileId };
+      return { ...(await writeFiles(getStagingPaths(fileId))), fileId, ownerId };
     } catch (error) {
       await discardFile({ fileId });
       throw error;
@@ -82,6 +98,7 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
   }
 
   async function stageFile(location: ModelFileLocation, options: EngineJobOptions = {}) {
+    const ownerId = requireOwnerId(ownerStore);
     const byteLength = await ('uri' in location
       ? fileStorage.getUriByteLength(location.uri)
       : fileStorage.getByteLength(location.path));
@@ -89,7 +106,7 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
     if (byteLength > (await fileStorage.getFreeByteLength())) {
       throw new FileStorageError('storage_full', `No space for byteLength ${String(byteLength)}`);
     }
-    return stage(async ({ path, thumbnailPath }) => {
+    return stage(ownerId, async ({ path, thumbnailPath }) => {
       await ('uri' in location
         ? fileStorage.copyFromUri(location.uri, path)
         : fileStorage.copy(location.path, path));
@@ -105,9 +122,8 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
     { id, fileUnit }: Pick<Model, 'id' | 'fileUnit'>,
     writeRecord: (fileFields: ReturnType<typeof getFileFields>) => Promise<void>,
   ): Promise<void> {
-    const fileFields = getFileFields(staged, { id, fileUnit, ownerId: requireOwnerId(ownerStore) });
+    const fileFields = getFileFields(staged, { id, fileUnit });
     const { path, thumbnailPath } = getStagingPaths(staged.fileId);
-    await waitForCleanup(fileFields.ownerId);
     try {
       await fileStorage.move(path, getOriginalPath(fileFields));
       await fileStorage.move(thumbnailPath, fileFields.thumbnailPath);
@@ -121,7 +137,7 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
   }
 
   async function createModel(staged: StagedModelFile, fields: NewModelFields): Promise<Model> {
-    const { models } = getCollections(requireOwnerId(ownerStore));
+    const { models } = getCollections(staged.ownerId);
     const id = idGenerator.createId();
     await commitFile(staged, { id, fileUnit: fields.fileUnit ?? 'm' }, (fileFields) =>
       models.edit(id, () => ({
@@ -140,31 +156,65 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
     return model;
   }
 
-  async function replaceFile(staged: StagedModelFile, modelId: string, fileUnit: ModelUnit) {
-    const collections = getCollections(requireOwnerId(ownerStore));
+  async function writeReplacement(
+    staged: StagedModelFile,
+    modelId: string,
+    fileUnit: ModelUnit,
+    getFields: (model: Model) => Partial<Model>,
+  ) {
+    const collections = getCollections(staged.ownerId);
     const previousModel = (await collections.models.load()).get(modelId);
     await commitFile(staged, { id: modelId, fileUnit }, (fileFields) =>
       editModel(collections, modelId, (model) => ({
         ...model,
         ...fileFields,
-        source: 'import',
-        sampleId: null,
+        ...getFields(model),
       })),
     );
-    if (previousModel) await fileStorage.delete(getFileDirectory(previousModel));
+    if (previousModel) await deleteModelFiles(fileStorage, previousModel);
   }
 
-  async function saveSample(sample: Sample): Promise<Model> {
-    const models = await getCollections(requireOwnerId(ownerStore)).models.load();
-    const savedModel = [...models.values()].find(({ sampleId }) => sampleId === sample.id);
+  function replaceFile(staged: StagedModelFile, modelId: string, fileUnit: ModelUnit) {
+    return writeReplacement(staged, modelId, fileUnit, ({ kind }) => ({
+      source: 'import',
+      sampleId: null,
+      kind: kind === 'room' ? 'other' : kind,
+    }));
+  }
+
+  async function saveRoom(
+    plan: Pick<RoomPlan, 'id' | 'name'>,
+    path: string,
+    options?: EngineJobOptions,
+  ) {
+    const staged = await stageFile({ path }, options);
+    const models = await getCollections(staged.ownerId).models.load();
+    const savedModel = findModelByOrigin(models, plan.id);
+    if (savedModel) {
+      await writeReplacement(staged, savedModel.id, 'm', () => ({}));
+      return savedModel.id;
+    }
+    const fields = { name: plan.name, source: 'import', kind: 'room', sampleId: plan.id } as const;
+    return (await createModel(staged, fields)).id;
+  }
+
+  async function saveSample(sample: Sample, ownerId: string): Promise<Model> {
+    const models = await getCollections(ownerId).models.load();
+    const savedModel = findModelByOrigin(models, sample.id);
     if (savedModel) return savedModel;
 
     const { id: sampleId, name, kind, sizeCm } = sample;
-    const staged = await stage(async ({ path, thumbnailPath }) => {
+    const staged = await stage(ownerId, async ({ path, thumbnailPath }) => {
       await fileStorage.copy(await sampleFiles.getModelPath(sample), path);
       await fileStorage.copy(await sampleFiles.getThumbnailPath(sample), thumbnailPath);
       const byteLength = await fileStorage.getByteLength(path);
-      return { format: 'glb', sizeCm, byteLength, hasDeclaredUnit: true };
+      return {
+        format: 'glb',
+        sizeCm,
+        byteLength,
+        hasDeclaredUnit: true,
+        hasMissingTextures: false,
+      };
     });
     return createModel(staged, { name, kind, sampleId, source: 'sample' });
   }
@@ -173,11 +223,15 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
     stageFile,
     createModel,
     replaceFile,
+    saveRoom,
     discardFile,
     importFile: async (location, fields, options) =>
       createModel(await stageFile(location, options), fields),
     // Exclusive, so that a double tap saves one model.
-    saveSample: (sample) => runExclusive(() => saveSample(sample)),
+    async saveSample(sample) {
+      const ownerId = requireOwnerId(ownerStore);
+      return runExclusive(() => saveSample(sample, ownerId));
+    },
   };
 }
 
@@ -188,11 +242,8 @@ export function getStagingPaths(fileId: string) {
   return { directory, path: `${directory}/original`, thumbnailPath: `${directory}/thumbnail.jpg` };
 }
 
-function getFileFields(
-  staged: StagedModelFile,
-  { id, ownerId, fileUnit }: Pick<Model, 'id' | 'ownerId' | 'fileUnit'>,
-) {
-  const { fileId, format, byteLength, sizeCm } = staged;
+function getFileFields(staged: StagedModelFile, { id, fileUnit }: Pick<Model, 'id' | 'fileUnit'>) {
+  const { fileId, ownerId, format, byteLength, sizeCm } = staged;
   return {
     id,
     ownerId,

@@ -10,7 +10,7 @@ import { followOwner } from '../records/followOwner';
 import { requireOwnerId, type OwnerStore } from '../records/owner';
 import { createLoadingState, type RecordsState } from '../records/recordCollection';
 import type { GetCollections, LibraryCollections } from './libraryCollections';
-import { getFileDirectory } from './modelPaths';
+import { deleteModelFiles } from './modelPaths';
 
 export interface ModelStoreState extends RecordsState<Model> {
   /** Resolves once the records are loaded. After `status: 'error'` it reads them again. */
@@ -42,8 +42,8 @@ export function createModelStore(options: {
       if (!model) return;
       // The record goes first, so that a failure never leaves a model without its placements.
       await collections.models.edit(id, () => undefined);
-      await fileStorage.delete(getFileDirectory(model));
       await editRoomPlans(collections, (plan) => removeModelPlacements(plan, id));
+      await deleteModelFiles(fileStorage, model);
     },
   }));
   followOwner(ownerStore, (ownerId) => getCollections(ownerId).models, store.setState);

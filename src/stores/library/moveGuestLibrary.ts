@@ -3,7 +3,7 @@ import type { Model } from '@/domain/model/model';
 import type { FileStorage } from '@/services/fileStorage';
 
 import type { LibraryCollections } from './libraryCollections';
-import { getFileDirectory, getOriginalPath, getThumbnailPath } from './modelPaths';
+import { deleteModelFiles, getOriginalPath, getThumbnailPath } from './modelPaths';
 
 interface LibraryMove {
   fileStorage: FileStorage;
@@ -58,9 +58,10 @@ async function moveModel({ fileStorage, guest, account }: LibraryMove, model: Mo
         await fileStorage.copy(getPath(model), getPath(accountModel));
       }
     }
-    const thumbnailPath = getThumbnailPath(accountModel);
+    const hasThumbnail = await fileStorage.exists(getThumbnailPath(accountModel));
+    const thumbnailPath = hasThumbnail ? getThumbnailPath(accountModel) : null;
     await account.models.edit(model.id, () => ({ ...accountModel, thumbnailPath }));
   }
   await guest.models.edit(model.id, () => undefined);
-  await fileStorage.delete(getFileDirectory(model));
+  await deleteModelFiles(fileStorage, model);
 }

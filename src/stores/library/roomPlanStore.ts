@@ -16,14 +16,15 @@ export interface RoomPlanStoreState extends RecordsState<RoomPlan> {
   /** Changes some fields of the stored plan. Does nothing when it no longer exists. */
   updateRoomPlan: (id: string, changes: Partial<RecordDraft<RoomPlan>>) => Promise<void>;
   deleteRoomPlan: (id: string) => Promise<void>;
-  /**
-   * Calls `listener` when plan `id` changes other than by `saveRoomPlan` or `updateRoomPlan`: from
-   * another phone, or because a placed model changed. `plan` is undefined after a deletion.
-   */
-  subscribeToExternalChanges: (
-    id: string,
-    listener: (plan: RoomPlan | undefined) => void,
-  ) => () => void;
+  /** Connects one editor to plan `id` of the current owner. */
+  openRoomPlan: (id: string) => RoomPlanHandle;
+}
+
+export interface RoomPlanHandle {
+  /** Like `updateRoomPlan`, and is not reported to this handle's listeners. */
+  save: (changes: Partial<RecordDraft<RoomPlan>>) => Promise<void>;
+  /** Calls `listener` when anything else changes the plan: a sync, a model edit, another screen. */
+  subscribe: (listener: (plan: RoomPlan) => void) => () => void;
 }
 
 export type RoomPlanStore = StoreApi<RoomPlanStoreState>;
@@ -34,36 +35,35 @@ export function createRoomPlanStore(options: {
 }): RoomPlanStore {
   const { ownerStore, getCollections } = options;
   const getPlans = () => getCollections(requireOwnerId(ownerStore)).roomPlans;
-  const ownSaves = new WeakSet<RoomPlan>();
+
+  function openRoomPlan(id: string): RoomPlanHandle {
+    const plans = getPlans();
+    const ownSaves = new WeakSet<RoomPlan>();
+    return {
+      save: (changes) =>
+        plans.edit(
+          id,
+          (plan) => plan && { ...plan, ...changes },
+          (plan) => ownSaves.add(plan),
+        ),
+      subscribe: (listener) =>
+        plans.store.subscribe((state, previousState) => {
+          const plan = state.records.get(id);
+          // Acknowledging a push changes `updatedAt` alone. Any other change makes new arrays.
+          const hasSameContent = plan?.walls === previousState.records.get(id)?.walls;
+          if (plan && !hasSameContent && !ownSaves.has(plan)) listener(plan);
+        }),
+    };
+  }
 
   const store = createStore<RoomPlanStoreState>(() => ({
     ...createLoadingState<RoomPlan>(),
     load: () => getPlans().load(),
-    saveRoomPlan: (plan) => getPlans().edit(plan.id, () => ({ ...plan }), markOwnSave),
-    updateRoomPlan: (id, changes) =>
-      getPlans().edit(id, (plan) => plan && { ...plan, ...changes }, markOwnSave),
+    saveRoomPlan: (plan) => getPlans().edit(plan.id, () => ({ ...plan })),
+    updateRoomPlan: (id, changes) => getPlans().edit(id, (plan) => plan && { ...plan, ...changes }),
     deleteRoomPlan: (id) => getPlans().edit(id, () => undefined),
-    subscribeToExternalChanges,
+    openRoomPlan,
   }));
-
-  function markOwnSave(plan: RoomPlan): void {
-    ownSaves.add(plan);
-  }
-
-  function subscribeToExternalChanges(
-    id: string,
-    listener: (plan: RoomPlan | undefined) => void,
-  ): () => void {
-    return store.subscribe((state, previousState) => {
-      const plan = state.records.get(id);
-      const previousPlan = previousState.records.get(id);
-      // Acknowledging a push can change `updatedAt` alone, and then keeps the arrays.
-      const hasSameContent =
-        plan?.walls === previousPlan?.walls && plan?.placements === previousPlan?.placements;
-      if (!hasSameContent && !(plan && ownSaves.has(plan))) listener(plan);
-    });
-  }
-
   followOwner(ownerStore, (ownerId) => getCollections(ownerId).roomPlans, store.setState);
   return store;
 }

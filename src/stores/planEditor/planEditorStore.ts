@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LengthUnit } from '@/domain/length';
+import { areLayoutsEqual, isValidEdit } from '@/domain/roomPlan/edit/compareLayouts';
 import type { DragFrame } from '@/domain/roomPlan/edit/drags';
 import {
   createHistory,
@@ -9,16 +10,12 @@ import {
   undoStep,
   type History,
 } from '@/domain/roomPlan/edit/history';
+import { mergeLayouts } from '@/domain/roomPlan/edit/mergeLayouts';
 import type { PlanTarget } from '@/domain/roomPlan/edit/planTargets';
 import { keepLabelsInRooms } from '@/domain/roomPlan/edit/roomEdits';
 import { resolveTarget, type SelectedItem } from '@/domain/roomPlan/edit/selection';
 import type { Point } from '@/domain/roomPlan/geometry/point';
-import {
-  getLayout,
-  planLayoutSchema,
-  type PlanLayout,
-  type RoomPlan,
-} from '@/domain/roomPlan/roomPlan';
+import { getLayout, type PlanLayout, type RoomPlan } from '@/domain/roomPlan/roomPlan';
 import { buildFloorTopology, sumRoomAreasM2, type FloorTopology } from '@/domain/roomPlan/rooms';
 
 export type EditorTool = 'select' | 'wall' | 'door' | 'window';
@@ -53,7 +50,10 @@ export interface PlanEditorState {
   setTool: (tool: EditorTool, wallAnchor?: Point) => void;
   setUnit: (unit: LengthUnit) => void;
   save: () => Promise<void>;
-  /** Takes over a change that was made elsewhere. Undo must not revert it, so history restarts. */
+  /**
+   * Takes over a change that was made elsewhere, and keeps the edits that are not on disk yet. Undo
+   * must not revert the change, so history restarts.
+   */
   receivePlan: (plan: RoomPlan) => void;
 }
 
@@ -65,12 +65,22 @@ export function createPlanEditorStore(options: {
 }): PlanEditorStore {
   const { plan, savePlan } = options;
   let pendingSaveCount = 0;
+  /** What was last known to be on disk, which is what a change made elsewhere starts from. */
+  let storedPlan: PlanChanges = plan;
 
   return createStore<PlanEditorState>((set, get) => {
+    /** Rooms depend on walls and openings alone, so moving furniture does not detect them again. */
+    function getTopology(nextLayout: PlanLayout): FloorTopology {
+      const { layout, topology } = get();
+      const hasSameStructure =
+        nextLayout.walls === layout.walls && nextLayout.openings === layout.openings;
+      return hasSameStructure ? topology : buildFloorTopology(nextLayout);
+    }
+
     function applyHistory(
       history: History<PlanLayout>,
       selection: PlanTarget | null,
-      topology = buildFloorTopology(history.present),
+      topology = getTopology(history.present),
     ): void {
       set({ ...deriveState(history, selection, topology), draft: null });
     }
@@ -95,12 +105,12 @@ export function createPlanEditorStore(options: {
       commit(nextLayout, selection = get().selection) {
         const current = get();
         // Coordinates past the schema's limit could never be saved.
-        const isValid = planLayoutSchema.safeParse(nextLayout).success;
+        const isValid = isValidEdit(nextLayout, current.layout);
         if (!isValid || areLayoutsEqual(nextLayout, current.layout)) {
           applyHistory(current.history, selection, current.topology);
           return;
         }
-        const topology = buildFloorTopology(nextLayout);
+        const topology = getTopology(nextLayout);
         const labeledLayout = keepLabelsInRooms(nextLayout, current.topology.rooms, topology.rooms);
         applyHistory(pushStep(current.history, labeledLayout), selection, topology);
         void get().save();
@@ -124,9 +134,11 @@ export function createPlanEditorStore(options: {
       },
       async save() {
         const { unit, topology } = get();
+        const changes = { ...get().layout, unit, areaM2: sumRoomAreasM2(topology.rooms) };
         pendingSaveCount++;
         try {
-          await savePlan({ ...get().layout, unit, areaM2: sumRoomAreasM2(topology.rooms) });
+          await savePlan(changes);
+          storedPlan = changes;
           set({ saveError: null });
         } catch (error) {
           set({ saveError: error });
@@ -135,12 +147,17 @@ export function createPlanEditorStore(options: {
         }
       },
       receivePlan(externalPlan) {
-        // Edits that are not on disk yet are the later ones, and their save replaces this change.
-        if (pendingSaveCount > 0 || get().saveError !== null) return;
-        set({ unit: externalPlan.unit });
-        const externalLayout = getLayout(externalPlan);
-        if (areLayoutsEqual(externalLayout, get().layout)) return;
-        applyHistory(createHistory(externalLayout), get().selection);
+        const { layout: local, unit, selection, saveError } = get();
+        const hasUnsavedEdits = pendingSaveCount > 0 || saveError !== null;
+        const remote = getLayout(externalPlan);
+        const merged = hasUnsavedEdits ? mergeLayouts({ base: storedPlan, local, remote }) : remote;
+        const hasNewLayout = !areLayoutsEqual(merged, local);
+        const hasNewUnit = unit === storedPlan.unit && unit !== externalPlan.unit;
+        storedPlan = externalPlan;
+        if (hasNewUnit) set({ unit: externalPlan.unit });
+        if (hasNewLayout) applyHistory(createHistory(merged), selection);
+        // A save that is already queued lacks the change, so another must follow it.
+        if (hasUnsavedEdits && (hasNewLayout || hasNewUnit)) void get().save();
       },
     };
   });
@@ -154,9 +171,4 @@ function deriveState(
   const layout = history.present;
   const selectedItem = (selection && resolveTarget(layout, topology.rooms, selection)) ?? null;
   return { history, layout, topology, selectedItem, selection: selectedItem && selection };
-}
-
-/** Parsing puts the keys in one order, whatever order an edit or the server left them in. */
-function areLayoutsEqual(a: PlanLayout, b: PlanLayout): boolean {
-  return JSON.stringify(planLayoutSchema.parse(a)) === JSON.stringify(planLayoutSchema.parse(b));
 }

@@ -23,16 +23,21 @@ export interface RecordType<Value> {
   schema: z.ZodType<Value>;
 }
 
+/** A record's ID, and the function that returns its next value; undefined means no record. */
+export type RecordChange<Value> = readonly [
+  id: string,
+  getNext: (current: Value | undefined) => Value | undefined,
+];
+
 /** One owner's records of one type, each in its own JSON file. */
 export interface RecordCollection<Value> {
   store: StoreApi<RecordsState<Value>>;
   /** Reads the files unless they are loaded, and resolves with the records. */
   load: () => Promise<ReadonlyMap<string, Value>>;
-  /**
-   * Replaces record `id` with the result of `getNext`; undefined means no record. Changes run one
-   * at a time, and `store` shows one only after it is on disk.
-   */
-  change: (id: string, getNext: (current: Value | undefined) => Value | undefined) => Promise<void>;
+  /** Changes run one at a time, and `store` shows one only after it is on disk. */
+  change: (...change: RecordChange<Value>) => Promise<void>;
+  /** Like `change`, with one update of `store`. A failure keeps the changes before it. */
+  changeAll: (changes: readonly RecordChange<Value>[]) => Promise<void>;
   /** Renames one of `corruptPaths`, so that it is kept but no longer read or reported. */
   quarantine: (path: string) => Promise<void>;
   /** Deletes every file of the collection. */
@@ -65,16 +70,18 @@ export function createRecordCollection<Value>(options: {
       .map((name) => name.slice(0, -RECORD_EXTENSION.length));
     const records = new Map<string, Value>();
     const corruptPaths: string[] = [];
-    await Promise.all(
-      ids.map(async (id) => {
-        try {
-          const text = await fileStorage.readText(getPath(id));
-          records.set(id, fileSchema.parse(JSON.parse(text)).record);
-        } catch {
-          corruptPaths.push(getPath(id));
-        }
-      }),
-    );
+    const texts = await Promise.allSettled(ids.map((id) => fileStorage.readText(getPath(id))));
+    for (const [index, id] of ids.entries()) {
+      try {
+        const result = texts[index];
+        // A read can fail only because many files are open at once, so it is repeated alone.
+        const text =
+          result?.status === 'fulfilled' ? result.value : await fileStorage.readText(getPath(id));
+        records.set(id, fileSchema.parse(JSON.parse(text)).record);
+      } catch {
+        corruptPaths.push(getPath(id));
+      }
+    }
     return { status: 'ready', records, corruptPaths };
   }
 
@@ -103,22 +110,31 @@ export function createRecordCollection<Value>(options: {
     await fileStorage.writeText(path, JSON.stringify(file));
   }
 
-  return {
-    store,
-    load: () => runExclusive(loadOnce),
-    change: (id, getNext) =>
-      runExclusive(async () => {
-        const current = (await loadOnce()).get(id);
+  async function applyChanges(changes: readonly RecordChange<Value>[]): Promise<void> {
+    const loadedRecords = await loadOnce();
+    let records: Map<string, Value> | undefined;
+    try {
+      for (const [id, getNext] of changes) {
+        const current = (records ?? loadedRecords).get(id);
         const next = getNext(current);
-        if (next === current) return;
+        if (next === current) continue;
 
         const path = getPath(id);
         await (next === undefined ? fileStorage.delete(path) : writeRecord(path, next));
-        const records = new Map(store.getState().records);
+        records ??= new Map(loadedRecords);
         if (next === undefined) records.delete(id);
         else records.set(id, next);
-        store.setState({ records });
-      }),
+      }
+    } finally {
+      if (records) store.setState({ records });
+    }
+  }
+
+  return {
+    store,
+    load: () => runExclusive(loadOnce),
+    change: (...change) => runExclusive(() => applyChanges([change])),
+    changeAll: (changes) => runExclusive(() => applyChanges(changes)),
     quarantine: (path) => runExclusive(() => quarantineFile(path)),
     clear: () =>
       runExclusive(async () => {

@@ -56,8 +56,9 @@ export function createSyncedCollection<Value extends SyncedRecord>(options: {
   fileStorage: FileStorage;
   type: RecordType<Value>;
   ownerId: string;
+  getTimeMs: () => number;
 }): SyncedCollection<Value> {
-  const { fileStorage, type, ownerId } = options;
+  const { fileStorage, type, ownerId, getTimeMs } = options;
   const schema = z.object({
     record: type.schema.nullable(),
     isPending: z.boolean(),
@@ -91,7 +92,7 @@ export function createSyncedCollection<Value extends SyncedRecord>(options: {
         const current = entry?.record ?? undefined;
         const draft = getNext(current);
         if (draft === current) return entry;
-        const timestamp = getNextTimestamp(current);
+        const timestamp = getNextTimestamp(current, getTimeMs());
         const status = { isPending: true, baseUpdatedAt: entry?.baseUpdatedAt ?? null };
         if (!draft) {
           const isGuest = ownerId === GUEST_OWNER_ID;
@@ -105,7 +106,7 @@ export function createSyncedCollection<Value extends SyncedRecord>(options: {
 }
 
 /** An edit must win over the version it replaces, even when this phone's clock is behind. */
-function getNextTimestamp(current: SyncedRecord | undefined): string {
+function getNextTimestamp(current: SyncedRecord | undefined, nowMs: number): string {
   const earliestMs = current ? Date.parse(current.updatedAt) + 1 : 0;
-  return new Date(Math.max(Date.now(), earliestMs)).toISOString();
+  return new Date(Math.max(nowMs, earliestMs)).toISOString();
 }

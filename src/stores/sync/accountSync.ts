@@ -2,8 +2,10 @@ import { hasErrorCode } from '@/domain/errors';
 import { ApiError } from '@/services/api/apiError';
 
 import { coalesceRuns } from './coalesceRuns';
+import { downloadThumbnails } from './downloadThumbnails';
 import { PLAN_LIMIT_STATUS, QUEUED_STATUS, type ModelSyncStatus } from './modelSyncStatus';
-import { pullChanges, readCursor } from './pullChanges';
+import { findRefusalCause, type RefusedPlan } from './planRefusal';
+import { createChangePuller } from './pullChanges';
 import { createPushQueue, type PendingChange } from './pushQueue';
 import { createRetryTracker } from './retryTracker';
 import type { SyncContext } from './syncContext';
@@ -18,7 +20,11 @@ export interface SyncStatus {
   pendingModels: ReadonlyMap<string, ModelSyncStatus>;
   /** The number of changed or deleted records that the server does not have yet. */
   pendingCount: number;
+  /** The number of changes whose push failed and is retried. It excludes `refusedPlans`. */
   failedCount: number;
+  refusedPlans: readonly RefusedPlan[];
+  /** The number of the account's records that need a later version of the app. */
+  unreadableCount: number;
   pullError: unknown;
   /** True while this phone fetches the account's library for the first time. */
   isFirstPull: boolean;
@@ -37,12 +43,18 @@ export type AccountSync = ReturnType<typeof startAccountSync>;
  * run in three independent loops, so that a long upload delays nothing else.
  */
 export function startAccountSync(context: SyncContext, options: AccountSyncOptions) {
-  const { collections, modelFiles, signal } = context;
+  const { collections, signal } = context;
   const { models, categories, roomPlans } = collections;
   const retries = createRetryTracker();
   const queue = createPushQueue(context, retries, publishStatus);
   const canRun = () => !signal.aborted && options.isOnline();
-  let cursor: string | null | undefined;
+  const puller = createChangePuller(context, {
+    isPushActive: queue.isActive,
+    onFirstPull() {
+      isFirstPull = true;
+      publishStatus();
+    },
+  });
   let isFirstPull = false;
   let isUploading = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -62,10 +74,18 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
     const pendingModels = pending.filter(
       ({ kind, isDeletion }) => kind === 'models' && !isDeletion,
     );
+    const failedChanges = pending.filter(({ id }) => getModelStatus(id).state === 'error');
+    const refusedPlans = failedChanges.flatMap(({ id }) => {
+      const plan = roomPlans.store.getState().records.get(id);
+      const cause = findRefusalCause(retries.getFailure(id)?.error);
+      return plan && cause ? { name: plan.name, cause } : [];
+    });
     options.onStatusChange({
       pendingModels: new Map(pendingModels.map(({ id }) => [id, getModelStatus(id)])),
       pendingCount: pending.length,
-      failedCount: pending.filter(({ id }) => getModelStatus(id).state === 'error').length,
+      failedCount: failedChanges.length - refusedPlans.length,
+      refusedPlans,
+      unreadableCount: puller.getUnreadableCount(),
       pullError: retries.getFailure(PULL_KEY)?.error ?? null,
       isFirstPull,
     });
@@ -97,13 +117,7 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
 
   async function pull(): Promise<boolean> {
     try {
-      await Promise.all([models.load(), categories.load(), roomPlans.load()]);
-      if (cursor === undefined) {
-        cursor = await readCursor(context);
-        isFirstPull = cursor === null;
-        publishStatus();
-      }
-      cursor = await pullChanges(context, cursor, queue.isActive);
+      await puller.pullChanges();
       retries.recordSuccess(PULL_KEY);
       return true;
     } catch (error) {
@@ -133,10 +147,11 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
       if (changes.some(({ isDeletion }) => isDeletion)) {
         // A deletion can make room under the plan limit, and a refused one returns in a pull.
         retries.skipDelays('plan_limit');
+        retries.skipDelays('record_limit');
         await pull();
       }
       void uploadFiles();
-      void downloadThumbnails();
+      void fetchThumbnails();
     }
     scheduleNextSync();
   });
@@ -148,16 +163,7 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
     scheduleNextSync();
   });
 
-  const downloadThumbnails = coalesceRuns(async () => {
-    for (const model of models.store.getState().records.values()) {
-      const key = `thumbnail/${model.fileId}`;
-      const isMissing = model.isThumbnailUploaded && model.thumbnailPath === null;
-      if (!isMissing || !canRun() || !retries.isDue(key)) continue;
-      await modelFiles.fetchThumbnail(model, { signal }).catch((error: unknown) => {
-        retries.recordFailure(key, error);
-      });
-    }
-  });
+  const fetchThumbnails = coalesceRuns(() => downloadThumbnails(context, retries, canRun));
 
   const unsubscribers = [models, categories, roomPlans].map(({ store }) =>
     store.subscribe(() => {
@@ -181,7 +187,7 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
     },
     async flush(): Promise<void> {
       await syncRecords();
-      if (!retries.getFailure(PULL_KEY)) await Promise.all([uploadFiles(), downloadThumbnails()]);
+      if (!retries.getFailure(PULL_KEY)) await Promise.all([uploadFiles(), fetchThumbnails()]);
     },
     async pushModel(id: string): Promise<void> {
       do {

@@ -2,15 +2,19 @@ import { categorySchema, type Category } from '@/domain/category/category';
 import { modelSchema, type Model } from '@/domain/model/model';
 import { roomPlanSchema, type RoomPlan } from '@/domain/roomPlan/roomPlan';
 import type {
+  ChangePage,
   RecordKind,
   RemoteCategory,
   RemoteModel,
   RemoteRoomPlan,
 } from '@/services/api/libraryApi';
 
-import { getFileDirectory } from '../library/modelPaths';
-import type { SyncedCollection, SyncedRecord, SyncEntry } from '../records/syncedCollection';
+import { deleteModelFiles } from '../library/modelPaths';
+import type { RecordChange } from '../records/recordCollection';
+import type { SyncedRecord, SyncEntry } from '../records/syncedCollection';
 import type { SyncContext } from './syncContext';
+
+type EntryChange<Value> = RecordChange<SyncEntry<Value>>;
 
 /**
  * Returns the entry after the server reported `remote`: in a pull, or in response to `pushed`.
@@ -41,54 +45,115 @@ function mergeEntry<Value extends SyncedRecord>(
   return { record, isPending: false, baseUpdatedAt: remote.updatedAt };
 }
 
-function applyRecord<Value extends SyncedRecord>(
-  { entries }: SyncedCollection<Value>,
-  remote: Value,
-  pushed: Value | undefined,
-): Promise<void> {
-  return entries.change(remote.id, (entry) => mergeEntry(entry, remote, pushed));
+function toCategoryChange(
+  ownerId: string,
+  remote: RemoteCategory,
+  pushed?: Category,
+): EntryChange<Category> {
+  const category = categorySchema.parse({ ...remote, ownerId });
+  return [remote.id, (entry) => mergeEntry(entry, category, pushed)];
 }
 
-export function applyCategory(context: SyncContext, remote: RemoteCategory, pushed?: Category) {
-  const { categories, ownerId } = context.collections;
-  return applyRecord(categories, categorySchema.parse({ ...remote, ownerId }), pushed);
+function toRoomPlanChange(
+  ownerId: string,
+  remote: RemoteRoomPlan,
+  pushed?: RoomPlan,
+): EntryChange<RoomPlan> {
+  const plan = roomPlanSchema.parse({ ...remote, ownerId });
+  return [remote.id, (entry) => mergeEntry(entry, plan, pushed)];
 }
 
-export function applyRoomPlan(context: SyncContext, remote: RemoteRoomPlan, pushed?: RoomPlan) {
-  const { roomPlans, ownerId } = context.collections;
-  return applyRecord(roomPlans, roomPlanSchema.parse({ ...remote, ownerId }), pushed);
+function toModelChange(ownerId: string, remote: RemoteModel, pushed?: Model): EntryChange<Model> {
+  return [
+    remote.id,
+    (entry) => {
+      const local = entry?.record;
+      const thumbnailPath = local?.fileId === remote.fileId ? local.thumbnailPath : null;
+      const uploads = { isFileUploaded: true, isThumbnailUploaded: remote.hasThumbnail };
+      const model = modelSchema.parse({ ...remote, ...uploads, ownerId, thumbnailPath });
+      return mergeEntry(entry, model, pushed);
+    },
+  ];
 }
 
-export function applyModel(context: SyncContext, remote: RemoteModel, pushed?: Model) {
-  const { ownerId } = context.collections;
-  return changeModel(context, remote.id, (entry) => {
-    const local = entry?.record;
-    const thumbnailPath = local?.fileId === remote.fileId ? local.thumbnailPath : null;
-    const uploads = { isFileUploaded: true, isThumbnailUploaded: remote.hasThumbnail };
-    const model = modelSchema.parse({ ...remote, ...uploads, ownerId, thumbnailPath });
-    return mergeEntry(entry, model, pushed);
-  });
+/** Stores a pulled page with one update of each collection, whatever the size of the page. */
+export async function applyPage(context: SyncContext, page: ChangePage): Promise<void> {
+  const { ownerId, categories, roomPlans } = context.collections;
+  const listDeletedIds = (kind: RecordKind) =>
+    page.tombstones.filter((tombstone) => tombstone.kind === kind).map(({ id }) => id);
+
+  // All three are queued in one tick, so none of them can follow a deletion of the account's files.
+  await Promise.all([
+    categories.entries.changeAll([
+      ...page.categories.map((remote) => toCategoryChange(ownerId, remote)),
+      ...listDeletedIds('categories').map(toDeletion),
+    ]),
+    changeModels(context, [
+      ...page.models.map((remote) => toModelChange(ownerId, remote)),
+      ...listDeletedIds('models').map(toDeletion),
+    ]),
+    roomPlans.entries.changeAll([
+      ...page.roomPlans.map((remote) => toRoomPlanChange(ownerId, remote)),
+      // An edit of a room plan can outlive an earlier deletion; its push decides.
+      ...listDeletedIds('roomPlans').map((id): EntryChange<RoomPlan> => [
+        id,
+        (entry) => (entry?.isPending ? entry : undefined),
+      ]),
+    ]),
+  ]);
+}
+
+export function applyCategory(
+  { collections }: SyncContext,
+  remote: RemoteCategory,
+  pushed: Category,
+) {
+  return collections.categories.entries.change(
+    ...toCategoryChange(collections.ownerId, remote, pushed),
+  );
+}
+
+export function applyRoomPlan(
+  { collections }: SyncContext,
+  remote: RemoteRoomPlan,
+  pushed?: RoomPlan,
+) {
+  return collections.roomPlans.entries.change(
+    ...toRoomPlanChange(collections.ownerId, remote, pushed),
+  );
+}
+
+export function applyModel(context: SyncContext, remote: RemoteModel, pushed: Model) {
+  return changeModels(context, [toModelChange(context.collections.ownerId, remote, pushed)]);
 }
 
 /** Forgets a record that the server has deleted, together with any pending change to it. */
 export function applyDeletion(context: SyncContext, kind: RecordKind, id: string): Promise<void> {
-  if (kind === 'models') return changeModel(context, id, () => undefined);
-  return context.collections[kind].entries.change(id, () => undefined);
+  if (kind === 'models') return changeModels(context, [toDeletion(id)]);
+  return context.collections[kind].entries.change(...toDeletion(id));
 }
 
-/** Changes a model's entry, and then deletes the files that it no longer names. */
-async function changeModel(
+function toDeletion(id: string) {
+  return [id, () => undefined] as const;
+}
+
+/** Changes models' entries, and then deletes the files that they no longer name. */
+async function changeModels(
   { collections, fileStorage }: SyncContext,
-  id: string,
-  getNext: (entry: SyncEntry<Model> | undefined) => SyncEntry<Model> | undefined,
+  changes: readonly EntryChange<Model>[],
 ): Promise<void> {
-  const obsoleteDirectories: string[] = [];
-  await collections.models.entries.change(id, (entry) => {
-    const next = getNext(entry);
-    if (entry?.record && entry.record.fileId !== next?.record?.fileId) {
-      obsoleteDirectories.push(getFileDirectory(entry.record));
-    }
-    return next;
-  });
-  for (const directory of obsoleteDirectories) await fileStorage.delete(directory);
+  const replacedModels: Model[] = [];
+  await collections.models.entries.changeAll(
+    changes.map(([id, getNext]) => [
+      id,
+      (entry) => {
+        const next = getNext(entry);
+        if (entry?.record && entry.record.fileId !== next?.record?.fileId) {
+          replacedModels.push(entry.record);
+        }
+        return next;
+      },
+    ]),
+  );
+  for (const model of replacedModels) await deleteModelFiles(fileStorage, model);
 }

@@ -3,9 +3,8 @@ import type { RecordKind } from '@/services/api/libraryApi';
 
 import { getOriginalPath } from '../library/modelPaths';
 import { applyCategory, applyDeletion, applyModel, applyRoomPlan } from './applyRemote';
+import { getDeviceId } from './deviceId';
 import type { SyncContext } from './syncContext';
-
-const DEVICE_ID_KEY = 'sync.deviceId';
 
 export interface RecordKey {
   kind: RecordKind;
@@ -61,21 +60,21 @@ async function pushRoomPlan(context: SyncContext, id: string): Promise<void> {
   const { roomPlan, conflictCopy } = await libraryApi.saveRoomPlan(plan, save, signal);
   if (conflictCopy) {
     await applyRoomPlan(context, conflictCopy);
-    // An edit made during the push has not seen the other phone's version. It keeps the old base,
-    // so that its own push is detected as a conflict too.
-    const currentPlan = (await collections.roomPlans.load()).get(id);
-    if (currentPlan?.updatedAt !== plan.updatedAt) return;
+    context.onConflictCopy();
   }
+  if (!roomPlan) {
+    // The winner is unreadable, and this edit is in the copy. An updated app pulls the winner.
+    await collections.roomPlans.entries.change(id, (current) =>
+      current?.record?.updatedAt === plan.updatedAt ? undefined : current,
+    );
+    return;
+  }
+  // An edit made during the push has not seen the other phone's version. It keeps the old base,
+  // so that its own push is detected as a conflict too.
+  const isEditedSincePush =
+    (await collections.roomPlans.load()).get(id)?.updatedAt !== plan.updatedAt;
+  if (conflictCopy && isEditedSincePush) return;
   await applyRoomPlan(context, roomPlan, plan);
-}
-
-/** Lets the server tell a repeated push from this phone from a conflicting one. */
-async function getDeviceId({ keyValueStore, idGenerator }: SyncContext): Promise<string> {
-  const storedId = await keyValueStore.getItem(DEVICE_ID_KEY);
-  if (storedId !== null) return storedId;
-  const deviceId = idGenerator.createId();
-  await keyValueStore.setItem(DEVICE_ID_KEY, deviceId);
-  return deviceId;
 }
 
 async function pushModel(context: SyncContext, id: string, onProgress: (fraction: number) => void) {

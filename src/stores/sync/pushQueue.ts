@@ -28,17 +28,22 @@ export function createPushQueue(context: SyncContext, retries: RetryTracker, onC
   const activePushes = new Map<string, ActivePush>();
   const getModel = (id: string) => collections.models.store.getState().records.get(id);
 
-  function listPending(): PendingChange[] {
-    return PUSH_ORDER.flatMap((kind) =>
-      [...collections[kind].entries.store.getState().records]
-        .filter(([, entry]) => entry.isPending)
-        .map(([id, { record }]) => ({
-          kind,
-          id,
-          isDeletion: record === null,
-          needsUpload: kind === 'models' && getModel(id)?.isFileUploaded === false,
-        })),
-    );
+  // Status and scheduling both ask on every change of a collection and every percent of an upload.
+  const pendingByRecords = new WeakMap<object, PendingChange[]>();
+
+  function listPendingOfKind(kind: RecordKind): PendingChange[] {
+    const { records } = collections[kind].entries.store.getState();
+    const cachedChanges = pendingByRecords.get(records);
+    if (cachedChanges) return cachedChanges;
+
+    const changes: PendingChange[] = [];
+    for (const [id, { isPending, record }] of records) {
+      if (!isPending) continue;
+      const needsUpload = record !== null && 'fileId' in record && !record.isFileUploaded;
+      changes.push({ kind, id, isDeletion: record === null, needsUpload });
+    }
+    pendingByRecords.set(records, changes);
+    return changes;
   }
 
   async function runPush({ kind, id }: RecordKey): Promise<void> {
@@ -66,7 +71,7 @@ export function createPushQueue(context: SyncContext, retries: RetryTracker, onC
   }
 
   return {
-    listPending,
+    listPending: () => PUSH_ORDER.flatMap(listPendingOfKind),
     isActive: (id: string) => activePushes.has(id),
     getUploadStatus: (id: string) => activePushes.get(id)?.upload?.status,
     push(key: RecordKey): Promise<void> {

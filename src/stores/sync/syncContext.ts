@@ -14,6 +14,8 @@ export interface SyncServices {
   modelFiles: ModelFileCache;
   /** Ends the name of the copy that keeps the earlier of two conflicting room plan edits. */
   conflictCopySuffix: string;
+  /** Called when a push made such a copy, so that the user learns where the earlier edit went. */
+  onConflictCopy: () => void;
 }
 
 /** What every sync step needs. `signal` aborts at sign-out, so no step runs as the next user. */

@@ -10,6 +10,7 @@ import type { OwnerStore } from '../records/owner';
 import { GUEST_OWNER_ID } from '../sessionStore';
 import type { UpgradePromptStore } from '../upgradePromptStore';
 import { startAccountSync, type AccountSync, type SyncStatus } from './accountSync';
+import { deleteDeviceId } from './deviceId';
 import { GUEST_STATUS } from './modelSyncStatus';
 import type { SyncServices } from './syncContext';
 
@@ -41,6 +42,8 @@ const IDLE_STATUS: SyncStatus = {
   pendingModels: new Map(),
   pendingCount: 0,
   failedCount: 0,
+  refusedPlans: [],
+  unreadableCount: 0,
   pullError: null,
   isFirstPull: false,
 };
@@ -89,7 +92,10 @@ export function createSyncStore(dependencies: SyncStoreDependencies): SyncStore 
     store.setState(IDLE_STATUS);
     const { ownerId } = ownerStore.getState();
     if (ownerId === null) return undefined;
-    return ownerId === GUEST_OWNER_ID ? followGuestModels() : syncAccount(ownerId);
+    if (ownerId !== GUEST_OWNER_ID) return syncAccount(ownerId);
+    // After a failure, the next launch or sign-out deletes it.
+    deleteDeviceId(services).catch(() => undefined);
+    return followGuestModels();
   }
 
   const store = createStore<SyncState>((_set, get) => ({

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/Notice';
+import { SyncNotices } from '@/components/SyncNotices';
 import { useStores } from '@/hooks/useAppContext';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { UnfinishedScans } from '@/screens/scan/UnfinishedScans';
 import { PLAN_LIMIT_STATUS } from '@/stores/sync/modelSyncStatus';
 
@@ -17,29 +16,9 @@ export function LibraryNotices() {
     <>
       <UnfinishedScans />
       <CorruptRecordsNotice />
-      <SyncFailureNotice />
+      <SyncNotices />
       <PlanLimitNotice />
     </>
-  );
-}
-
-function SyncFailureNotice() {
-  const { t } = useTranslation();
-  const { sync } = useStores();
-  const getErrorMessage = useErrorMessage();
-  const isOnline = useIsOnline();
-  const hasFailedChanges = useStore(sync, (state) => state.failedCount > 0);
-  const pullError = useStore(sync, (state) => state.pullError);
-  // The offline banner already explains it.
-  if (!isOnline || (!hasFailedChanges && pullError === null)) return null;
-
-  return (
-    <Notice
-      tone="danger"
-      title={t(hasFailedChanges ? 'models.sync.failedTitle' : 'models.sync.pullFailedTitle')}
-      message={hasFailedChanges ? t('models.sync.failedMessage') : getErrorMessage(pullError)}
-      action={{ label: t('common.retry'), onPress: () => void sync.getState().syncNow() }}
-    />
   );
 }
 

@@ -12,14 +12,14 @@ import type { EditorSession, EditorUiState } from './editorContext';
 export function useEditorSetup(plan: RoomPlan): EditorSession {
   const { haptics, idGenerator } = useServices();
   const { roomPlans } = useStores();
-  const planId = plan.id;
+  const [planHandle] = useState(() => roomPlans.getState().openRoomPlan(plan.id));
 
   const [session] = useState((): EditorSession => {
     const ui = createStore<EditorUiState>(() => ({ sheet: null, trayDrag: null }));
     return {
       editor: createPlanEditorStore({
         plan,
-        savePlan: (changes) => roomPlans.getState().updateRoomPlan(planId, changes),
+        savePlan: planHandle.save,
       }),
       viewports: createViewportStore(),
       ui,
@@ -35,11 +35,8 @@ export function useEditorSetup(plan: RoomPlan): EditorSession {
   });
 
   useEffect(
-    () =>
-      roomPlans.getState().subscribeToExternalChanges(planId, (externalPlan) => {
-        if (externalPlan) session.editor.getState().receivePlan(externalPlan);
-      }),
-    [roomPlans, planId, session],
+    () => planHandle.subscribe(session.editor.getState().receivePlan),
+    [planHandle, session],
   );
   return session;
 }

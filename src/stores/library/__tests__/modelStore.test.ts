@@ -36,14 +36,14 @@ it('removes the placements and files of a deleted model', async () => {
   ]);
 });
 
-it('tells an open editor about external changes only', async () => {
+it('tells an open editor when a placed model is deleted', async () => {
   const { model, models, plan, roomPlans } = await startPhoneWithPlacedModel();
   const placementCounts = [];
-  roomPlans.getState().subscribeToExternalChanges(plan.id, ({ placements }) => {
-    placementCounts.push(placements.length);
-  });
+  roomPlans
+    .getState()
+    .openRoomPlan(plan.id)
+    .subscribe(({ placements }) => placementCounts.push(placements.length));
 
-  await roomPlans.getState().updateRoomPlan(plan.id, { name: 'Study' });
   await models.getState().deleteModel(model.id);
 
   expect(placementCounts).toEqual([0]);

@@ -157,16 +157,41 @@ describe('room plans', () => {
 
   it("tells an open editor about the other phone's edit, and not about its own", async () => {
     const changedPhones = [];
-    first.stores.roomPlans
-      .getState()
-      .subscribeToExternalChanges(id, () => changedPhones.push('first'));
-    second.stores.roomPlans
-      .getState()
-      .subscribeToExternalChanges(id, () => changedPhones.push('second'));
+    const firstHandle = first.stores.roomPlans.getState().openRoomPlan(id);
+    const secondHandle = second.stores.roomPlans.getState().openRoomPlan(id);
+    firstHandle.subscribe(() => changedPhones.push('first'));
+    secondHandle.subscribe(() => changedPhones.push('second'));
 
-    await drawWall(first, 100);
+    await firstHandle.save({ walls: [createWall({ x2: 100 })] });
     await syncInOrder(first, second);
 
     expect(changedPhones).toEqual(['second']);
+  });
+
+  it('tells the user when a conflict copy is made', async () => {
+    goOffline();
+    await drawWall(first, 100);
+    await drawWall(second, 200);
+
+    await syncInOrder(first, second);
+
+    expect(second.stores.toasts.getState().toast.message).toContain('Both versions are kept');
+  });
+
+  it("keeps both edits when one phone was restored from the other's backup", async () => {
+    const deviceId = await first.services.keyValueStore.getItem('sync.deviceId');
+    await second.services.keyValueStore.setItem('sync.deviceId', deviceId);
+    await second.services.secureStore.removeItem('session.tokens');
+    await second.restart();
+    await second.signIn('pro');
+    await second.sync();
+    goOffline();
+    await drawWall(first, 100);
+    advanceClock();
+    await drawWall(second, 200);
+
+    await syncInOrder(first, second);
+
+    expect(describePlans(first)).toEqual(['Study (conflict copy): 100', 'Study: 200']);
   });
 });

@@ -20,7 +20,11 @@ const UNITS = [
   { spelling: /^(mm|millimet(er|re)s?)$/, cm: 0.1 },
 ];
 
-const QUANTITY = /^(?:(?:(\d+)[ -]+)?(\d+)\/(\d+)|([\d.,]+)) *(['"]|[a-z]+)?\.?[ -]*/;
+/** A power, as in `20 m²`, and not a numerator. Normalization would make it a plain digit. */
+const EXPONENT = /[¹²³⁰⁴-⁹](?![¹²³⁰⁴-⁹]*[/⁄])/;
+/** `1 m 5` is 105 cm to some people and 150 cm to others, and `1 m 200` is in millimeters. */
+const AMBIGUOUS_METER_PART = /\d *(m|met(er|re)s?) *(\d|\d{3,})$/;
+const QUANTITY = /^(?:(?:(\d+)[ -]+)?(\d+)\/(\d+)|([\d.,]+)) *(?:(['"]|[a-z]+)(?:, |\.)?)?[ -]*/;
 
 /**
  * Returns the length in `text` in centimeters, or null when it is not one non-negative length.
@@ -28,6 +32,7 @@ const QUANTITY = /^(?:(?:(\d+)[ -]+)?(\d+)\/(\d+)|([\d.,]+)) *(['"]|[a-z]+)?\.?[
  */
 export function parseLengthCm(text: string, unit: LengthUnit): number | null {
   let remainder = normalizeTypedText(text);
+  if (EXPONENT.test(text) || AMBIGUOUS_METER_PART.test(remainder)) return null;
   let bareUnitCm: number | undefined = unit === 'cm' ? 1 : CM_PER_INCH;
   let previousUnitCm = Infinity;
   let totalCm = 0;
@@ -38,10 +43,10 @@ export function parseLengthCm(text: string, unit: LengthUnit): number | null {
     const [matchedText, whole = '0', numerator, denominator, decimal, spelling] = match;
     const value =
       decimal === undefined
-        ? Number(whole) + Number(numerator) / Number(denominator)
+        ? Number(whole) + parseFraction(Number(numerator), Number(denominator))
         : parseDecimal(decimal, spelling ?? unit);
     const namedUnit = UNITS.find((candidate) => candidate.spelling.test(spelling ?? ''));
-    const unitCm: number | undefined = spelling === undefined ? bareUnitCm : namedUnit?.cm;
+    const unitCm = spelling === undefined ? bareUnitCm : namedUnit?.cm;
     if (unitCm === undefined || unitCm >= previousUnitCm || !Number.isFinite(value)) return null;
 
     remainder = remainder.slice(matchedText.length);
@@ -57,7 +62,7 @@ export function parseLengthCm(text: string, unit: LengthUnit): number | null {
 /** Maps smart punctuation, vulgar fractions, and full-width and Arabic digits to ASCII. */
 function normalizeTypedText(text: string): string {
   return text
-    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(/[¼-¾⅐-⅞]|[¹²³⁰⁴-⁹]+/g, ' $&')
     .replace(/[’‘′´`]/g, "'")
     .replace(/[”“„″]|''/g, '"')
     .normalize('NFKC')
@@ -67,7 +72,7 @@ function normalizeTypedText(text: string): string {
     .replace(/[‐–—]/g, '-')
     .replace(/[\u200b-\u200f]/g, '')
     .replace(/\s+/g, ' ')
-    .replace(/\b(\d{1,3}) (?=\d{3}\b(?!\/))/g, '$1')
+    .replace(/^ ?\d{1,3}( \d{3}\b(?!\/))+/, (digits) => digits.replace(/ /g, ''))
     .trim()
     .toLowerCase();
 }
@@ -87,6 +92,11 @@ function parseDecimal(text: string, unitSpelling: string): number {
   if (hasThousandsPattern && /^c/.test(unitSpelling)) return NaN;
   if (hasThousandsPattern && /^["i]/.test(unitSpelling) && text.includes(',')) return NaN;
   return Number(text.replace(',', '.'));
+}
+
+/** `121/2` is 12 1/2 without its space far more often than it is 60.5, so the result is NaN. */
+function parseFraction(numerator: number, denominator: number): number {
+  return numerator < denominator ? numerator / denominator : NaN;
 }
 
 function roundTo(value: number, decimalCount: number): number {

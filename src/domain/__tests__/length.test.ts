@@ -26,6 +26,10 @@ describe('parseLengthCm', () => {
     ['12 ft. 6 in.', 381],
     [`12'6`, 381],
     ['3 feet', 91.44],
+    ['12 feet, 6 inches', 381],
+    ['6¹⁄₂"', 16.51],
+    ['1 m 05', 105],
+    ['1 m 5 cm', 105],
   ])('reads %j as %d cm', (text, expectedCm) => {
     expect(parseLengthCm(text, 'cm')).toBe(expectedCm);
   });
@@ -58,6 +62,32 @@ describe('parseLengthCm', () => {
 
   it.each(['1,200', '1.200 cm'])('returns null for the locale-dependent %j', (text) => {
     expect(parseLengthCm(text, 'cm')).toBeNull();
+  });
+
+  it.each(['20 m²', '4²', '121/2"', '1 m 5', '2m400', '2.5 100'])(
+    'returns null for the ambiguous %j',
+    (text) => {
+      expect(parseLengthCm(text, 'cm')).toBeNull();
+    },
+  );
+
+  it('reads a tape measurement in any common notation', () => {
+    const notations = fc.tuple(
+      fc.constantFrom(`'`, `' `, '’', `'-`, ' ft ', 'ft. ', ' feet, '),
+      fc.constantFrom(' ', '-'),
+      fc.constantFrom('', '"', '”', `''`, ' in', ' inches'),
+    );
+    const parts = fc.tuple(fc.nat(300), fc.nat(11), fc.integer({ min: 1, max: 15 }));
+    fc.assert(
+      fc.property(parts, notations, ([feet, inches, sixteenths], [footMark, gap, inchMark]) => {
+        const text = `${feet}${footMark}${inches}${gap}${sixteenths}/16${inchMark}`;
+        expect(parseLengthCm(text, 'cm')).toBeCloseTo(
+          (feet * 12 + inches + sixteenths / 16) * 2.54,
+          5,
+        );
+      }),
+      { seed: 1, numRuns: 300 },
+    );
   });
 
   it('reads back any formatted length within its rounding', () => {

@@ -1,7 +1,6 @@
-import { getRoomHeightCm } from '../fit/obstacles';
 import type { SizeCm } from '../length';
 import { computePerimeterCm } from '../roomPlan/geometry/polygon';
-import { findOpeningRooms, listWallOpenings } from '../roomPlan/openings';
+import { listOpeningRooms } from '../roomPlan/openings';
 import { nameRooms } from '../roomPlan/roomNames';
 import type { Opening } from '../roomPlan/roomPlan';
 import { buildFloorTopology, findRoomAt, type Room } from '../roomPlan/rooms';
@@ -45,12 +44,12 @@ export function buildSchedules({ layout, texts }: PlanDocument): Schedules {
       name,
       room,
       perimeterCm: computePerimeterCm(room.shell),
-      heightCm: getRoomHeightCm(topology, room),
+      heightCm: room.heightCm,
     })),
-    openings: listWallOpenings(layout).map((wallOpening) => {
-      const { left, right } = findOpeningRooms(wallOpening, topology.rooms);
-      return { ...wallOpening.opening, roomName: joinRoomNames(left, right) };
-    }),
+    openings: listOpeningRooms(layout, topology.rooms).map(({ opening, left, right }) => ({
+      ...opening,
+      roomName: joinRoomNames(left, right),
+    })),
     furniture: [...furnitureRows.values()].sort((a, b) => a.roomName.localeCompare(b.roomName)),
   };
 }

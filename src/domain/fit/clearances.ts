@@ -2,6 +2,7 @@ import { computeFootprintReach, type Footprint } from '../roomPlan/footprint';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
 import {
   clamp,
+  computeDot,
   getAngleDeg,
   getDirectionAtAngle,
   getRightNormal,
@@ -15,7 +16,7 @@ import {
 } from '../roomPlan/geometry/segment';
 import type { Wall } from '../roomPlan/roomPlan';
 import { getWallEnds, getWallLine, getWallSegment } from '../roomPlan/walls';
-import { CONTACT_TOLERANCE_CM } from './overlap';
+import { CONTACT_TOLERANCE_CM, projectPolygon } from './overlap';
 
 /** The gap from one side of a box (`start`) straight out to the nearest obstacle (`end`). */
 export interface Clearance extends Segment {
@@ -37,7 +38,12 @@ export function measureClearances(box: Footprint, obstacles: readonly Polygon[])
     // Narrowed, so that a wall along a neighboring side does not count as facing this one.
     const halfWidthCm = Math.max(sideLengthCm / 2 - CONTACT_TOLERANCE_CM, 0);
 
+    const sideOffsetCm = computeDot(sideCenter, sideAxis.direction);
     const facingPoints = obstacles
+      .filter((polygon) => {
+        const range = projectPolygon(polygon, sideAxis.direction);
+        return range[0] <= sideOffsetCm + halfWidthCm && range[1] >= sideOffsetCm - halfWidthCm;
+      })
       .flatMap((polygon) => slicePolygon(polygon, sideAxis, -halfWidthCm, halfWidthCm))
       .map((point) => ({
         distanceCm: projectOntoLine(point, outwardAxis),

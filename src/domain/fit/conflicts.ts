@@ -2,7 +2,7 @@ import { getFootprintCorners } from '../roomPlan/footprint';
 import { computeBounds } from '../roomPlan/geometry/bounds';
 import type { Placement } from '../roomPlan/roomPlan';
 import { findRoomAt } from '../roomPlan/rooms';
-import { getRoomHeightCm, isObstacleFor, type Furniture, type PlanSpace } from './obstacles';
+import { isObstacleFor, type Furniture, type PlanSpace } from './obstacles';
 import { computeOverlapCm, CONTACT_TOLERANCE_CM } from './overlap';
 
 export type Conflict =
@@ -34,7 +34,7 @@ export function findConflicts(space: PlanSpace, placement: Placement): Conflict[
     conflicts.push({ kind: 'blocksDoor' });
 
   const room = findRoomAt(space.topology.rooms, placement);
-  const excessCm = room ? placement.heightCm - getRoomHeightCm(space.topology, room) : 0;
+  const excessCm = room ? placement.heightCm - room.heightCm : 0;
   if (excessCm > CONTACT_TOLERANCE_CM) conflicts.push({ kind: 'tooTall', excessCm });
 
   const notes: Conflict[] = [];

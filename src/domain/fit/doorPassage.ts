@@ -9,16 +9,19 @@ export interface DoorPassage {
   marginCm: number;
 }
 
+/** A file's 32-bit coordinates make an 80 cm side 80.000001 cm, which must not fail by "0 cm". */
+const ROUNDING_ERROR_CM = 0.05;
+
 type DoorSize = Pick<SizeCm, 'widthCm' | 'heightCm'>;
 
 /** Returns the easiest orientation in which `box` passes `door`, or else the one that comes closest. */
 export function checkDoorPassage(box: SizeCm, door: DoorSize): DoorPassage {
   const shortCm = Math.min(box.widthCm, box.depthCm);
   const longCm = Math.max(box.widthCm, box.depthCm);
-  const measure = (orientation: CarryOrientation, acrossCm: number, upCm: number): DoorPassage => ({
-    orientation,
-    marginCm: Math.min(door.widthCm - acrossCm, door.heightCm - upCm),
-  });
+  const measure = (orientation: CarryOrientation, acrossCm: number, upCm: number): DoorPassage => {
+    const marginCm = Math.min(door.widthCm - acrossCm, door.heightCm - upCm);
+    return { orientation, marginCm: Math.abs(marginCm) < ROUNDING_ERROR_CM ? 0 : marginCm };
+  };
 
   const upright = measure('upright', shortCm, box.heightCm);
   const passages = [

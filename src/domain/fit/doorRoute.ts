@@ -1,7 +1,8 @@
 import type { SizeCm } from '../length';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
-import { findOpeningRooms, listWallOpenings, type WallOpening } from '../roomPlan/openings';
+import { listOpeningRooms, type WallOpening } from '../roomPlan/openings';
 import type { FloorTopology, PlanStructure, Room } from '../roomPlan/rooms';
+import { appendToGroup } from '../roomPlan/wallGraph';
 import { checkDoorPassage, type DoorPassage } from './doorPassage';
 
 /** A door or passage. An entrance has a room on one side only. */
@@ -20,12 +21,12 @@ export interface DoorRoute {
 }
 
 export function listDoorways(structure: PlanStructure, topology: FloorTopology): Doorway[] {
-  return listWallOpenings(structure)
+  return listOpeningRooms(structure, topology.rooms)
     .filter(({ opening }) => opening.kind !== 'window')
-    .map((wallOpening) => {
-      const { left, right } = findOpeningRooms(wallOpening, topology.rooms);
-      return { ...wallOpening, rooms: [left, right].filter((room) => room !== null) };
-    });
+    .map(({ left, right, ...wallOpening }) => ({
+      ...wallOpening,
+      rooms: [left, right].filter((room) => room !== null),
+    }));
 }
 
 export function isEntrance(doorway: Doorway): boolean {
@@ -54,6 +55,10 @@ export function findDoorRoute(
         step: null,
       })),
   ];
+  const connectionsByRoom = new Map<Room, typeof connections>();
+  for (const connection of connections) {
+    for (const side of connection.rooms) appendToGroup(connectionsByRoom, side, connection);
+  }
 
   // Dijkstra's algorithm, with a route's tightest margin in place of its length.
   const firstStep = createStep(entrance);
@@ -68,11 +73,9 @@ export function findDoorRoute(
     if (best.at === room) return best.route;
 
     visitedRooms.add(best.at);
-    const onward = connections
-      .filter(({ rooms }) => rooms.includes(best.at))
-      .flatMap(({ rooms, step }) =>
-        rooms.map((at) => ({ at, route: appendStep(best.route, step) })),
-      );
+    const onward = (connectionsByRoom.get(best.at) ?? []).flatMap(({ rooms, step }) =>
+      rooms.map((at) => ({ at, route: appendStep(best.route, step) })),
+    );
     frontier = [...frontier, ...onward].filter(({ at }) => !visitedRooms.has(at));
   }
 }

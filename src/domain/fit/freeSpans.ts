@@ -45,7 +45,11 @@ export function listSquareRotations(room: Room): number[] {
 export function findFreeSpans(
   room: Room,
   obstacles: readonly Polygon[],
-  { rotationDeg, depthCm }: Pick<Footprint, 'rotationDeg' | 'depthCm'>,
+  {
+    rotationDeg,
+    depthCm,
+    minWidthCm,
+  }: { rotationDeg: number; depthCm: number; minWidthCm: number },
 ): Footprint[] {
   const widthAxis = getDirectionAtAngle(rotationDeg);
   const depthAxis = getRightNormal(widthAxis);
@@ -54,6 +58,7 @@ export function findFreeSpans(
   const extents = obstacles.map((polygon) => ({
     polygon,
     depthRange: projectPolygon(polygon, depthAxis),
+    widthRange: projectPolygon(polygon, widthAxis),
   }));
 
   return listStripStarts(projectPolygon(room.shell, depthAxis), extents, depthCm).flatMap(
@@ -61,13 +66,17 @@ export function findFreeSpans(
       const [minCm, maxCm] = [startCm + insetCm, startCm + depthCm - insetCm];
       const blockedRanges = extents
         .filter(({ depthRange }) => depthRange[0] < maxCm && depthRange[1] > minCm)
-        .map(({ polygon }) => slicePolygon(polygon, depthLine, minCm, maxCm))
-        .filter((part) => part.length > 0)
-        .map((part) => projectPolygon(part, widthAxis));
+        .map(({ polygon, depthRange, widthRange }) => {
+          const isInsideStrip = depthRange[0] >= minCm && depthRange[1] <= maxCm;
+          if (isInsideStrip) return widthRange;
+          return projectPolygon(slicePolygon(polygon, depthLine, minCm, maxCm), widthAxis);
+        })
+        .filter((range) => range[0] <= range[1]);
       const stripCenter = offsetPoint(ORIGIN, depthAxis, startCm + depthCm / 2);
 
       // No boundary crosses a gap, so a gap is in the room when its center is.
       return findGaps(blockedRanges)
+        .filter(([from, to]) => to - from >= minWidthCm)
         .map(([from, to]) => ({
           ...offsetPoint(stripCenter, widthAxis, (from + to) / 2),
           rotationDeg,

@@ -4,7 +4,8 @@ import type { Polygon } from '../roomPlan/geometry/polygon';
 import { createSpatialSearch, type SpatialSearch } from '../roomPlan/geometry/spatialIndex';
 import { getDoorSwingPolygon, isHingedDoor, listWallOpenings } from '../roomPlan/openings';
 import type { DetectedObject, Opening, Placement, PlanLayout, Wall } from '../roomPlan/roomPlan';
-import type { FloorTopology, Room } from '../roomPlan/rooms';
+import type { FloorTopology } from '../roomPlan/rooms';
+import { appendToGroup } from '../roomPlan/wallGraph';
 import { getPointOnWall, getWallLengthCm } from '../roomPlan/walls';
 
 export type Furniture = Placement | DetectedObject;
@@ -21,11 +22,14 @@ export interface PlanSpace {
 
 /** Indexes what is in a plan once, for any number of checks. */
 export function createPlanSpace(layout: PlanLayout, topology: FloorTopology): PlanSpace {
-  const doorways = layout.openings.filter(({ kind }) => kind !== 'window');
+  const doorwaysByWallId = new Map<string, Opening[]>();
+  for (const opening of layout.openings) {
+    if (opening.kind !== 'window') appendToGroup(doorwaysByWallId, opening.wallId, opening);
+  }
   const obstacles: Obstacle[] = [
     ...layout.walls
       .filter(({ kind }) => kind === 'solid')
-      .flatMap((wall) => createWallObstacles(wall, doorways)),
+      .flatMap((wall) => createWallObstacles(wall, doorwaysByWallId.get(wall.id) ?? [])),
     ...listWallOpenings(layout)
       .filter(isHingedDoor)
       .map((door): Obstacle => ({
@@ -53,12 +57,6 @@ export function isObstacleFor(
   return item.heightCm >= obstacle.undersideCm;
 }
 
-/** The ceiling is at the top of the room's tallest wall; lower ones are knee walls or partitions. */
-export function getRoomHeightCm({ edges }: FloorTopology, room: Room): number {
-  const roomEdges = edges.filter((edge) => edge.leftRoom === room || edge.rightRoom === room);
-  return Math.max(...roomEdges.map((edge) => edge.wall.heightCm));
-}
-
 function createFurnitureObstacle(furniture: Furniture, undersideCm: number): Obstacle {
   return { kind: 'furniture', furniture, polygon: getFootprintCorners(furniture), undersideCm };
 }
@@ -74,8 +72,7 @@ function createWallObstacles(wall: Wall, doorways: readonly Opening[]): Obstacle
     cursorCm = endCm;
   }
 
-  const wallDoorways = doorways.filter(({ wallId }) => wallId === wall.id);
-  for (const { offsetCm, widthCm, heightCm } of wallDoorways.sort(
+  for (const { offsetCm, widthCm, heightCm } of [...doorways].sort(
     (a, b) => a.offsetCm - b.offsetCm,
   )) {
     addPart(offsetCm, 0);

@@ -19,6 +19,12 @@ export function computeOverlapCm(a: Polygon, b: Polygon): number {
 }
 
 export function projectPolygon(polygon: Polygon, axis: Point): [min: number, max: number] {
-  const offsets = polygon.map((point) => computeDot(point, axis));
-  return [Math.min(...offsets), Math.max(...offsets)];
+  let min = Infinity;
+  let max = -Infinity;
+  for (const point of polygon) {
+    const offset = computeDot(point, axis);
+    if (offset < min) min = offset;
+    if (offset > max) max = offset;
+  }
+  return [min, max];
 }

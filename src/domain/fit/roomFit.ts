@@ -1,7 +1,7 @@
 import type { SizeCm } from '../length';
 import type { Pose } from '../roomPlan/edit/placementEdits';
 import { getFootprintCorners, transformFromBox, type Footprint } from '../roomPlan/footprint';
-import { computeBounds } from '../roomPlan/geometry/bounds';
+import { computeBounds, doBoundsOverlap, expandBounds } from '../roomPlan/geometry/bounds';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
 import { computeDistance, getAngleDeg, normalizeAngleDeg } from '../roomPlan/geometry/point';
 import { getPolygonEdges, type Polygon } from '../roomPlan/geometry/polygon';
@@ -10,10 +10,10 @@ import { getOpeningSegment, listWallOpenings } from '../roomPlan/openings';
 import { findRoomCenter } from '../roomPlan/roomLabels';
 import type { PlacementKind, PlanLayout } from '../roomPlan/roomPlan';
 import type { Room } from '../roomPlan/rooms';
-import { getWallSegment } from '../roomPlan/walls';
+import { getWallEnds, getWallSegment, JOIN_TOLERANCE_CM } from '../roomPlan/walls';
 import { measureClearances, type Clearance } from './clearances';
 import { findFreeSpans, listSquareRotations } from './freeSpans';
-import { getRoomHeightCm, isObstacleFor, type Obstacle, type PlanSpace } from './obstacles';
+import { isObstacleFor, type Obstacle, type PlanSpace } from './obstacles';
 import { CONTACT_TOLERANCE_CM } from './overlap';
 
 export interface FitItem extends SizeCm {
@@ -28,6 +28,8 @@ export type RoomFit =
   | { verdict: 'tooLarge'; excessCm: number }
   | { verdict: 'tooTall'; excessCm: number };
 
+type FootprintSize = Pick<SizeCm, 'widthCm' | 'depthCm'>;
+
 const WIDTH_TOLERANCE_CM = 0.1;
 const EXCESS_PRECISION_CM = 0.2;
 /** The space to walk in on each side of a doorway, which a suggestion leaves free where it can. */
@@ -40,11 +42,11 @@ export function checkRoomFit(
   room: Room,
   item: FitItem,
 ): RoomFit {
-  const headroomCm = getRoomHeightCm(space.topology, room) - item.heightCm;
+  const headroomCm = room.heightCm - item.heightCm;
   if (headroomCm < -CONTACT_TOLERANCE_CM) return { verdict: 'tooTall', excessCm: -headroomCm };
 
   const nearby = space
-    .searchObstacles(computeBounds(room.shell))
+    .searchObstacles(room.bounds)
     .filter((obstacle) => isObstacleFor(item, obstacle));
   const boundary = [room.shell, ...room.holes]
     .flatMap(getPolygonEdges)
@@ -55,7 +57,7 @@ export function checkRoomFit(
   ];
   const allObstacles = listPolygons(() => true);
 
-  const approaches = item.kind === 'rug' ? [] : listDoorwayApproaches(layout);
+  const approaches = item.kind === 'rug' ? [] : listDoorwayApproaches(layout, room);
   const pose =
     suggestPose(
       layout,
@@ -80,7 +82,7 @@ export function checkRoomFit(
   }
 
   const fixedObstacles = listPolygons(({ kind }) => kind !== 'furniture');
-  return findFittingSpans(room, fixedObstacles, item).length > 0
+  return hasFittingSpan(room, fixedObstacles, item)
     ? { verdict: 'crowded', excessCm: findExcessCm(room, allObstacles, item) }
     : { verdict: 'tooLarge', excessCm: findExcessCm(room, fixedObstacles, item) };
 }
@@ -88,11 +90,31 @@ export function checkRoomFit(
 function findFittingSpans(
   room: Room,
   obstacles: readonly Polygon[],
-  { widthCm, depthCm }: Pick<SizeCm, 'widthCm' | 'depthCm'>,
+  { widthCm, depthCm }: FootprintSize,
 ): Footprint[] {
-  return listSquareRotations(room)
-    .flatMap((rotationDeg) => findFreeSpans(room, obstacles, { rotationDeg, depthCm }))
-    .filter((span) => span.widthCm >= widthCm - WIDTH_TOLERANCE_CM);
+  return listSquareRotations(room).flatMap((rotationDeg) =>
+    findFreeSpans(room, obstacles, {
+      rotationDeg,
+      depthCm,
+      minWidthCm: widthCm - WIDTH_TOLERANCE_CM,
+    }),
+  );
+}
+
+/** Stops at the first rotation that fits. */
+function hasFittingSpan(
+  room: Room,
+  obstacles: readonly Polygon[],
+  { widthCm, depthCm }: FootprintSize,
+): boolean {
+  return listSquareRotations(room).some(
+    (rotationDeg) =>
+      findFreeSpans(room, obstacles, {
+        rotationDeg,
+        depthCm,
+        minWidthCm: widthCm - WIDTH_TOLERANCE_CM,
+      }).length > 0,
+  );
 }
 
 /** Bisects for the least whole number of centimeters that, taken off both sides of the footprint, makes it fit. */
@@ -104,13 +126,13 @@ function findExcessCm(room: Room, obstacles: readonly Polygon[], item: SizeCm): 
       widthCm: Math.max(item.widthCm - middleCm, 1),
       depthCm: Math.max(item.depthCm - middleCm, 1),
     };
-    if (findFittingSpans(room, obstacles, reducedSize).length > 0) highCm = middleCm;
+    if (hasFittingSpan(room, obstacles, reducedSize)) highCm = middleCm;
     else lowCm = middleCm;
   }
   return Math.max(Math.ceil(lowCm), 1);
 }
 
-/** Tables and rugs go near the room's center. The rest stand with their back to the freest wall. */
+/** Tables and rugs go near the room's center. The rest back onto the freest solid wall, if any. */
 function suggestPose(
   layout: PlanLayout,
   room: Room,
@@ -118,12 +140,16 @@ function suggestPose(
   spans: readonly Footprint[],
 ): Pose | undefined {
   const roomCenter = findRoomCenter(room);
-  const walls = layout.walls.filter(({ kind }) => kind === 'solid').map(getWallSegment);
+  const nearbyBounds = expandBounds(room.bounds, JOIN_TOLERANCE_CM);
+  const walls = layout.walls
+    .filter((wall) => wall.kind === 'solid')
+    .filter((wall) => doBoundsOverlap(computeBounds(getWallEnds(wall)), nearbyBounds))
+    .map(getWallSegment);
 
   function getCost(span: Footprint): number {
     // The width breaks ties, since it adds less than a centimeter's worth.
     const narrowness = 1 / (1 + span.widthCm);
-    if (item.kind === 'table' || item.kind === 'rug')
+    if (item.kind === 'table' || item.kind === 'rug' || walls.length === 0)
       return Math.round(computeDistance(span, roomCenter)) + narrowness;
     const backCenter = transformFromBox(span, { x: 0, y: -span.depthCm / 2 });
     const wallGapCm = Math.min(...walls.map((wall) => computeSegmentDistance(backCenter, wall)));
@@ -138,7 +164,7 @@ function suggestPose(
   return best && { x: best.x, y: best.y, rotationDeg: normalizeAngleDeg(best.rotationDeg) };
 }
 
-function listDoorwayApproaches(layout: PlanLayout): Polygon[] {
+function listDoorwayApproaches(layout: PlanLayout, room: Room): Polygon[] {
   return listWallOpenings(layout)
     .filter(({ opening }) => opening.kind !== 'window')
     .map((doorway) => {
@@ -149,5 +175,6 @@ function listDoorwayApproaches(layout: PlanLayout): Polygon[] {
         widthCm: doorway.opening.widthCm,
         depthCm: 2 * DOORWAY_APPROACH_CM,
       });
-    });
+    })
+    .filter((approach) => doBoundsOverlap(computeBounds(approach), room.bounds));
 }

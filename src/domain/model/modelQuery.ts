@@ -15,10 +15,15 @@ export interface ModelQuery {
 // `localeCompare` with options builds a collator for each call, which is slow on Hermes.
 const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
-const COMPARATORS: Record<ModelSortOrder, (first: Model, second: Model) => number> = {
-  newest: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  oldest: (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  name: (first, second) => NAME_COLLATOR.compare(first.name, second.name),
+interface SortItem {
+  model: Model;
+  createdAtMs: number;
+}
+
+const COMPARATORS: Record<ModelSortOrder, (first: SortItem, second: SortItem) => number> = {
+  newest: (first, second) => second.createdAtMs - first.createdAtMs,
+  oldest: (first, second) => first.createdAtMs - second.createdAtMs,
+  name: (first, second) => NAME_COLLATOR.compare(first.model.name, second.model.name),
 };
 
 /** Returns the models whose name, notes or category name contain every search term, in order. */
@@ -33,10 +38,11 @@ export function queryModels(
     const text = normalizeSearchText(`${model.name} ${model.notes} ${categoryName}`);
     return terms.every((term) => text.includes(term));
   };
+  const compare = COMPARATORS[sortOrder];
   return [...models]
     .filter((model) => categoryId === null || model.categoryId === categoryId)
     .filter((model) => terms.length === 0 || matchesTerms(model))
-    .sort(
-      (first, second) => COMPARATORS[sortOrder](first, second) || (first.id < second.id ? -1 : 1),
-    );
+    .map((model) => ({ model, createdAtMs: Date.parse(model.createdAt) }))
+    .sort((first, second) => compare(first, second) || (first.model.id < second.model.id ? -1 : 1))
+    .map(({ model }) => model);
 }

@@ -1,3 +1,4 @@
+import { computeBounds, expandBounds } from './geometry/bounds';
 import {
   computeCross,
   getAngleDeg,
@@ -9,6 +10,7 @@ import {
 } from './geometry/point';
 import type { Polygon } from './geometry/polygon';
 import { getMidpoint, type Segment } from './geometry/segment';
+import { createSpatialSearch } from './geometry/spatialIndex';
 import type { Opening, Wall } from './roomPlan';
 import { findRoomAt, type PlanStructure, type Room } from './rooms';
 import { getPointOnWall, getWallLine } from './walls';
@@ -93,4 +95,15 @@ export function findOpeningRooms(
       findRoomAt(rooms, offsetPoint(center, normal, sign * distanceCm)),
     ).find((room) => room !== undefined) ?? null;
   return { left: findRoomOnSide(-1), right: findRoomOnSide(1) };
+}
+
+/** Returns every opening with the room on each side, through one index of `rooms`. */
+export function listOpeningRooms(structure: PlanStructure, rooms: readonly Room[]) {
+  const searchRooms = createSpatialSearch(rooms, (room) => room.bounds);
+  const reachCm = Math.max(...ROOM_PROBE_DISTANCES_CM);
+  return listWallOpenings(structure).map((wallOpening) => {
+    const center = getMidpoint(getOpeningSegment(wallOpening));
+    const nearbyRooms = searchRooms(expandBounds(computeBounds([center]), reachCm));
+    return { ...wallOpening, ...findOpeningRooms(wallOpening, nearbyRooms) };
+  });
 }

@@ -1,6 +1,7 @@
 import { findRoomLabel } from './roomLabels';
 import type { RoomLabel } from './roomPlan';
 import type { Room } from './rooms';
+import { appendToGroup } from './wallGraph';
 
 /**
  * Names each of `rooms` by its label, or else by its number, counted from 1. Rooms that share a
@@ -15,11 +16,12 @@ export function nameRooms(
     room,
     name: findRoomLabel(labels, room)?.name || getNumberedName(index + 1),
   }));
+  const roomsByName = new Map<string, Room[]>();
+  for (const { room, name } of namedRooms) appendToGroup(roomsByName, name, room);
   return new Map(
-    namedRooms.map((namedRoom) => {
-      const { room, name } = namedRoom;
-      const namesakes = namedRooms.filter((other) => other.name === name);
-      return [room, namesakes.length > 1 ? `${name} ${namesakes.indexOf(namedRoom) + 1}` : name];
+    namedRooms.map(({ room, name }) => {
+      const namesakes = roomsByName.get(name) ?? [];
+      return [room, namesakes.length > 1 ? `${name} ${namesakes.indexOf(room) + 1}` : name];
     }),
   );
 }

@@ -1,4 +1,4 @@
-import { computeBounds } from './geometry/bounds';
+import { computeBounds, isPointInBounds, type Bounds } from './geometry/bounds';
 import { findMinimum } from './geometry/findMinimum';
 import type { Point } from './geometry/point';
 import { computeSignedArea, isPointInPolygon, type Polygon } from './geometry/polygon';
@@ -18,7 +18,10 @@ export interface Room {
   shell: Polygon;
   /** Columns and inner rooms. Each runs counterclockwise. */
   holes: Polygon[];
+  bounds: Bounds;
   areaM2: number;
+  /** The ceiling is at the top of the tallest wall; lower ones are knee walls or partitions. */
+  heightCm: number;
   /** True when a virtual wall bounds the room. */
   isApproximate: boolean;
   /** The walls along `shell`, sorted. */
@@ -62,7 +65,9 @@ export function sumRoomAreasM2(rooms: readonly Room[]): number | null {
 
 export function isPointInRoom(point: Point, room: Room): boolean {
   return (
-    isPointInPolygon(point, room.shell) && !room.holes.some((hole) => isPointInPolygon(point, hole))
+    isPointInBounds(point, room.bounds) &&
+    isPointInPolygon(point, room.shell) &&
+    !room.holes.some((hole) => isPointInPolygon(point, hole))
   );
 }
 
@@ -120,13 +125,14 @@ function createFace(halfEdges: HalfEdge[]): Face {
 
 function createRoom(face: Face, holes: readonly Face[]): Room {
   const cycles = [face, ...holes];
+  const walls = cycles.flatMap((cycle) => cycle.halfEdges.map(({ edge }) => edge.wall));
   return {
     shell: face.ring,
     holes: holes.map((hole) => hole.ring),
+    bounds: computeBounds(face.ring),
     areaM2: cycles.reduce((sum, cycle) => sum + cycle.signedAreaCm2, 0) / CM2_PER_M2,
-    isApproximate: cycles.some((cycle) =>
-      cycle.halfEdges.some(({ edge }) => edge.wall.kind === 'virtual'),
-    ),
+    heightCm: Math.max(...walls.map((wall) => wall.heightCm)),
+    isApproximate: walls.some((wall) => wall.kind === 'virtual'),
     wallIds: [...new Set(face.halfEdges.map(({ edge }) => edge.wall.id))].sort(),
   };
 }

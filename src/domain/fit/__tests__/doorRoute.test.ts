@@ -17,6 +17,15 @@ describe('checkDoorPassage', () => {
     expect(checkDoorPassage(SOFA, { ...DOOR, widthCm: 80 }).marginCm).toBe(-5);
   });
 
+  it("passes an item that exceeds the door only by a file's rounding error", () => {
+    const box = { widthCm: 200, depthCm: Math.fround(0.8) * 100, heightCm: 100 };
+
+    expect(checkDoorPassage(box, { widthCm: 80, heightCm: 200 })).toEqual({
+      orientation: 'upright',
+      marginCm: 0,
+    });
+  });
+
   it('keeps an item upright when it passes that way', () => {
     expect(checkDoorPassage(SOFA, { ...DOOR, widthCm: 100 })).toEqual({
       orientation: 'upright',

@@ -54,6 +54,16 @@ describe('checkRoomFit', () => {
     expect(checkFit({ widthCm: 500, depthCm: 400 }).verdict).toBe('fits');
   });
 
+  it('accepts an item in a room that only virtual walls bound', () => {
+    const walls = createLayout().walls.map((wall) => ({ ...wall, kind: 'virtual' }));
+
+    expect(checkFit({}, { walls }).verdict).toBe('fits');
+  });
+
+  it('accepts a flat item, which has no depth', () => {
+    expect(checkFit({ depthCm: 0 }).verdict).toBe('fits');
+  });
+
   it('reports how much too long an item is', () => {
     expect(checkFit({ widthCm: 520 })).toEqual({
       verdict: 'tooLarge',

@@ -41,7 +41,7 @@ export function findRoomCaptions(layout: PlanLayout, rooms: readonly Room[]): Ro
   ];
   const searchBoxes = createSpatialSearch(boxes, (box) => computeBounds([box]));
   return rooms.map((room) => {
-    const obstacles = searchBoxes(computeBounds(room.shell))
+    const obstacles = searchBoxes(room.bounds)
       .filter((box) => isPointInRoom(box, room))
       .map(getFootprintCorners);
     const name = findRoomLabel(layout.roomLabels, room)?.name ?? null;
@@ -87,8 +87,7 @@ function createRoomLabels(
   roomIndex: number,
   { unit, pointsPerCm }: AnnotationOptions,
 ): PlanLabel[] {
-  const bounds = computeBounds(room.shell);
-  const roomWidthCm = bounds.maxX - bounds.minX;
+  const roomWidthCm = room.bounds.maxX - room.bounds.minX;
   const targetId = String(roomIndex);
   const pose = { ...center, rotationDeg: 0 };
   const areaText = formatRoomsArea([room], unit);

@@ -1,6 +1,7 @@
 import { findRoomCenter, findRoomLabel } from '../roomLabels';
 import type { PlanLayout } from '../roomPlan';
 import { findRoomAt, isPointInRoom, type Room } from '../rooms';
+import { appendToGroup } from '../wallGraph';
 
 /** An empty `name` leaves the room unnamed. */
 export function renameRoom(
@@ -19,9 +20,13 @@ export function keepLabelsInRooms(
   previousRooms: readonly Room[],
   rooms: readonly Room[],
 ): PlanLayout {
+  if (rooms === previousRooms) return layout;
+  const roomsByWallIds = new Map<string | undefined, Room[]>();
+  for (const room of rooms) appendToGroup(roomsByWallIds, room.wallIds.join(), room);
+
   const roomLabels = layout.roomLabels.map((label) => {
     const previousWallIds = findRoomAt(previousRooms, label)?.wallIds.join();
-    const matches = rooms.filter((room) => room.wallIds.join() === previousWallIds);
+    const matches = roomsByWallIds.get(previousWallIds) ?? [];
     const [room] = matches;
     if (!room || matches.some((match) => findRoomLabel([label], match))) return label;
     return { ...label, ...findRoomCenter(room) };

@@ -35,3 +35,7 @@ export function getBoundsCenter(bounds: Bounds): Point {
 export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
   return a.minX < b.maxX && b.minX < a.maxX && a.minY < b.maxY && b.minY < a.maxY;
 }
+
+export function isPointInBounds({ x, y }: Point, bounds: Bounds): boolean {
+  return x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY;
+}

@@ -25,12 +25,16 @@ export function computePerimeterCm(polygon: Polygon): number {
   );
 }
 
+/** It runs for every room or span of a search, so it allocates no edges. */
 export function isPointInPolygon(point: Point, polygon: Polygon): boolean {
   let isInside = false;
-  for (const { start, end } of getPolygonEdges(polygon)) {
-    if (start.y > point.y === end.y > point.y) continue;
-    const crossingX = start.x + ((point.y - start.y) / (end.y - start.y)) * (end.x - start.x);
-    if (point.x < crossingX) isInside = !isInside;
+  let start = polygon.at(-1) ?? point;
+  for (const end of polygon) {
+    if (start.y > point.y !== end.y > point.y) {
+      const crossingX = start.x + ((point.y - start.y) / (end.y - start.y)) * (end.x - start.x);
+      if (point.x < crossingX) isInside = !isInside;
+    }
+    start = end;
   }
   return isInside;
 }
@@ -42,13 +46,19 @@ export function slicePolygon(polygon: Polygon, axis: Line, min: number, max: num
 }
 
 function clipPolygon(polygon: Polygon, getDepth: (point: Point) => number): Polygon {
-  return getPolygonEdges(polygon).flatMap(({ start, end }) => {
-    const startDepth = getDepth(start);
-    const endDepth = getDepth(end);
-    const keptPoints = startDepth >= 0 ? [start] : [];
+  const depths = polygon.map(getDepth);
+  if (depths.every((depth) => depth >= 0)) return polygon;
+
+  const keptPoints: Point[] = [];
+  polygon.forEach((start, index) => {
+    const nextIndex = (index + 1) % polygon.length;
+    const startDepth = depths[index] ?? 0;
+    const endDepth = depths[nextIndex] ?? 0;
+    if (startDepth >= 0) keptPoints.push(start);
     if (startDepth * endDepth < 0) {
-      keptPoints.push(interpolatePoints(start, end, startDepth / (startDepth - endDepth)));
+      const fraction = startDepth / (startDepth - endDepth);
+      keptPoints.push(interpolatePoints(start, polygon[nextIndex] ?? start, fraction));
     }
-    return keptPoints;
   });
+  return keptPoints;
 }

@@ -32,8 +32,8 @@ export function getMidpoint({ start, end }: Segment): Point {
 }
 
 /** Returns the signed distance from the line's origin to the foot of `point`. */
-export function projectOntoLine(point: Point, line: Line): number {
-  return computeDot(subtractPoints(point, line.origin), line.direction);
+export function projectOntoLine(point: Point, { origin, direction }: Line): number {
+  return (point.x - origin.x) * direction.x + (point.y - origin.y) * direction.y;
 }
 
 /** Returns the signed distance from the line to `point`, positive on its right. */

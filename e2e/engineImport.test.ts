@@ -7,7 +7,7 @@ import {
   createUsdz,
   packUsdz,
 } from '../dev/factories/glb';
-import { createEditedGlb } from '../dev/factories/glbVariants';
+import { applyTexture, createEditedGlb } from '../dev/factories/glbVariants';
 import { readDominantChannel, readPixel, setUpEngine } from './support/setUpEngine';
 
 const { getEngine, writeInput, readOutput } = setUpEngine();
@@ -31,6 +31,7 @@ describe('measuring', () => {
       triangleCount: 12,
       hasDeclaredUnit: true,
       isServerDecodable: true,
+      hasMissingTextures: false,
     });
   });
 
@@ -176,5 +177,34 @@ describe('rendering', () => {
     });
 
     expect(await readDominantChannel(await readOutput('studio.jpg'))).toBe('red');
+  });
+});
+
+describe('missing textures', () => {
+  const createPng = () =>
+    sharp({ create: { width: 4, height: 4, channels: 3, background: 'red' } })
+      .png()
+      .toBuffer();
+  const createTexturedGlb = (image) =>
+    createEditedGlb((parts) => applyTexture(parts, image, 'image/png'));
+
+  it('are not reported for a GLB whose image decodes', async () => {
+    const inspection = await inspectBytes(await createTexturedGlb(await createPng()));
+
+    expect(inspection.hasMissingTextures).toBe(false);
+  });
+
+  it('are reported for a GLB whose image cannot be decoded', async () => {
+    const inspection = await inspectBytes(await createTexturedGlb(new Uint8Array(64)));
+
+    expect(inspection.hasMissingTextures).toBe(true);
+  });
+
+  it('are reported for a USDZ that names an image outside its package', async () => {
+    const shader = 'def Shader "Color"\n{\nasset inputs:file = @textures/oak.png@\n}';
+
+    const inspection = await inspectBytes(packPrims(`${createUsdBoxPrim('Box')}\n${shader}`));
+
+    expect(inspection.hasMissingTextures).toBe(true);
   });
 });

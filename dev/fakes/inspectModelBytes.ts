@@ -34,6 +34,7 @@ async function inspectGlb(bytes: Uint8Array): Promise<ModelInspection> {
     triangleCount: indexCount / 3,
     hasDeclaredUnit: true,
     isServerDecodable: isServerDecodable(document),
+    hasMissingTextures: root.listTextures().some((texture) => texture.getSize() === null),
   };
 }
 
@@ -52,6 +53,7 @@ function inspectUsdz(bytes: Uint8Array): ModelInspection {
     triangleCount: /faceVertexCounts = \[(.*)\]/.exec(layer)?.[1]?.split(',').length ?? 0,
     hasDeclaredUnit: metersPerUnit !== undefined,
     isServerDecodable: false,
+    hasMissingTextures: false,
   };
 }
 

@@ -12,6 +12,8 @@ export interface ModelInspection {
   hasDeclaredUnit: boolean;
   /** False for USDZ, KTX2 and `KHR_meshopt_compression`: the server needs a converted GLB. */
   isServerDecodable: boolean;
+  /** True when a material's image is absent or cannot be decoded. The model loads without it. */
+  hasMissingTextures: boolean;
 }
 
 export interface InspectModelRequest {

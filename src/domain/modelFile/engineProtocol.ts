@@ -62,6 +62,7 @@ export const modelInspectionSchema = z.object({
   triangleCount: z.number(),
   hasDeclaredUnit: z.boolean(),
   isServerDecodable: z.boolean(),
+  hasMissingTextures: z.boolean(),
 });
 
 export const writtenModelSchema = z.object({ sizeCm: sizeSchema, byteLength: z.number() });

@@ -8,6 +8,7 @@ import { detectModelFormat } from '@/domain/modelFile/modelFormat';
 import { computeBounds, countTriangles, getSizeCm, type StaticMesh } from '../scene/staticMesh';
 import { flattenScene } from './flattenScene';
 import { createGlbLoader } from './glbLoader';
+import { hasMissingGlbTextures } from './glbTextures';
 import { loadUsdz } from './usd/loadUsdz';
 
 export interface LoadedModel {
@@ -31,7 +32,12 @@ export function createModelLoader(renderer: WebGLRenderer): ModelLoader {
     const gltf = await glbLoader.parse(buffer);
     const scene = gltf.scenes.length > 0 ? gltf.scene : null;
     if (!scene) throw new ModelEngineError('no_geometry', 'The GLB has no scene');
-    return { scene, hasDeclaredUnit: true, isServerDecodable: isServerDecodable(document) };
+    return {
+      scene,
+      hasDeclaredUnit: true,
+      isServerDecodable: isServerDecodable(document),
+      hasMissingTextures: await hasMissingGlbTextures(gltf.parser),
+    };
   }
 
   async function loadModel(buffer: ArrayBuffer): Promise<LoadedModel> {

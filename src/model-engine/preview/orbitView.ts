@@ -3,7 +3,12 @@ import { OrbitControls } from 'three/examples/jsm/controls/OrbitControls.js';
 
 import { createModelLoader } from '../load/modelLoader';
 import { applyCutaway, computeRoomShadowOptions, isRoom } from '../render/cutaway';
-import { createStudioCamera, getViewDirection, OBJECT_SHADOW } from '../render/framing';
+import {
+  createStudioCamera,
+  getRoomViewDirection,
+  getViewDirection,
+  OBJECT_SHADOW,
+} from '../render/framing';
 import { createStudio, type StagedModel } from '../render/studio';
 import { DIMENSION_GAP, layOutDimensionLines, type DimensionLine } from './dimensionLines';
 
@@ -112,7 +117,10 @@ export function createOrbitView(container: HTMLElement, options: OrbitViewOption
         isRoom(meshes) ? computeRoomShadowOptions(model) : OBJECT_SHADOW,
       );
       controls.target.set(0, model.bounds.max.y * (isOverhead ? 0.25 : 0.45), 0);
-      camera.position.copy(controls.target).add(getViewDirection(bounds, isOverhead));
+      const direction = isOverhead
+        ? getRoomViewDirection(bounds, container.clientWidth / container.clientHeight)
+        : getViewDirection(bounds, false);
+      camera.position.copy(controls.target).add(direction);
       fitView();
     },
     setInsets(top, bottom) {

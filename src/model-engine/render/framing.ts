@@ -11,8 +11,10 @@ const VIEW_ANGLES_DEG = {
   flat: { azimuth: AZIMUTH_DEG, elevation: 48 },
   // Nearly square to the plan, a room fills the width of a phone and matches its drawing.
   room: { azimuth: 16, elevation: 52 },
+  portraitRoom: { azimuth: 7, elevation: 57 },
 };
 const MAX_FLAT_HEIGHT_RATIO = 0.08;
+const MAX_UPRIGHT_WIDTH_RATIO = 1.15;
 
 export const OBJECT_SHADOW: ContactShadowOptions = {
   extent: 1.5,
@@ -29,7 +31,22 @@ export function createStudioCamera(): PerspectiveCamera {
 export function getViewDirection(bounds: Box3, isRoom: boolean): Vector3 {
   const { x, y, z } = bounds.getSize(new Vector3());
   const objectShape = y < MAX_FLAT_HEIGHT_RATIO * Math.min(x, z) ? 'flat' : 'upright';
-  const { azimuth, elevation } = VIEW_ANGLES_DEG[isRoom ? 'room' : objectShape];
+  return toDirection(VIEW_ANGLES_DEG[isRoom ? 'room' : objectShape]);
+}
+
+/** Returns the direction from which a room best fills a view of `aspect` (width over height). */
+export function getRoomViewDirection(bounds: Box3, aspect: number): Vector3 {
+  if (aspect >= 1) return getViewDirection(bounds, true);
+  const { x, z } = bounds.getSize(new Vector3());
+  const { azimuth, elevation } = VIEW_ANGLES_DEG.portraitRoom;
+  // A wide room is turned, so that its long side runs up the screen.
+  return toDirection({
+    azimuth: x > MAX_UPRIGHT_WIDTH_RATIO * z ? azimuth - 90 : azimuth,
+    elevation,
+  });
+}
+
+function toDirection({ azimuth, elevation }: { azimuth: number; elevation: number }): Vector3 {
   return new Vector3().setFromSphericalCoords(
     1,
     MathUtils.degToRad(90 - elevation),

@@ -16,7 +16,7 @@ import { listTextures, setTexture } from '../../scene/textures';
 import { isMesh } from '../flattenScene';
 import { flattenLayers } from './flattenLayers';
 import { normalizePrims } from './normalizePrims';
-import { createLossError, getAttributeValue, type UsdSpecs } from './usdSpecs';
+import { createLossError, getAttributeValue, listPrims, type UsdSpecs } from './usdSpecs';
 
 const IMAGE_NAME = /\.(png|jpe?g|avif)$/i;
 const JPEG_NAME = /\.jpe?g$/i;
@@ -27,7 +27,7 @@ const JPEG_NAME = /\.jpe?g$/i;
  */
 export async function loadUsdz(
   bytes: Uint8Array,
-): Promise<{ scene: Group; hasDeclaredUnit: boolean }> {
+): Promise<{ scene: Group; hasDeclaredUnit: boolean; hasMissingTextures: boolean }> {
   const entries = unpackUsdz(bytes);
   const specs = flattenLayers(entries);
   const surfaceCount = normalizePrims(specs);
@@ -49,12 +49,36 @@ export async function loadUsdz(
       throw createLossError('composition', message);
     }
     for (const mesh of meshes) applyMeshAttributes(mesh, specs);
+    const hasMissingTextures =
+      hasUndecodedTexture(meshes) ||
+      namesAbsentImage(
+        specs,
+        images.map(({ name }) => name),
+      );
     const jpegUrls = images.filter(({ name }) => JPEG_NAME.test(name)).map(({ url }) => url);
     adoptGltfTextureConvention(meshes, new Set(jpegUrls));
-    return { scene, hasDeclaredUnit: specs.get('/')?.fields.metersPerUnit !== undefined };
+    const hasDeclaredUnit = specs.get('/')?.fields.metersPerUnit !== undefined;
+    return { scene, hasDeclaredUnit, hasMissingTextures };
   } finally {
     for (const { url } of images) URL.revokeObjectURL(url);
   }
+}
+
+function hasUndecodedTexture(meshes: readonly Mesh[]): boolean {
+  return meshes
+    .flatMap(listMaterials)
+    .flatMap(listTextures)
+    .some(([, texture]) => !(texture.image instanceof HTMLImageElement));
+}
+
+/** The composer matches a shader's file to an image by base name, and skips one with no match. */
+function namesAbsentImage(specs: UsdSpecs, imageNames: readonly string[]): boolean {
+  return listPrims(specs).some(([path]) => {
+    const assetPath = getAttributeValue(specs, path, 'inputs:file');
+    if (typeof assetPath !== 'string') return false;
+    const baseName = assetPath.replaceAll('@', '').split('/').at(-1) ?? '';
+    return baseName !== '' && !imageNames.some((name) => name.endsWith(baseName));
+  });
 }
 
 /** Applies the attributes that the composer ignores. */

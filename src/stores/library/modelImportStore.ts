@@ -13,21 +13,31 @@ export interface ImportRequest {
   target: { name: string } | { modelId: string };
 }
 
-export type ImportStep =
-  | { kind: 'reading'; request: ImportRequest; progress: number }
-  | { kind: 'choosingUnit'; request: ImportRequest; staged: StagedModelFile }
-  | { kind: 'failed'; request: ImportRequest; error: unknown };
+export interface QueuedImport extends ImportRequest {
+  /** From 1 to `fileCount`. */
+  position: number;
+  fileCount: number;
+}
+
+/** A step with `respond` waits for the user. Responding with null skips the file. */
+export type ImportStep = { request: QueuedImport } & (
+  | { kind: 'reading'; progress: number }
+  | { kind: 'confirmingTextures'; staged: StagedModelFile; respond: Respond<true> }
+  | { kind: 'choosingUnit'; staged: StagedModelFile; respond: Respond<ModelUnit> }
+  | { kind: 'failed'; error: unknown; respond: Respond<never> }
+);
+
+type Respond<Answer> = (answer: Answer | null) => void;
 
 export interface ModelImportState {
   /** Null while no import needs the screen. */
   step: ImportStep | null;
   /**
-   * Imports a file that the user chose, after any import in progress. Resolves with the model's
-   * ID, or with null after a cancellation or a failure, which `step` reports.
+   * Imports the files that the user chose, in order, after any import in progress. Resolves with
+   * the IDs of the saved models. A file that fails or is skipped does not stop the others.
    */
-  runImport: (request: ImportRequest) => Promise<string | null>;
-  chooseUnit: (unit: ModelUnit) => void;
-  /** Cancels the import, or dismisses its failure. */
+  runImport: (requests: readonly ImportRequest[]) => Promise<string[]>;
+  /** Cancels the current file and those after it. */
   cancelImport: () => void;
 }
 
@@ -40,23 +50,45 @@ export function createModelImportStore(options: {
   const { ownerStore, modelImporter } = options;
   const runExclusive = createMutex();
   let controller: AbortController | null = null;
-  let resolveUnit: ((unit: ModelUnit | null) => void) | null = null;
 
-  function askForUnit(request: ImportRequest, staged: StagedModelFile) {
-    store.setState({ step: { kind: 'choosingUnit', request, staged } });
-    return new Promise<ModelUnit | null>((resolve) => {
-      resolveUnit = resolve;
+  /** Shows a step, and resolves with the user's answer, or with null after a cancellation. */
+  function askUser<Answer>(
+    signal: AbortSignal,
+    createStep: (respond: Respond<Answer>) => ImportStep,
+  ) {
+    return new Promise<Answer | null>((resolve) => {
+      if (signal.aborted) resolve(null);
+      else store.setState({ step: createStep(resolve) });
     });
   }
 
-  async function importFile(request: ImportRequest, signal: AbortSignal): Promise<string | null> {
+  /** Resolves with the unit in which to save `staged`, or with null to discard it. */
+  async function confirmFile(request: QueuedImport, staged: StagedModelFile, signal: AbortSignal) {
+    const isAccepted =
+      !staged.hasMissingTextures ||
+      (await askUser<true>(signal, (respond) => ({
+        kind: 'confirmingTextures',
+        request,
+        staged,
+        respond,
+      })));
+    if (!isAccepted) return null;
+    if (!isUnitConfirmationRequired(staged)) return 'm';
+    return askUser<ModelUnit>(signal, (respond) => ({
+      kind: 'choosingUnit',
+      request,
+      staged,
+      respond,
+    }));
+  }
+
+  async function importFile(request: QueuedImport, signal: AbortSignal): Promise<string | null> {
     const onProgress = (progress: number) => {
       if (!signal.aborted) store.setState({ step: { kind: 'reading', request, progress } });
     };
     onProgress(0);
     const staged = await modelImporter.stageFile({ uri: request.uri }, { signal, onProgress });
-    const needsUnit = !signal.aborted && isUnitConfirmationRequired(staged);
-    const fileUnit = needsUnit ? await askForUnit(request, staged) : 'm';
+    const fileUnit = await confirmFile(request, staged, signal);
     if (fileUnit === null || signal.aborted) {
       await modelImporter.discardFile(staged);
       return null;
@@ -71,27 +103,32 @@ export function createModelImportStore(options: {
     return (await modelImporter.createModel(staged, fields)).id;
   }
 
-  const store = createStore<ModelImportState>((set) => ({
+  async function importFiles(requests: readonly ImportRequest[], signal: AbortSignal) {
+    const modelIds: string[] = [];
+    for (const [index, file] of requests.entries()) {
+      if (signal.aborted) break;
+      const request = { ...file, position: index + 1, fileCount: requests.length };
+      const modelId = await importFile(request, signal).catch((error: unknown) =>
+        askUser<never>(signal, (respond) => ({ kind: 'failed', request, error, respond })),
+      );
+      if (modelId !== null) modelIds.push(modelId);
+    }
+    return modelIds;
+  }
+
+  const store = createStore<ModelImportState>((set, get) => ({
     step: null,
-    runImport: (request) =>
+    runImport: (requests) =>
       runExclusive(async () => {
         controller = new AbortController();
-        const { signal } = controller;
-        try {
-          const modelId = await importFile(request, signal);
-          set({ step: null });
-          return modelId;
-        } catch (error) {
-          set({ step: signal.aborted ? null : { kind: 'failed', request, error } });
-          return null;
-        }
+        const modelIds = await importFiles(requests, controller.signal);
+        set({ step: null });
+        return modelIds;
       }),
-    chooseUnit(unit) {
-      resolveUnit?.(unit);
-    },
     cancelImport() {
       controller?.abort();
-      resolveUnit?.(null);
+      const { step } = get();
+      if (step && 'respond' in step) step.respond(null);
       set({ step: null });
     },
   }));

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { ModelEngineError } from '@/domain/modelFile/modelEngineError';
 
 import { createGlb, createUsdz } from '../../../../dev/factories/glb';
+import { applyTexture, createEditedGlb } from '../../../../dev/factories/glbVariants';
 import { createFakeLinking } from '../../../../dev/fakes/linking';
 import { queuePickedFile } from '../../../../dev/testing/queuePickedFile';
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
@@ -91,4 +92,71 @@ it('imports a file that launches the app before onboarding', async () => {
   await renderApp({ account: 'none', seeds: [seedLaunchUrl] });
 
   expect(await screen.findByRole('heading', { name: 'Oak stool' })).toBeOnTheScreen();
+});
+
+describe('a file with a texture that cannot be decoded', () => {
+  async function importDamagedTexture() {
+    return importBytes(
+      await createEditedGlb((parts) => applyTexture(parts, new Uint8Array(64), 'image/png')),
+    );
+  }
+
+  it('is imported once the user accepts the loss', async () => {
+    await importDamagedTexture();
+
+    await pressControl('Import without them');
+
+    expect(await screen.findByRole('heading', { name: 'Chair' })).toBeOnTheScreen();
+  });
+
+  it('is not saved when the user declines', async () => {
+    const services = await importDamagedTexture();
+    await screen.findByText('Some textures are missing');
+
+    await pressControl('Cancel');
+
+    await waitFor(() => expect(services.fileStorage.listAllPaths()).toEqual([]));
+  });
+});
+
+describe('several files', () => {
+  async function importFiles(files: Uint8Array[], prepareServices = () => undefined) {
+    const { services } = await renderApp();
+    prepareServices(services);
+    files.forEach((bytes, index) =>
+      queuePickedFile(services, { name: `Item ${index}.glb`, bytes }),
+    );
+    await openTab('Models');
+    await pressControl('Import file');
+    return services;
+  }
+
+  it('are all imported, each with its own unit', async () => {
+    await importFiles([createGlb(), createUsdz({ metersPerUnit: null }), createGlb()]);
+
+    await pressControl('Centimeters');
+
+    expect(await screen.findByText('3 models imported')).toBeOnTheScreen();
+  });
+
+  it('are imported past one that fails', async () => {
+    await importFiles([createGlb(), new Uint8Array(), createGlb()]);
+
+    await pressControl('Skip this file');
+
+    expect(await screen.findByText('2 of 3 files imported')).toBeOnTheScreen();
+  });
+
+  it('are all cancelled by Cancel', async () => {
+    const services = await importFiles([createGlb(), createGlb()], ({ modelEngine }) => {
+      modelEngine.inspectModel = (_request, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+    });
+    await screen.findByText('Importing 1 of 2');
+
+    await pressControl('Cancel');
+
+    await waitFor(() => expect(services.fileStorage.listAllPaths()).toEqual([]));
+    expect(screen.queryByText(/^Importing/)).not.toBeOnTheScreen();
+  });
 });

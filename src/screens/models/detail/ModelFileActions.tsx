@@ -4,19 +4,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { formatByteLength } from '@/domain/byteLength';
 import type { Model } from '@/domain/model/model';
 
-import { useModelImport } from '../import/useModelImport';
+import { ReplaceFileSheet } from '../import/ReplaceFileSheet';
 import { DeleteModelSheet } from './DeleteModelSheet';
 import { ExportSheet } from './ExportSheet';
 
 export function ModelFileActions({ model }: { model: Model }) {
   const { t } = useTranslation();
-  const { pickAndImport } = useModelImport();
   const [openSheet, setOpenSheet] = useState<'export' | 'replace' | 'delete' | null>(null);
 
   function closeSheet() {
@@ -53,17 +51,7 @@ export function ModelFileActions({ model }: { model: Model }) {
       </ListGroup>
       {openSheet === 'export' && <ExportSheet model={model} onClose={closeSheet} />}
       {openSheet === 'delete' && <DeleteModelSheet model={model} onClose={closeSheet} />}
-      <ConfirmSheet
-        isVisible={openSheet === 'replace'}
-        title={t('models.detail.replaceTitle')}
-        message={t('models.detail.replaceMessage')}
-        confirmLabel={t('models.detail.replaceConfirm')}
-        onConfirm={() => {
-          closeSheet();
-          pickAndImport(model.id);
-        }}
-        onClose={closeSheet}
-      />
+      {openSheet === 'replace' && <ReplaceFileSheet modelId={model.id} onClose={closeSheet} />}
     </Section>
   );
 }

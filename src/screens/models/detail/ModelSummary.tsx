@@ -49,15 +49,17 @@ export function ModelSummary({ model }: { model: Model }) {
             navigation.navigate('CreateLink', { modelIds: [model.id] });
           }}
         />
-        <Button
-          label={t('models.detail.fitCheck')}
-          icon={Ruler}
-          variant="secondary"
-          style={styles.button}
-          onPress={() => {
-            navigation.navigate('FitCheck', { source: { kind: 'model', modelId: model.id } });
-          }}
-        />
+        {model.kind !== 'room' && (
+          <Button
+            label={t('models.detail.fitCheck')}
+            icon={Ruler}
+            variant="secondary"
+            style={styles.button}
+            onPress={() => {
+              navigation.navigate('FitCheck', { source: { kind: 'model', modelId: model.id } });
+            }}
+          />
+        )}
       </View>
       {model.notes !== '' && (
         <Section title={t('models.detail.notes')}>

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
 import { getLargestSideCm } from '@/domain/modelFile/modelUnit';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { getStagingPaths, type StagedModelFile } from '@/stores/library/modelImporter';
-import type { ImportRequest } from '@/stores/library/modelImportStore';
+import type { ImportStep } from '@/stores/library/modelImportStore';
 
 import { UnitOptions } from '../UnitOptions';
 import { useFileErrorText } from '../useFileErrorText';
@@ -22,22 +23,27 @@ export function ModelImportHost() {
 
   switch (step?.kind) {
     case 'reading':
-      return <ProgressSheet request={step.request} progress={step.progress} />;
+      return <ProgressSheet {...step} />;
+    case 'confirmingTextures':
+      return <TextureSheet {...step} />;
     case 'choosingUnit':
-      return <UnitSheet request={step.request} staged={step.staged} />;
+      return <UnitSheet {...step} />;
     case 'failed':
-      return <FailureSheet request={step.request} error={step.error} />;
+      return <FailureSheet {...step} />;
     case undefined:
       return null;
   }
 }
 
-function ProgressSheet({ request, progress }: { request: ImportRequest; progress: number }) {
+type StepProps<Kind extends ImportStep['kind']> = Extract<ImportStep, { kind: Kind }>;
+
+function ProgressSheet({ request, progress }: StepProps<'reading'>) {
   const { t } = useTranslation();
   const { cancelImport } = useStores().modelImport.getState();
+  const { position, fileCount } = request;
   return (
     <Sheet
-      title={t('models.import.title')}
+      title={t('models.import.title', { position, count: fileCount })}
       onClose={cancelImport}
       footer={<Button label={t('common.cancel')} variant="secondary" onPress={cancelImport} />}
     >
@@ -51,42 +57,75 @@ function ProgressSheet({ request, progress }: { request: ImportRequest; progress
   );
 }
 
-function UnitSheet({ request, staged }: { request: ImportRequest; staged: StagedModelFile }) {
+function TextureSheet({ request, staged, respond }: StepProps<'confirmingTextures'>) {
   const { t } = useTranslation();
-  const { fileStorage } = useServices();
-  const { cancelImport, chooseUnit } = useStores().modelImport.getState();
+  return (
+    <ConfirmSheet
+      title={t('models.import.textures.title')}
+      message={t('models.import.textures.message')}
+      confirmLabel={t('models.import.textures.confirm')}
+      cancelLabel={request.fileCount > 1 ? t('models.import.skip') : undefined}
+      onConfirm={() => respond(true)}
+      onClose={() => respond(null)}
+    >
+      <FileSummary
+        name={request.fileName}
+        description={t('models.import.textures.preview')}
+        thumbnail={useStagedThumbnail(staged)}
+      />
+    </ConfirmSheet>
+  );
+}
+
+function UnitSheet({ request, staged, respond }: StepProps<'choosingUnit'>) {
+  const { t } = useTranslation();
   const sizeProblem = getLargestSideCm(staged.sizeCm) < 1 ? 'tooSmall' : 'tooLarge';
   return (
-    <Sheet title={t('models.unit.title')} onClose={cancelImport}>
+    <Sheet title={t('models.unit.title')} onClose={() => respond(null)}>
       <FileSummary
         name={request.fileName}
         description={t(`models.unit.${staged.hasDeclaredUnit ? sizeProblem : 'undeclared'}`)}
-        thumbnail={{ uri: fileStorage.getUri(getStagingPaths(staged.fileId).thumbnailPath) }}
+        thumbnail={useStagedThumbnail(staged)}
       />
-      <UnitOptions sizeCm={staged.sizeCm} onChoose={chooseUnit} />
+      <UnitOptions sizeCm={staged.sizeCm} onChoose={respond} />
     </Sheet>
   );
 }
 
-function FailureSheet({ request, error }: { request: ImportRequest; error: unknown }) {
+function FailureSheet({ request, error, respond }: StepProps<'failed'>) {
   const { t } = useTranslation();
-  const { cancelImport } = useStores().modelImport.getState();
-  const { pickAndImport } = useModelImport();
+  const { pickAndImport, pickReplacement } = useModelImport();
   const { title, message } = useFileErrorText()(error);
+  const { target, fileName, fileCount } = request;
+  const skipFile = () => respond(null);
 
   function chooseAnotherFile() {
-    cancelImport();
-    pickAndImport('modelId' in request.target ? request.target.modelId : undefined);
+    skipFile();
+    if ('modelId' in target) pickReplacement(target.modelId);
+    else pickAndImport();
   }
 
   return (
     <Sheet
       title={title}
       message={message}
-      onClose={cancelImport}
-      footer={<Button label={t('models.import.chooseAnother')} onPress={chooseAnotherFile} />}
+      onClose={skipFile}
+      footer={
+        fileCount > 1 ? (
+          <Button label={t('models.import.skip')} onPress={skipFile} />
+        ) : (
+          <Button label={t('models.import.chooseAnother')} onPress={chooseAnotherFile} />
+        )
+      }
     >
-      <FileSummary name={request.fileName} description={t('models.import.nothingSaved')} />
+      <FileSummary
+        name={fileName}
+        description={t('models.import.notSaved', { count: fileCount })}
+      />
     </Sheet>
   );
+}
+
+function useStagedThumbnail({ fileId }: StagedModelFile) {
+  return { uri: useServices().fileStorage.getUri(getStagingPaths(fileId).thumbnailPath) };
 }

@@ -20,13 +20,13 @@ interface OpenedFile {
 export function useOpenedFiles(): void {
   const { fileStorage } = useServices();
   const { session } = useStores();
-  const { importFile } = useModelImport();
+  const { importFiles } = useModelImport();
   const toast = useToast();
   const isOnboarding = useStore(session, ({ status }) => status === 'onboarding');
   const deferredFiles = useRef<OpenedFile[]>([]);
 
   async function importOpenedFile(file: OpenedFile): Promise<void> {
-    await importFile(file);
+    await importFiles([file]);
     if ((await fileStorage.listNames(IOS_INBOX_DIRECTORY)).includes(file.name)) {
       await fileStorage.delete(`${IOS_INBOX_DIRECTORY}/${file.name}`);
     }

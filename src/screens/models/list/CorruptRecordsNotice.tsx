@@ -24,7 +24,7 @@ export function CorruptRecordsNotice() {
   async function importRecoveredFile(uri: string): Promise<boolean> {
     const name = t('models.corrupt.recoveredName');
     const request = { uri, fileName: name, target: { name } };
-    return (await modelImport.getState().runImport(request)) !== null;
+    return (await modelImport.getState().runImport([request])).length > 0;
   }
 
   async function exportRecords() {

@@ -67,6 +67,14 @@ export function useChangeLink(linkId: string) {
   ]);
 }
 
+export function useExtendLink(expiryDays: ExpiryDays) {
+  const { api } = useServices();
+  const body = { action: 'extend', expiryDays } as const;
+  return useLinkMutation(async (id: string) => [
+    await readData(api.client.PATCH('/links/{id}', { params: { path: { id } }, body })),
+  ]);
+}
+
 export function useRevokeLink() {
   const { api } = useServices();
   return useLinkMutation(async (id: string) => [

@@ -11,6 +11,7 @@ import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { useAccount } from '@/hooks/queries/accountQueries';
 import { useIsSignedIn } from '@/hooks/queries/useAccountQuery';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsGuestMigrationPending } from '@/hooks/useIsGuestMigrationPending';
 import type { RootNavigation } from '@/navigation/routes';
 
 import { AccountRequired } from './AccountRequired';
@@ -22,15 +23,10 @@ export function CreateLinkScreen({ modelIds = [] }: { modelIds?: string[] }) {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const account = useAccount();
-  const stores = useStores();
-  const { status, records } = useStore(stores.models);
+  const { status, records } = useStore(useStores().models);
   // A guest who signs up here gets the same models, once they have moved to the account.
-  const isMigrating = useStore(
-    stores.localData,
-    (state) => state.guestMigration.status === 'moving',
-  );
-  const isNewAccount = useStore(stores.session, (session) => session.isNewAccount);
-  const areModelsLoaded = status !== 'loading' && !isMigrating && !isNewAccount;
+  const isMigrating = useIsGuestMigrationPending();
+  const areModelsLoaded = status !== 'loading' && !isMigrating;
 
   function renderPlaceholder() {
     if (!isSignedIn) return <AccountRequired />;

@@ -22,6 +22,7 @@ import { CopyableText } from './detail/CopyableText';
 import { LinkFigures } from './detail/LinkFigures';
 import { LinkNotice } from './detail/LinkNotice';
 import { LINK_SHEETS, type LinkSheetName } from './detail/LinkSheets';
+import { ModelUploadNotice } from './detail/ModelUploadNotice';
 import { QrCodeCard } from './detail/QrCodeCard';
 import { useLinkActions } from './detail/useLinkActions';
 import { ViewsChart } from './detail/ViewsChart';
@@ -79,6 +80,7 @@ function LinkDetail({ link }: { link: Link }) {
     >
       <OfflineBanner message={t('links.offline')} />
       <LinkNotice link={link} status={status} />
+      <ModelUploadNotice modelId={link.modelId} />
       <View style={styles.summary}>
         {isRevoked ? (
           <View style={styles.model}>

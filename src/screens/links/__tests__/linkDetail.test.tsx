@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createGlb } from '../../../../dev/factories/glb';
 import { createSampleLink } from '../../../../dev/seed/links';
 import type { Seed } from '../../../../dev/seed/seed';
 import { fillField } from '../../../../dev/testing/fillField';
+import { queuePickedFile } from '../../../../dev/testing/queuePickedFile';
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 
 /** Opens a Free account's link with a limit of 10 views, after `changes` on the server. */
@@ -122,4 +124,25 @@ it('disables the actions that need the server while offline', async () => {
   for (const name of ['Pause', 'Extend', 'Raise view limit', 'Buy button', 'Revoke']) {
     await waitFor(() => expect(screen.getByRole('button', { name })).toBeDisabled());
   }
+});
+
+it("replaces the model's file and keeps the link's address", async () => {
+  const { services, link } = await openLink();
+  queuePickedFile(services, { name: 'Bench.glb', bytes: createGlb({ widthCm: 120 }) });
+
+  await pressControl('Replace the model’s file');
+  await pressControl('Choose the new file');
+
+  expect(await screen.findByText(/^120 × /)).toBeOnTheScreen();
+  expect(screen.getByText(link.url)).toBeOnTheScreen();
+});
+
+it('extends a link that ends soon from the shelf tag screen', async () => {
+  await openLink();
+  await pressControl('Back');
+  await pressControl('Print shelf tags');
+
+  await pressControl('Extend to 90 days');
+
+  expect(await screen.findByText(/ · 90d 0h left$/)).toBeOnTheScreen();
 });

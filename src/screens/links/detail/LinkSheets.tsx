@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { hasErrorCode } from '@/domain/errors';
 import { computeExtendedExpiry, MAX_VIEW_LIMIT, type ExpiryDays } from '@/domain/link/linkRules';
@@ -13,6 +14,7 @@ import { useAccount } from '@/hooks/queries/accountQueries';
 import { useChangeLink, useRevokeLink } from '@/hooks/queries/linkQueries';
 import { useStores } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
+import { ReplaceFileSheet } from '@/screens/models/import/ReplaceFileSheet';
 import type { Link } from '@/services/api/types';
 
 import { LinkErrorNotice } from '../LinkErrorNotice';
@@ -29,6 +31,7 @@ export const LINK_SHEETS = {
   extend: ExtendSheet,
   raiseLimit: RaiseLimitSheet,
   buyButton: BuyButtonSheet,
+  replaceFile: ReplaceModelFileSheet,
   revoke: RevokeSheet,
 };
 
@@ -52,6 +55,7 @@ function ExtendSheet({ link, onClose }: LinkSheetProps) {
   const { t } = useTranslation();
   const change = useChangeLink(link.id);
   const createCallbacks = useSheetCallbacks(onClose);
+  const planMaxViews = useAccount().data?.plan.maxViewsPerLink ?? MAX_VIEW_LIMIT;
   const [expiryDays, setExpiryDays] = useState<ExpiryDays>(7);
   const expiry = computeExtendedExpiry(link.expiresAt, expiryDays, useServerTimeMs());
 
@@ -76,6 +80,12 @@ function ExtendSheet({ link, onClose }: LinkSheetProps) {
       <Text color="textSecondary">
         {t('links.actions.extendResult', { date: format(expiry, 'PP') })}
       </Text>
+      {link.viewLimit > planMaxViews && (
+        <Notice
+          tone="warning"
+          message={t('links.actions.extendAbovePlan', { viewLimit: link.viewLimit })}
+        />
+      )}
       <LinkErrorNotice error={change.error} />
     </ConfirmSheet>
   );
@@ -152,6 +162,10 @@ function BuyButtonSheet({ link, onClose }: LinkSheetProps) {
       <LinkErrorNotice error={change.error} />
     </ConfirmSheet>
   );
+}
+
+function ReplaceModelFileSheet({ link, onClose }: LinkSheetProps) {
+  return <ReplaceFileSheet modelId={link.modelId} onClose={onClose} />;
 }
 
 function RevokeSheet({ link, onClose }: LinkSheetProps) {

@@ -120,12 +120,8 @@ export function useLinkActions(
       },
     },
     hasModel && {
-      label: t('links.actions.replaceFile'),
+      ...createSheetAction('replaceFile', FileUp),
       description: t('links.actions.replaceFileHint'),
-      icon: FileUp,
-      onPress() {
-        navigation.navigate('ModelDetail', { modelId: link.modelId });
-      },
     },
     { ...createSheetAction('revoke', Ban), isDestructive: true },
   ];

@@ -6,6 +6,7 @@ import {
   type PlanLayout,
 } from '@/domain/roomPlan/roomPlan';
 import { computeAreaM2 } from '@/domain/roomPlan/rooms';
+import { FileStorageError } from '@/services/fileStorage';
 import { findSample } from '@/services/sampleCatalog';
 
 import {
@@ -136,3 +137,24 @@ export const seedEmptyRoom: Seed = (context) =>
     ...EMPTY_LAYOUT,
     walls: createRectangleWalls({ widthCm: 400, depthCm: 500 }),
   });
+
+/** From the app's launch on, each listing of the room plan directory first awaits `intercept`. */
+function interceptPlanListing({ services }: SeedContext, intercept: () => Promise<void>) {
+  const listNames = services.fileStorage.listNames.bind(services.fileStorage);
+  services.fileStorage.listNames = async (path) => {
+    if (path.endsWith('/room-plans')) await intercept();
+    return listNames(path);
+  };
+  return Promise.resolve();
+}
+
+export const seedLoadingPlans: Seed = (context) =>
+  interceptPlanListing(context, () => new Promise(() => undefined));
+
+/** Reading the plans fails while the scenario's storage is full. */
+export const seedUnreadablePlans: Seed = (context) =>
+  interceptPlanListing(context, () =>
+    context.scenario.getState().isStorageFull
+      ? Promise.reject(new FileStorageError('storage_failed', 'Simulated read failure'))
+      : Promise.resolve(),
+  );

@@ -64,7 +64,6 @@ export const scenes: Scene[] = [
       await editor.release();
       await editor.drag([editor.locate(448, 700), editor.locate(476, 700)]);
       await capture('3-tucked');
-      await pressControl(page, 'Plan options');
       await pressControl(page, 'Share project');
       await capture('4-share');
       await pressControl(page, 'PDF drawing');

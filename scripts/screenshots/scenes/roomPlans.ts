@@ -17,6 +17,26 @@ async function openPlan(page: Page, name: string, widthCm: number, depthCm: numb
   );
 }
 
+/** Deletes the account's only plan as another phone would, once it is uploaded. */
+async function deleteServerPlan(page: Page): Promise<void> {
+  const syncNow = async () => {
+    await setScenario(page, { isForeground: false });
+    await setScenario(page, { isForeground: true });
+  };
+  await syncNow();
+  await page.waitForFunction(() =>
+    window.roomwright.server.requests.includes('PUT /room-plans/{id}'),
+  );
+  await page.evaluate(async () => {
+    const { client } = window.roomwright.services.api;
+    const { data } = await client.GET('/changes');
+    for (const { id } of data?.roomPlans ?? []) {
+      await client.DELETE('/room-plans/{id}', { params: { path: { id } } });
+    }
+  });
+  await syncNow();
+}
+
 export const scenes: Scene[] = [
   {
     name: 'list',
@@ -32,6 +52,33 @@ export const scenes: Scene[] = [
       await capture('options');
       await pressControl(page, 'Delete');
       await capture('delete');
+    },
+  },
+  {
+    name: 'loading',
+    launch: { account: 'guest', seeds: ['seedLoadingPlans'] },
+    async run({ page, capture }) {
+      await openTab(page, 'Room Plan');
+      await capture('list');
+    },
+  },
+  {
+    name: 'unavailable',
+    launch: {
+      account: 'pro',
+      seeds: ['seedEmptyRoom', 'seedUnreadablePlans'],
+      scenario: { isStorageFull: true },
+    },
+    async run({ page, capture }) {
+      await openTab(page, 'Room Plan');
+      await page.getByText('Your plans couldn’t be opened').waitFor();
+      await capture('load-failed');
+      await setScenario(page, { isStorageFull: false });
+      await pressControl(page, 'Try again');
+      await pressControl(page, /^Spare room,/);
+      await deleteServerPlan(page);
+      await page.getByText('This plan is gone').waitFor();
+      await capture('deleted');
     },
   },
   {

@@ -5,7 +5,8 @@ type PlacementDetails = Pick<Placement, 'name' | 'kind' | 'widthCm' | 'heightCm'
 
 /** Returns the fields that a placement copies from its model. */
 export function getPlacementDetails(model: Model): PlacementDetails {
-  return { name: model.name, kind: model.kind, ...getTrueSizeCm(model) };
+  const kind = model.kind === 'room' ? 'other' : model.kind;
+  return { name: model.name, kind, ...getTrueSizeCm(model) };
 }
 
 /** Copies the name and true size of `model` to its placements. Returns `plan` when all match. */

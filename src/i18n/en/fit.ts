@@ -40,6 +40,7 @@ export const fit = {
     },
     spare:
       '{{width, noBreak}} to spare beside it, {{depth, noBreak}} front to back, and {{height, noBreak}} above.',
+    spareFloor: '{{width, noBreak}} to spare across it, and {{depth, noBreak}} along it.',
     excess: {
       notThroughDoor:
         'There is space for it, but it is {{length, noBreak}} too large for a door on the way.',
@@ -56,6 +57,7 @@ export const fit = {
     between: 'Between {{first}} and {{second}}',
     size: '{{width, noBreak}}\u00A0×\u00A0{{height, noBreak}}',
     noEntrance: 'This plan has no outside door. Add one in the plan to check the way in.',
+    addDoor: 'Add a door',
     noRoute: 'No doors lead from this entrance to the room.',
     passes: 'Passes {{orientation}}, with {{length, noBreak}} to spare',
     fails: 'Too large by {{length, noBreak}}, however it is turned',
@@ -89,6 +91,7 @@ export const fit = {
       glb: 'The furnished room, for 3D tools',
       usdz: 'The furnished room, for iPhone and Mac',
     },
+    linkUpdates: 'Updates your link to show the plan as it is now',
     linkNeedsAccount: 'Needs a free account',
     linkNeedsNetwork: 'Needs a connection',
     emptyPlan: 'Draw some walls first, and then share the plan from here.',

@@ -20,6 +20,7 @@ export const view = {
     added: 'Saved to Favorites',
     unstar: 'Remove from Favorites',
     place: 'Place {{item}}',
+    checkFit: 'Will it fit? {{item}}',
     remove: 'Remove {{item}}',
     removeTitle: 'Remove this favorite?',
     removeMessage: '{{item}} and its picture will be removed from Favorites.',

@@ -2,7 +2,7 @@ import type { ArItem } from '@/domain/ar/arItem';
 import type { ArFileSource, ArSource } from '@/domain/ar/arSource';
 import { CodedError } from '@/domain/errors';
 import { scaleSize } from '@/domain/length';
-import { getTrueSizeCm } from '@/domain/model/model';
+import { getTrueSizeCm, type Model } from '@/domain/model/model';
 import type { ModelFormat } from '@/domain/modelFile/modelFormat';
 import { getLargestSideCm } from '@/domain/modelFile/modelUnit';
 import type { ViewMode } from '@/domain/viewItem/viewItem';
@@ -19,6 +19,14 @@ export interface LoadContext {
   jobOptions: EngineJobOptions;
   getModeName: (mode: ViewMode) => string;
 }
+
+const AR_KINDS: Record<Model['kind'], ArItem['kind']> = {
+  rug: 'rug',
+  room: 'tabletopRoom',
+  chair: 'object',
+  table: 'object',
+  other: 'object',
+};
 
 /** Provides the file of `source` in `context.format`, converting or building it when necessary. */
 export function loadArItem(source: ArSource, context: LoadContext): Promise<ArItem> {
@@ -39,7 +47,7 @@ async function loadModel(id: string, { stores, format, jobOptions }: LoadContext
   const model = requireItem(stores.models.getState().records.get(id), id);
   return {
     name: model.name,
-    kind: model.kind === 'rug' ? 'rug' : 'object',
+    kind: AR_KINDS[model.kind],
     path: await stores.modelFiles.getDerivedPath(model, format, jobOptions),
     fileScale: model.scale,
     trueSizeCm: getTrueSizeCm(model),
@@ -61,7 +69,7 @@ async function loadSample(
   }
   return {
     name: sample.name,
-    kind: sample.kind === 'rug' ? 'rug' : 'object',
+    kind: AR_KINDS[sample.kind],
     path,
     fileScale: 1,
     trueSizeCm: sample.sizeCm,

@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import type { RoomPlan } from '@/domain/roomPlan/roomPlan';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsGuestMigrationPending } from '@/hooks/useIsGuestMigrationPending';
 import type { RootNavigation } from '@/navigation/routes';
 import { radius } from '@/theme/tokens';
 
@@ -26,11 +27,12 @@ export function RoomPlanGate({ roomPlanId, children }: RoomPlanGateProps) {
   const { roomPlans } = useStores();
   const plan = useStore(roomPlans, (state) => state.records.get(roomPlanId));
   const isLoading = useStore(roomPlans, (state) => state.status === 'loading');
+  const isMigrating = useIsGuestMigrationPending();
 
   if (plan) return children(plan);
   return (
     <Screen>
-      {isLoading ? (
+      {isLoading || isMigrating ? (
         <Skeleton style={styles.skeleton} />
       ) : (
         <EmptyState

@@ -1,8 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { CameraPermissionGate } from '@/components/CameraPermissionGate';
+import type { RootNavigation } from '@/navigation/routes';
+import type { CreatedPlan } from '@/screens/room-plans/list/NewPlanSheet';
 
 import { MeasureStep } from './measure/MeasureStep';
 import type { PlanDraft } from './planDraft';
@@ -11,12 +14,18 @@ import { RoomCaptureStep } from './room/RoomCaptureStep';
 import { RoomScanIntro } from './room/RoomScanIntro';
 
 /** Makes a plan by scanning, by measuring or from a file. Each way ends in the same review. */
-export function RoomScanScreen() {
+export function RoomScanScreen({ isForFitCheck = false }: { isForFitCheck?: boolean }) {
   const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
   const [method, setMethod] = useState<'room' | 'measure' | null>(null);
   const [draft, setDraft] = useState<PlanDraft | null>(null);
 
-  if (draft) return <ReviewStep draft={draft} />;
+  function handleCreated({ id, areaM2 }: CreatedPlan) {
+    if (isForFitCheck && areaM2 !== null) navigation.goBack();
+    else navigation.replace('PlanEditor', { roomPlanId: id });
+  }
+
+  if (draft) return <ReviewStep draft={draft} onCreated={handleCreated} />;
   if (method === null) {
     return (
       <RoomScanIntro
@@ -27,6 +36,7 @@ export function RoomScanScreen() {
           setMethod('measure');
         }}
         onImported={setDraft}
+        onCreated={handleCreated}
       />
     );
   }

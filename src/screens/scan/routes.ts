@@ -5,7 +5,8 @@ import { RoomScanScreen } from './RoomScanScreen';
 
 export interface ScanRoutes {
   ObjectScan: { retrySessionId?: string } | undefined;
-  RoomScan: undefined;
+  /** With `isForFitCheck`, a plan with a closed room returns to the answer and not to the editor. */
+  RoomScan: { isForFitCheck?: boolean } | undefined;
 }
 
 export const scanScreens: ScreenMap<ScanRoutes> = {

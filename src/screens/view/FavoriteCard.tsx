@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import Ruler from 'lucide-react-native/icons/ruler';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,12 +19,13 @@ import { useViewItemLabel } from './useViewItemLabel';
 interface FavoriteCardProps {
   item: ViewItem;
   onPlace: () => void;
+  onCheckFit: () => void;
   onRemove: () => void;
 }
 
 export const FAVORITE_CARD_HEIGHT = 60;
 
-export function FavoriteCard({ item, onPlace, onRemove }: FavoriteCardProps) {
+export function FavoriteCard({ item, onPlace, onCheckFit, onRemove }: FavoriteCardProps) {
   const { t } = useTranslation();
   const { fileStorage } = useServices();
   const unit = useLengthUnit();
@@ -49,6 +51,15 @@ export function FavoriteCard({ item, onPlace, onRemove }: FavoriteCardProps) {
           </Text>
         </View>
       </Touchable>
+      {item.mode === 'rug' && (
+        <IconButton
+          icon={Ruler}
+          label={t('view.favorites.checkFit', { item: itemLabel })}
+          variant="plain"
+          color="textSecondary"
+          onPress={onCheckFit}
+        />
+      )}
       <IconButton
         icon={X}
         label={t('view.favorites.remove', { item: itemLabel })}

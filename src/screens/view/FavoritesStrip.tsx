@@ -17,7 +17,12 @@ import { radius, spacing } from '@/theme/tokens';
 import { FAVORITE_CARD_HEIGHT, FavoriteCard } from './FavoriteCard';
 import { useViewItemLabel } from './useViewItemLabel';
 
-export function FavoritesStrip({ onPlace }: { onPlace: (item: ViewItem) => void }) {
+interface FavoritesStripProps {
+  onPlace: (item: ViewItem) => void;
+  onCheckFit: (rug: ViewItem) => void;
+}
+
+export function FavoritesStrip({ onPlace, onCheckFit }: FavoritesStripProps) {
   const { t } = useTranslation();
   const { showSuccess, showError } = useToast();
   const getItemLabel = useViewItemLabel();
@@ -56,6 +61,9 @@ export function FavoritesStrip({ onPlace }: { onPlace: (item: ViewItem) => void 
               item={item}
               onPlace={() => {
                 onPlace(item);
+              }}
+              onCheckFit={() => {
+                onCheckFit(item);
               }}
               onRemove={() => {
                 setItemToRemove(item);

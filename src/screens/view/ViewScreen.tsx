@@ -4,9 +4,10 @@ import Frame from 'lucide-react-native/icons/frame';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { FormScrollView } from '@/components/FormScrollView';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TabScreen } from '@/components/TabScreen';
 import { CENTERED_CROP } from '@/domain/viewItem/crop';
@@ -59,9 +60,14 @@ export function ViewScreen() {
     navigation.navigate('ArPlacement', { source: { kind: 'viewItem', viewItemId: id } });
   }
 
+  function checkRugFit(rug: ViewItem): void {
+    Keyboard.dismiss();
+    navigation.navigate('FitCheck', { source: { kind: 'rug', rug } });
+  }
+
   return (
     <TabScreen title={t('common.tabs.View')}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FormScrollView contentContainerStyle={styles.content}>
         <SegmentedControl
           label={t('view.modeLabel')}
           options={VIEW_MODES.map((value) => ({
@@ -88,8 +94,8 @@ export function ViewScreen() {
           onPick={(uri) => void importPhoto(uri)}
         />
         <SizeFields mode={mode} form={sizeForm} />
-        <FavoritesStrip onPlace={placeItem} />
-      </ScrollView>
+        <FavoritesStrip onPlace={placeItem} onCheckFit={checkRugFit} />
+      </FormScrollView>
       <View
         style={[
           styles.footer,
@@ -99,6 +105,7 @@ export function ViewScreen() {
         <DraftActions
           draft={photo && sizeForm.isValid ? { mode, ...size, ...photo } : null}
           onPlace={placeItem}
+          onCheckFit={mode === 'rug' ? checkRugFit : undefined}
         />
       </View>
     </TabScreen>

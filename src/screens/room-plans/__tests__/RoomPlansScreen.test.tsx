@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { seedEmptyRoom } from '../../../../dev/seed/roomPlans';
+import {
+  seedEmptyRoom,
+  seedLoadingPlans,
+  seedUnreadablePlans,
+} from '../../../../dev/seed/roomPlans';
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 
 async function openList(seeds = []) {
@@ -69,3 +73,50 @@ describe('a listed plan', () => {
     expect(await screen.findByText('No room plans yet')).toBeOnTheScreen();
   });
 });
+
+describe('reading the stored plans', () => {
+  it('shows a skeleton until they are read', async () => {
+    await openList([seedLoadingPlans]);
+
+    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('lists them after a failed read is retried', async () => {
+    const { scenario } = await renderApp({
+      seeds: [seedEmptyRoom, seedUnreadablePlans],
+      scenario: { isStorageFull: true },
+    });
+    await openTab('Room Plan');
+    await screen.findByText('Your plans couldn’t be opened');
+    scenario.setState({ isStorageFull: false });
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText('Spare room')).toBeOnTheScreen();
+  });
+});
+
+it('leads back to the list when another phone deletes the open plan', async () => {
+  const seedSync = ({ stores }) => stores.sync.getState().flush();
+  const { services, scenario } = await renderApp({
+    account: 'pro',
+    seeds: [seedEmptyRoom, seedSync],
+  });
+  await openTab('Room Plan');
+  await pressControl(/^Spare room,/);
+
+  await deleteServerPlans({ services, scenario });
+  await pressControl('Back to your plans');
+
+  expect(await screen.findByText('No room plans yet')).toBeOnTheScreen();
+});
+
+async function deleteServerPlans({ services: { api }, scenario }) {
+  const { data } = await api.client.GET('/changes');
+  for (const { id } of data.roomPlans) {
+    await api.client.DELETE('/room-plans/{id}', { params: { path: { id } } });
+  }
+  // Returning to the foreground pulls the deletion.
+  scenario.setState({ isForeground: false });
+  scenario.setState({ isForeground: true });
+}

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { seedEmptyRoom } from '../../../../dev/seed/roomPlans';
+import { readStoredRecords } from '../../../../dev/testing/readStoredRecords';
 import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 
 async function openShareSheet(options = {}) {
@@ -65,4 +66,47 @@ it('creates a link to the room like a link to any model', async () => {
   await pressControl('Create link');
 
   expect(await screen.findByText('7d 0h', { exact: false })).toBeOnTheScreen();
+});
+
+it("opens from the editor's header", async () => {
+  await renderApp({ seeds: [seedEmptyRoom] });
+  await openTab('Room Plan');
+  await pressControl(/^Spare room,/);
+
+  await pressControl('Share project');
+
+  expect(await screen.findByRole('button', { name: 'PDF drawing' })).toBeOnTheScreen();
+});
+
+describe('a room that has a link', () => {
+  async function createRoomLink() {
+    const app = await openShareSheet({ account: 'free' });
+    await pressControl('Link and QR code');
+    await pressControl('Create link');
+    await screen.findByText('Time remaining');
+    await pressControl('Back');
+    return app;
+  }
+
+  it('keeps its one model and link when it is shared again', async () => {
+    const { services } = await createRoomLink();
+    await pressControl('Options for Spare room');
+    await pressControl('Share project');
+    await screen.findByText(/^Updates your link/);
+
+    await pressControl('Link and QR code');
+
+    expect(await screen.findByText('Time remaining')).toBeOnTheScreen();
+    expect((await readStoredRecords(services)).models).toHaveLength(1);
+  });
+
+  it('starts as a tabletop model in AR', async () => {
+    await createRoomLink();
+    await openTab('Models');
+    await pressControl(/^Spare room/);
+
+    await pressControl('Place in AR');
+
+    expect(await screen.findByRole('radio', { name: 'Tabletop', checked: true })).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Redo from 'lucide-react-native/icons/redo-2';
+import Share from 'lucide-react-native/icons/share';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -55,6 +56,14 @@ export function EditorHeader({ name }: { name: string }) {
         variant="plain"
         isDisabled={history.future.length === 0}
         onPress={redo}
+      />
+      <IconButton
+        icon={Share}
+        label={t('fit.share.title')}
+        variant="plain"
+        onPress={() => {
+          openSheet('share');
+        }}
       />
       <IconButton
         icon={Ellipsis}

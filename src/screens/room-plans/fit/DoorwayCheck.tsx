@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +33,7 @@ export function DoorwayCheck({
   onChangeEntrance,
 }: DoorwayCheckProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
 
   function getDoorwayName(doorway: Doorway): string {
     const [first = '', second] = doorway.rooms.map((room) => choice.roomNames.get(room));
@@ -75,7 +77,13 @@ export function DoorwayCheck({
           </Text>
         </>
       ) : (
-        <Notice message={t(entrance ? 'fit.doors.noRoute' : 'fit.doors.noEntrance')} />
+        <Notice
+          message={t(entrance ? 'fit.doors.noRoute' : 'fit.doors.noEntrance')}
+          action={{
+            label: t('fit.doors.addDoor'),
+            onPress: () => navigation.navigate('PlanEditor', { roomPlanId: choice.plan.id }),
+          }}
+        />
       )}
     </Section>
   );
@@ -107,13 +115,13 @@ function DoorRow(props: { name: string; step: RouteStep; unit: LengthUnit; isTig
         <Text variant="caption" color="textSecondary">
           {`${name} · ${size}`}
         </Text>
+        {isTightest && <Badge label={t('fit.doors.tightest')} />}
       </View>
-      {isTightest && <Badge label={t('fit.doors.tightest')} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: spacing.xs },
 });

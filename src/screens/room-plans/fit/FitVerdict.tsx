@@ -9,11 +9,10 @@ import { Text } from '@/components/Text';
 import { Thumbnail } from '@/components/Thumbnail';
 import type { RoomFit } from '@/domain/fit/roomFit';
 import { formatLength, formatSize, type LengthUnit } from '@/domain/length';
+import { formatViewItemSize } from '@/domain/viewItem/viewItemSize';
 import { spacing } from '@/theme/tokens';
 
 import type { FitSubject } from './useFitSubject';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 const VERDICT_STYLES = {
   fits: { icon: CircleCheck, color: 'success' },
@@ -33,10 +32,11 @@ interface FitVerdictProps {
 
 export function FitVerdict({ subject, fit, unit, doorMarginCm }: FitVerdictProps) {
   const { t } = useTranslation();
+  const { item } = subject;
   const isStoppedByDoor = fit.verdict === 'fits' && doorMarginCm < 0;
   const verdict = isStoppedByDoor ? 'notThroughDoor' : fit.verdict;
   const { icon, color } = VERDICT_STYLES[verdict];
-  const format = (lengthCm: number) => formatLength(lengthCm, unit).replace(' ', NO_BREAK_SPACE);
+  const format = (lengthCm: number) => formatLength(lengthCm, unit);
 
   function explainVerdict(): string {
     if (fit.verdict !== 'fits')
@@ -44,7 +44,7 @@ export function FitVerdict({ subject, fit, unit, doorMarginCm }: FitVerdictProps
     if (isStoppedByDoor)
       return t('fit.check.excess.notThroughDoor', { length: format(-doorMarginCm) });
     const { widthCm, depthCm, heightCm } = fit.spareCm;
-    return t('fit.check.spare', {
+    return t(item.kind === 'rug' ? 'fit.check.spareFloor' : 'fit.check.spare', {
       width: format(widthCm),
       depth: format(depthCm),
       height: format(heightCm),
@@ -56,9 +56,13 @@ export function FitVerdict({ subject, fit, unit, doorMarginCm }: FitVerdictProps
       <View style={styles.row}>
         <Thumbnail source={subject.thumbnail} style={styles.thumbnail} />
         <View style={styles.grow}>
-          <Text variant="bodyLargeStrong">{subject.item.name}</Text>
+          <Text variant="bodyLargeStrong" numberOfLines={2}>
+            {item.name}
+          </Text>
           <Text variant="caption" color="textSecondary">
-            {formatSize(subject.item, unit)}
+            {item.kind === 'rug'
+              ? formatViewItemSize('rug', { widthCm: item.widthCm, heightCm: item.depthCm }, unit)
+              : formatSize(item, unit)}
           </Text>
         </View>
       </View>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,11 @@ import { TextField } from '@/components/TextField';
 import { CM_PER_FOOT, type LengthUnit } from '@/domain/length';
 import { MAX_WALL_LENGTH_CM, MIN_WALL_LENGTH_CM } from '@/domain/roomPlan/edit/limits';
 import type { Point } from '@/domain/roomPlan/geometry/point';
-import { DEFAULT_WALL_HEIGHT_CM, MAX_PLAN_NAME_LENGTH } from '@/domain/roomPlan/roomPlan';
+import {
+  DEFAULT_WALL_HEIGHT_CM,
+  MAX_PLAN_NAME_LENGTH,
+  type RoomPlan,
+} from '@/domain/roomPlan/roomPlan';
 import { computeAreaM2 } from '@/domain/roomPlan/rooms';
 import {
   createOutlineLayout,
@@ -28,13 +31,20 @@ import { ShapePicker, type PlanShapeName } from './ShapePicker';
 /** The suggested sizes are multiples of this, so that they are round in either unit. */
 const SIZE_MODULE_CM: Record<LengthUnit, number> = { cm: 100, in: 3 * CM_PER_FOOT };
 
-export function NewPlanSheet({ onClose }: { onClose: () => void }) {
+export type CreatedPlan = Pick<RoomPlan, 'id' | 'areaM2'>;
+
+interface NewPlanSheetProps {
+  initialShape?: PlanShapeName;
+  onCreated: (plan: CreatedPlan) => void;
+  onClose: () => void;
+}
+
+export function NewPlanSheet({ initialShape = 'blank', onCreated, onClose }: NewPlanSheetProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { idGenerator } = useServices();
   const { roomPlans } = useStores();
   const unit = useLengthUnit();
-  const [shape, setShape] = useState<PlanShapeName>('blank');
+  const [shape, setShape] = useState(initialShape);
   const [name, setName] = useState('');
   const [defaultName] = useState(() =>
     t('roomPlans.create.defaultName', { number: roomPlans.getState().records.size + 1 }),
@@ -43,15 +53,19 @@ export function NewPlanSheet({ onClose }: { onClose: () => void }) {
   const creation = useMutation({
     async mutationFn(outline: Point[]) {
       const layout = createOutlineLayout(outline, DEFAULT_WALL_HEIGHT_CM, idGenerator.createId);
-      const plan = { id: idGenerator.createId(), name: name.trim() || defaultName, unit };
-      await roomPlans
-        .getState()
-        .saveRoomPlan({ ...plan, ...layout, areaM2: computeAreaM2(layout) });
-      return plan.id;
+      const plan = {
+        ...layout,
+        id: idGenerator.createId(),
+        name: name.trim() || defaultName,
+        unit,
+        areaM2: computeAreaM2(layout),
+      };
+      await roomPlans.getState().saveRoomPlan(plan);
+      return plan;
     },
-    onSuccess(roomPlanId) {
+    onSuccess(plan) {
       onClose();
-      navigation.navigate('PlanEditor', { roomPlanId });
+      onCreated(plan);
     },
   });
 

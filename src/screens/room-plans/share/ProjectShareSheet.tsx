@@ -1,14 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import Box from 'lucide-react-native/icons/box';
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import FileText from 'lucide-react-native/icons/file-text';
 import PenTool from 'lucide-react-native/icons/pen-tool';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
@@ -17,10 +14,9 @@ import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
 import type { RoomPlan } from '@/domain/roomPlan/roomPlan';
-import { useStores } from '@/hooks/useAppContext';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { PdfOptionsSheet } from './PdfOptionsSheet';
+import { ProjectLinkRow } from './ProjectLinkRow';
 import { useProjectExport } from './useProjectExport';
 
 export function ProjectShareSheet({ plan, onClose }: { plan: RoomPlan; onClose: () => void }) {
@@ -70,7 +66,7 @@ export function ProjectShareSheet({ plan, onClose }: { plan: RoomPlan; onClose: 
           description={t('fit.share.hints.pdf')}
           onPress={() => setIsChoosingPdf(true)}
         />
-        <LinkRow onShare={shareLink} onClose={onClose} />
+        <ProjectLinkRow roomPlanId={plan.id} onShare={shareLink} onClose={onClose} />
       </ListGroup>
       <ListGroup>
         {fileRows.map(({ format, ...row }) => (
@@ -85,30 +81,4 @@ export function ProjectShareSheet({ plan, onClose }: { plan: RoomPlan; onClose: 
       </ListGroup>
     </Sheet>
   );
-}
-
-function LinkRow({ onShare, onClose }: { onShare: () => void; onClose: () => void }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const isSignedIn = useStore(useStores().session, (session) => session.status === 'signedIn');
-  const row = { icon: QrCode, label: t('fit.share.formats.link') };
-
-  function openSignUp() {
-    onClose();
-    navigation.navigate('SignUp');
-  }
-
-  if (!isOnline)
-    return (
-      <ListRow
-        {...row}
-        description={t('fit.share.linkNeedsNetwork')}
-        isDisabled
-        onPress={onShare}
-      />
-    );
-  if (!isSignedIn)
-    return <ListRow {...row} description={t('fit.share.linkNeedsAccount')} onPress={openSignUp} />;
-  return <ListRow {...row} description={t('fit.share.hints.link')} onPress={onShare} />;
 }

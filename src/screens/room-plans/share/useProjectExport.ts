@@ -72,22 +72,25 @@ export function useProjectExport(plan: RoomPlan, onClose: () => void) {
         writeRoomFile(format, path, options),
       );
     },
-    /** Saves the room as a model, so that its link is like any other and has the same limits. */
-    shareLink: () => {
+    /**
+     * Saves the room as a model, so that its link is like any other and has the same limits.
+     * Opens `linkId`, the room's existing link, which then shows the plan as it is now.
+     */
+    shareLink: (linkId?: string) => {
       runJob(async ({ signal, onProgress }) => {
         const path = createPath('glb');
         await writeRoomFile('glb', path, {
           signal,
           onProgress: (fraction) => onProgress(fraction / 2),
         });
-        const model = await modelImporter.importFile(
-          { path },
-          { name: plan.name, source: 'import' },
-          { signal, onProgress: (fraction) => onProgress((1 + fraction) / 2) },
-        );
+        const modelId = await modelImporter.saveRoom(plan, path, {
+          signal,
+          onProgress: (fraction) => onProgress((1 + fraction) / 2),
+        });
         await fileStorage.delete(path);
         onClose();
-        navigation.navigate('CreateLink', { modelIds: [model.id] });
+        if (linkId === undefined) navigation.navigate('CreateLink', { modelIds: [modelId] });
+        else navigation.navigate('LinkDetail', { linkId });
       });
     },
   };

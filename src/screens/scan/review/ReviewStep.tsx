@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -14,7 +13,7 @@ import { MAX_PLAN_NAME_LENGTH } from '@/domain/roomPlan/roomPlan';
 import { buildFloorTopology, sumRoomAreasM2 } from '@/domain/roomPlan/rooms';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { useLengthUnit } from '@/hooks/useLengthUnit';
-import type { RootNavigation } from '@/navigation/routes';
+import type { CreatedPlan } from '@/screens/room-plans/list/NewPlanSheet';
 
 import { DiscardGuard } from '../DiscardGuard';
 import { FigureRow } from '../FigureRow';
@@ -23,10 +22,14 @@ import { useCountFigures } from '../useCountFigures';
 import { OpenSides } from './OpenSides';
 import { ReviewDrawing } from './ReviewDrawing';
 
+interface ReviewStepProps {
+  draft: PlanDraft;
+  onCreated: (plan: CreatedPlan) => void;
+}
+
 /** Shows the new plan, asks about its virtual walls and its name, and saves it. */
-export function ReviewStep({ draft }: { draft: PlanDraft }) {
+export function ReviewStep({ draft, onCreated }: ReviewStepProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
   const { idGenerator } = useServices();
   const { roomPlans } = useStores();
   const unit = useLengthUnit();
@@ -56,15 +59,16 @@ export function ReviewStep({ draft }: { draft: PlanDraft }) {
       const plan = { id: idGenerator.createId(), name: name.trim() || defaultName, unit };
       const areaM2 = sumRoomAreasM2(topology.rooms);
       await roomPlans.getState().saveRoomPlan({ ...plan, ...layout, areaM2 });
-      return plan.id;
+      return { id: plan.id, areaM2 };
     },
   });
 
   // This runs after the render in which the guard below lets the screen go.
-  const roomPlanId = saving.data;
+  const savedPlan = saving.data;
+  const reportPlan = useEffectEvent(onCreated);
   useEffect(() => {
-    if (roomPlanId !== undefined) navigation.replace('PlanEditor', { roomPlanId });
-  }, [roomPlanId, navigation]);
+    if (savedPlan) reportPlan(savedPlan);
+  }, [savedPlan]);
 
   return (
     <Screen

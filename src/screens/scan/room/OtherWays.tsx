@@ -9,19 +9,21 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ListGroup, ListRow } from '@/components/ListRow';
 import { useCaptureSupport } from '@/hooks/useCaptureSupport';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { NewPlanSheet } from '@/screens/room-plans/list/NewPlanSheet';
+import { NewPlanSheet, type CreatedPlan } from '@/screens/room-plans/list/NewPlanSheet';
 import { useTheme } from '@/theme/useTheme';
 
 import type { PlanDraft } from '../planDraft';
 import { useScanImport } from './useScanImport';
 
-interface OtherWaysProps {
+export interface OtherWaysProps {
   onMeasure: () => void;
   onImported: (draft: PlanDraft) => void;
+  /** Receives a plan that was started by hand, which needs no review. */
+  onCreated: (plan: CreatedPlan) => void;
 }
 
 /** The ways to make a plan that need no LiDAR. */
-export function OtherWays({ onMeasure, onImported }: OtherWaysProps) {
+export function OtherWays({ onMeasure, onImported, onCreated }: OtherWaysProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
@@ -65,6 +67,7 @@ export function OtherWays({ onMeasure, onImported }: OtherWaysProps) {
       </ListGroup>
       {isDrawing && (
         <NewPlanSheet
+          onCreated={onCreated}
           onClose={() => {
             setIsDrawing(false);
           }}

@@ -11,14 +11,11 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useCaptureSupport } from '@/hooks/useCaptureSupport';
 
-import type { PlanDraft } from '../planDraft';
 import { ScanIllustration } from '../ScanIllustration';
-import { OtherWays } from './OtherWays';
+import { OtherWays, type OtherWaysProps } from './OtherWays';
 
-interface RoomScanIntroProps {
+interface RoomScanIntroProps extends OtherWaysProps {
   onScan: () => void;
-  onMeasure: () => void;
-  onImported: (draft: PlanDraft) => void;
 }
 
 const TIPS = [
@@ -27,11 +24,11 @@ const TIPS = [
   { name: 'rooms', icon: DoorOpen },
 ] as const;
 
-export function RoomScanIntro({ onScan, onMeasure, onImported }: RoomScanIntroProps) {
+export function RoomScanIntro({ onScan, ...otherWaysProps }: RoomScanIntroProps) {
   const { t } = useTranslation();
   const isSupported = useCaptureSupport('roomCapture');
   const title = t('scan.room.title');
-  const otherWays = <OtherWays onMeasure={onMeasure} onImported={onImported} />;
+  const otherWays = <OtherWays {...otherWaysProps} />;
 
   if (isSupported === undefined) return <Screen title={title}>{null}</Screen>;
   if (!isSupported) {

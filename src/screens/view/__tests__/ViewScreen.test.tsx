@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedOneModel } from '../../../../dev/seed/models';
+import { seedEmptyRoom } from '../../../../dev/seed/roomPlans';
 import { SURFACE_POINTS } from '../../../../dev/simulated-ar/roomLayout';
 import {
   draftRugFromCamera,
@@ -128,4 +129,37 @@ it('removes a favorite after confirmation', async () => {
   await pressControl('Remove');
 
   expect(await screen.findByText(/^Tap the star/)).toBeOnTheScreen();
+});
+
+describe('Will it fit?', () => {
+  async function draftRug() {
+    await renderApp({ seeds: [seedEmptyRoom] });
+    await draftRugFromCamera();
+  }
+
+  it('checks the rug that is being edited', async () => {
+    await draftRug();
+
+    await pressControl('Will it fit?');
+
+    expect(await screen.findByRole('heading', { name: 'It fits' })).toBeOnTheScreen();
+  });
+
+  it('places a favorite rug on the plan', async () => {
+    await draftRug();
+    await pressControl('Save to Favorites');
+
+    await pressControl(/^Will it fit\? Rug/);
+    await pressControl('Place it here');
+
+    expect(await screen.findByText(/^Rug .* placed$/)).toBeOnTheScreen();
+  });
+
+  it('is not offered for a wall item', async () => {
+    await openView();
+
+    await pressControl('Painting', 'radio');
+
+    expect(screen.queryByRole('button', { name: 'Will it fit?' })).not.toBeOnTheScreen();
+  });
 });

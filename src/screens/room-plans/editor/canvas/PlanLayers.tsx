@@ -5,6 +5,8 @@ import { Circle } from 'react-native-svg';
 import type { PlanAnnotations } from '@/domain/roomPlan/drawing/annotations';
 import { sortByStacking } from '@/domain/roomPlan/drawing/planDrawing';
 import { drawStructure } from '@/domain/roomPlan/drawing/structureLayers';
+import type { Point } from '@/domain/roomPlan/geometry/point';
+import { findRoomAt, type FloorTopology } from '@/domain/roomPlan/rooms';
 import { PLAN_COLORS } from '@/theme/planColors';
 
 import { GridShapes } from '../../drawing/GridShapes';
@@ -65,7 +67,7 @@ export const PlanLayers = memo(function PlanLayers({ window, annotations }: Plan
             stroke={PLAN_COLORS.line}
             strokeWidthPt={0.8}
           />
-          {topology.openEnds.map(({ x, y }, index) => (
+          {listUnenclosedEnds(topology).map(({ x, y }, index) => (
             <Circle
               key={index}
               testID="open-end"
@@ -91,3 +93,8 @@ export const PlanLayers = memo(function PlanLayers({ window, annotations }: Plan
 const styles = StyleSheet.create({
   faded: { opacity: 0.3 },
 });
+
+/** A partition that ends inside a closed room is not a gap in the outline. */
+function listUnenclosedEnds({ openEnds, rooms }: FloorTopology): Point[] {
+  return openEnds.filter((end) => !findRoomAt(rooms, end));
+}

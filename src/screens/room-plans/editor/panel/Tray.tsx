@@ -62,7 +62,8 @@ export function Tray({ tab, onChangeTab }: { tab: TrayTab; onChangeTab: (tab: Tr
       </View>
       {items.length === 0 ? (
         <View style={styles.empty}>
-          <Text color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+          <BoxTile />
+          <Text color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.emptyText}>
             {t(`roomPlans.tray.empty.${tab}`)}
           </Text>
         </View>
@@ -102,9 +103,10 @@ const useStyles = createThemedStyles((colors) => ({
   hint: { flex: 1, textAlign: 'right' },
   items: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: 2 },
   empty: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    marginHorizontal: spacing.xxl,
-    paddingBottom: spacing.md,
+    flexDirection: 'row',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.md,
+    paddingTop: 2,
   },
+  emptyText: { flex: 1, paddingTop: spacing.sm },
 }));

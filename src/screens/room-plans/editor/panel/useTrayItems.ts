@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { formatLengthValue, type SizeCm } from '@/domain/length';
+import type { SizeCm } from '@/domain/length';
 import { getTrueSizeCm, type Model } from '@/domain/model/model';
+import { getPlacementDetails } from '@/domain/model/modelPlacementDetails';
 import type { PlacementKind } from '@/domain/roomPlan/roomPlan';
 import type { Sample } from '@/domain/sample/sample';
-import type { ViewItem } from '@/domain/viewItem/viewItem';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { findSample, SAMPLES } from '@/services/sampleCatalog';
 import { sortFavorites } from '@/stores/viewItemStore';
 
 import type { PictureSource } from '../../drawing/useTopView';
+import { useRugDetails } from '../../useRugDetails';
 import { useEditorState } from '../editorContext';
 
 export const TRAY_TABS = ['models', 'samples', 'rugs'] as const;
@@ -31,13 +31,12 @@ export interface TrayItem {
 }
 
 export function useTrayItems(tab: TrayTab): TrayItem[] {
-  const { t } = useTranslation();
   const { fileStorage } = useServices();
   const { models, viewItems, modelImporter } = useStores();
-  const unit = useEditorState((state) => state.unit);
+  const describeRug = useRugDetails(useEditorState((state) => state.unit));
   const modelRecords = useStore(models, (state) => state.records);
   const favorites = useStore(viewItems, (state) => state.records);
-  const savedModels = [...modelRecords.values()];
+  const savedModels = [...modelRecords.values()].filter(({ kind }) => kind !== 'room');
 
   function describeModel(model: Model): TrayItem {
     const bundledThumbnail = model.sampleId
@@ -49,7 +48,7 @@ export function useTrayItems(tab: TrayTab): TrayItem[] {
     return {
       id: model.id,
       name: model.name,
-      kind: model.kind,
+      kind: getPlacementDetails(model).kind,
       sizeCm: getTrueSizeCm(model),
       thumbnail: bundledThumbnail ?? storedThumbnail,
       topView: null,
@@ -68,32 +67,6 @@ export function useTrayItems(tab: TrayTab): TrayItem[] {
       thumbnail: assets.thumbnail,
       topView: assets.topView,
       getModel,
-    };
-  }
-
-  function describeRug(rug: ViewItem): TrayItem {
-    const size = `${formatLengthValue(rug.widthCm, unit)} × ${formatLengthValue(rug.heightCm, unit)}`;
-    const name = t('roomPlans.tray.rugName', { size });
-    const picture = { uri: fileStorage.getUri(rug.imageUri) };
-    return {
-      id: rug.id,
-      name,
-      kind: 'rug',
-      sizeCm: { widthCm: rug.widthCm, depthCm: rug.heightCm, heightCm: 0 },
-      thumbnail: picture,
-      topView: picture,
-      async getModel() {
-        await models.getState().load();
-        const saved = [...models.getState().records.values()].find(
-          ({ sampleId }) => sampleId === rug.id,
-        );
-        if (saved) return saved;
-        const { path } = await viewItems.getState().buildModelFile(rug, 'glb');
-        return modelImporter.importFile(
-          { path },
-          { name, source: 'import', kind: 'rug', sampleId: rug.id },
-        );
-      },
     };
   }
 

@@ -2,7 +2,6 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import List from 'lucide-react-native/icons/list';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { useTranslation } from 'react-i18next';
 
@@ -37,7 +36,6 @@ export function MenuSheet({ planName }: { planName: string }) {
         onChange={editor.getState().setUnit}
       />
       <ListGroup>
-        <ListRow icon={Share} label={t('fit.share.title')} onPress={() => openSheet('share')} />
         <ListRow
           icon={Pencil}
           label={t('roomPlans.renamePlan')}

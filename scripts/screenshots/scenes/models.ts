@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
       await pressControl(page, 'Add model');
       await capture('menu');
       await chooseFile(page, 'Import file', 'Catalog.pdf', Buffer.from('%PDF-1.7'));
-      await page.getByText('This is not a GLB or USDZ file').waitFor();
+      await page.getByText('This isn’t a GLB or USDZ file').waitFor();
       await capture('rejected');
       const oversizedGlb = createGlb({ widthCm: 8000, heightCm: 9000, depthCm: 7000 });
       await chooseFile(page, 'Choose another file', 'Planter_v3.glb', oversizedGlb);
@@ -150,7 +150,7 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Try again' }).waitFor();
       await capture('not-downloaded');
       await setScenario(page, { isOnline: true });
-      await page.getByText('Links cannot show this model').waitFor();
+      await page.getByText('Links can’t show this model').waitFor();
       await waitForPreview(page);
       await capture('share-failed');
 

@@ -53,7 +53,7 @@ export const auth = {
     invalid_credentials: 'That email and password don’t match. Check them and try again.',
     email_taken: 'That email already has an account. Sign in instead.',
     invalid_reset_code: 'That code is wrong or has expired. Check it, or send a new one.',
-    invalid_apple_token: 'Apple couldn’t confirm it’s you. Please try again.',
+    invalid_apple_token: 'Apple couldn’t confirm it’s you. Try again.',
     apple_sign_in_failed: 'Signing in with Apple didn’t work. Try again, or use your email.',
     unauthorized: 'Sign in to continue.',
   },

@@ -38,6 +38,6 @@ export const common = {
     message: 'Your saved work is safe. Make sure your phone has free space, then try again.',
   },
   errors: {
-    unknown: 'Something went wrong. Please try again.',
+    unknown: 'Something went wrong. Try again.',
   },
 } as const;

@@ -197,6 +197,6 @@ export const scan = {
     capture_insufficient_input: 'Too little of the room was seen. Show each wall to the camera.',
     capture_storage_full: 'Your phone ran out of space. Free some up, then try again.',
     capture_sensor_failed: 'The camera stopped working. Close other camera apps and try again.',
-    capture_failed: 'Something interrupted the scan. Please try again.',
+    capture_failed: 'Something interrupted the scan. Try again.',
   },
 } as const;

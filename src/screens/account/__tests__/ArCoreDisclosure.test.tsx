@@ -6,8 +6,8 @@ import { pressControl, renderApp } from '../../../../dev/testing/renderApp';
 afterEach(() => jest.restoreAllMocks());
 
 it('opens the Google Privacy Policy from Account on Android', async () => {
-  const { services } = await renderApp({ account: 'guest' });
   jest.replaceProperty(Platform, 'OS', 'android');
+  const { services } = await renderApp({ account: 'guest' });
   await pressControl('Account');
 
   await pressControl('Google Privacy Policy');

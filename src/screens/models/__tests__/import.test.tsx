@@ -20,7 +20,7 @@ async function importBytes(bytes, prepareServices = () => undefined) {
 it.each([
   ['This file is empty', new Uint8Array()],
   ['This file is incomplete', createGlb().slice(0, 100)],
-  ['This is not a GLB or USDZ file', Buffer.from('%PDF-1.7 not a model')],
+  ['This isn’t a GLB or USDZ file', Buffer.from('%PDF-1.7 not a model')],
   ['This file has no 3D shape', createGlb({ json: { meshes: [], nodes: [{}] } })],
 ])('says "%s" and saves nothing', async (expectedTitle, bytes) => {
   const services = await importBytes(bytes);

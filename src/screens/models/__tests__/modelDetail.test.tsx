@@ -149,5 +149,5 @@ it('says when the server could not prepare the model for links', async () => {
   await openTab('Models');
   await pressControl('Bench');
 
-  expect(await screen.findByText('Links cannot show this model')).toBeOnTheScreen();
+  expect(await screen.findByText('Links can’t show this model')).toBeOnTheScreen();
 });

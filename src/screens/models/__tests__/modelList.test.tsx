@@ -68,7 +68,7 @@ it('opens a box that is added from the menu', async () => {
 it('reports a corrupt record', async () => {
   await openModels({ seeds: [seedModels, seedCorruptModel] });
 
-  expect(screen.getByText('1 saved item cannot be read')).toBeOnTheScreen();
+  expect(screen.getByText('1 saved item can’t be read')).toBeOnTheScreen();
 });
 
 it('recovers the 3D file of a corrupt model record', async () => {
@@ -82,7 +82,7 @@ it('recovers the 3D file of a corrupt model record', async () => {
   await pressControl('Recover what is left');
 
   expect(await screen.findByRole('button', { name: 'Recovered model' })).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText(/cannot be read/)).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText(/can’t be read/)).not.toBeOnTheScreen());
 });
 
 describe('categories', () => {

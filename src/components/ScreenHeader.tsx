@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: spacing.sm },
 });

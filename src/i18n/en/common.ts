@@ -13,7 +13,7 @@ export const common = {
   width: 'Width',
   depth: 'Depth',
   height: 'Height',
-  offline: 'You’re offline. Changes sync when you’re back.',
+  offline: 'You’re offline. Changes sync later.',
   online: 'You’re back online.',
   cameraDenied: 'Camera access is off',
   openSettings: 'Open Settings',
@@ -31,7 +31,7 @@ export const common = {
   },
   crash: {
     title: 'This screen stopped working',
-    message: 'Your saved work is safe. Try again, or go back.',
+    message: 'Your saved work is safe.',
   },
   startFailed: {
     title: 'Roomwright couldn’t open',

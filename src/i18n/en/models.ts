@@ -241,13 +241,13 @@ export const models = {
   },
   guestData: {
     title: 'Move your guest work to this account?',
-    message: 'This phone has work that was made without an account.',
+    message: 'You made this on this phone before you signed in.',
     roomPlans_one: '{{count}} room plan',
     roomPlans_other: '{{count}} room plans',
     others_one: '{{count}} other saved item',
     others_other: '{{count}} other saved items',
     move: 'Move to this account',
-    keep: 'Leave it with the guest',
+    keep: 'Keep it separate',
     failed: '{{cause}} Nothing was lost.',
   },
   errors: {

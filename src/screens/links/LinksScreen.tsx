@@ -75,7 +75,7 @@ function AccountLinks() {
             <IconButton
               icon={Plus}
               label={t('links.createLink')}
-              variant="accent"
+              variant={isOnline ? 'accent' : 'raised'}
               isDisabled={!isOnline}
               onPress={openCreateLink}
             />

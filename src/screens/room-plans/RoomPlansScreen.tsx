@@ -11,7 +11,6 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Notice } from '@/components/Notice';
-import { SkeletonGroup } from '@/components/SkeletonGroup';
 import { SyncNotices } from '@/components/SyncNotices';
 import { TabScreen, TabScrollView } from '@/components/TabScreen';
 import { useStores } from '@/hooks/useAppContext';
@@ -20,10 +19,9 @@ import { useToast } from '@/hooks/useToast';
 import { spacing } from '@/theme/tokens';
 
 import { NewPlanSheet } from './list/NewPlanSheet';
-import { CARD_DRAWING_HEIGHT, PlanCard } from './list/PlanCard';
+import { PlanCard } from './list/PlanCard';
+import { PlanListSkeleton } from './list/PlanListSkeleton';
 import { PlanOptionsSheet } from './list/PlanOptionsSheet';
-
-const CARD_HEIGHT = CARD_DRAWING_HEIGHT + 66;
 
 export function RoomPlansScreen() {
   const { t } = useTranslation();
@@ -98,8 +96,8 @@ export function RoomPlansScreen() {
       ) : (
         <TabScrollView>
           {corruptNotice}
-          <SyncNotices />
-          {status === 'loading' && <SkeletonGroup heights={[CARD_HEIGHT, CARD_HEIGHT]} />}
+          {status === 'ready' && <SyncNotices />}
+          {status === 'loading' && <PlanListSkeleton />}
           {status === 'error' && (
             <ErrorState
               title={t('roomPlans.list.loadFailed')}

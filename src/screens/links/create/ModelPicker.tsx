@@ -16,6 +16,7 @@ import { useStores } from '@/hooks/useAppContext';
 import { useLengthUnit } from '@/hooks/useLengthUnit';
 import { useModelThumbnail } from '@/hooks/useModelThumbnail';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { ColorSchemeContext } from '@/theme/useTheme';
 
 import { SelectionMark, toggleId } from '../SelectionMark';
 
@@ -130,7 +131,9 @@ function ModelTile({ model, isSelected, onPress }: ModelTileProps) {
       style={styles.tile}
     >
       <Thumbnail source={useModelThumbnail(model)} style={styles.thumbnail}>
-        <SelectionMark isSelected={isSelected} style={styles.mark} />
+        <ColorSchemeContext value="light">
+          <SelectionMark isSelected={isSelected} style={styles.mark} />
+        </ColorSchemeContext>
       </Thumbnail>
       <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {model.name}

@@ -30,7 +30,13 @@ export function EditorHeader({ name }: { name: string }) {
     <View style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
       <BackButton />
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.name}
+        >
           {name}
         </Text>
         <Text
@@ -85,4 +91,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1, marginLeft: spacing.xs },
+  // Five buttons share the row, which leaves a full-size heading about ten characters.
+  name: { fontSize: 17, lineHeight: 24 },
 });

@@ -79,7 +79,7 @@ function OpenEndsHint() {
   return (
     <View role="status" style={styles.hint}>
       <View style={styles.openEndMark} />
-      <Text variant="captionStrong" style={styles.hintText}>
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.4} style={styles.hintText}>
         {t('roomPlans.editor.openEnds', { count })}
       </Text>
     </View>

@@ -73,6 +73,16 @@ export function FitResult({ subject, choice, onChangeRoom }: FitResultProps) {
     >
       <FitVerdict subject={subject} fit={fit} unit={plan.unit} doorMarginCm={doorMarginCm} />
       <Card isFlush>
+        <ListRow
+          icon={LayoutPanelLeft}
+          {...describeRoomChoice(choice)}
+          onPress={onChangeRoom}
+          trailing={
+            <Text variant="bodyStrong" color="accentText">
+              {t('fit.check.changeRoom')}
+            </Text>
+          }
+        />
         <PlanThumbnail
           layout={plan}
           topology={topology}
@@ -86,16 +96,6 @@ export function FitResult({ subject, choice, onChangeRoom }: FitResultProps) {
               result={{ fit, route: doorCheck.route }}
             />
           )}
-        />
-        <ListRow
-          icon={LayoutPanelLeft}
-          {...describeRoomChoice(choice)}
-          onPress={onChangeRoom}
-          trailing={
-            <Text variant="bodyStrong" color="accentText">
-              {t('fit.check.changeRoom')}
-            </Text>
-          }
         />
       </Card>
       {/* A rug is rolled up to be carried in. */}

@@ -27,7 +27,7 @@ export function EditorPanel() {
   const isTrayShown = tool === 'select' && !item;
 
   return (
-    <View style={[styles.panel, { marginBottom: Math.max(insets.bottom, spacing.xs) }]}>
+    <View style={[styles.panel, { marginBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {tool !== 'select' && <ToolPanel tool={tool} />}
       {target && item && (
         <SelectionPanel

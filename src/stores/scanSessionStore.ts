@@ -149,6 +149,8 @@ export function createScanSessionStore(dependencies: ScanSessionDependencies): S
       { name: modelName, source: 'scan' },
       {
         signal,
+        // Reconstruction takes minutes, and the account may have been signed out since.
+        ownerId: (await sessions.load()).get(id)?.ownerId,
         onProgress(importFraction) {
           const fraction = RECONSTRUCTION_SHARE + importFraction * (1 - RECONSTRUCTION_SHARE);
           onProgress({ stage: 'saving', fraction });

@@ -12,8 +12,10 @@ import {
 import { TEMPORARY_DIRECTORY, type FileStorage } from '@/services/fileStorage';
 import type { IdGenerator } from '@/services/idGenerator';
 import type { ImageEditor, StoredImage } from '@/services/imageEditor';
+import type { KeyValueStore } from '@/services/keyValueStore';
 import type { EngineJobOptions, ModelEngine } from '@/services/modelEngine';
 
+import { createKeyValueRecordStorage } from './records/keyValueRecordStorage';
 import {
   getOwnerDirectory,
   requireOwnerId,
@@ -64,15 +66,16 @@ export type ViewItemStore = StoreApi<ViewItemStoreState>;
 interface ViewItemStoreOptions {
   ownerStore: OwnerStore;
   fileStorage: FileStorage;
+  keyValueStore: KeyValueStore;
   idGenerator: IdGenerator;
   imageEditor: ImageEditor;
   modelEngine: Pick<ModelEngine, 'buildViewItemModel'>;
 }
 
 export function createViewItemStore(options: ViewItemStoreOptions): ViewItemStore {
-  const { ownerStore, fileStorage, idGenerator, imageEditor, modelEngine } = options;
+  const { ownerStore, fileStorage, keyValueStore, idGenerator, imageEditor, modelEngine } = options;
   const favorites = createRecordStore({
-    fileStorage,
+    storage: createKeyValueRecordStorage(keyValueStore),
     ownerStore,
     type: { name: 'favorites', schemaVersion: 1, schema: viewItemSchema },
   });

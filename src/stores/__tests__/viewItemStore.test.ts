@@ -5,6 +5,7 @@ import { CENTERED_CROP } from '@/domain/viewItem/crop';
 import { createFakeFileStorage } from '../../../dev/fakes/fileStorage';
 import { createFakeIdGenerator } from '../../../dev/fakes/idGenerator';
 import { createFakeImageEditor, decodeFakeImage } from '../../../dev/fakes/imageEditor';
+import { createFakeKeyValueStore } from '../../../dev/fakes/keyValueStore';
 import { createFakeModelEngine } from '../../../dev/fakes/modelEngine';
 import { createScenarioStore } from '../../../dev/scenario';
 import { createViewItemStore } from '../viewItemStore';
@@ -15,16 +16,20 @@ const PHOTO = {
 };
 const RUG_DRAFT = { mode: 'rug', widthCm: 200, heightCm: 300, ...PHOTO };
 
-function openStore(fileStorage = createFakeFileStorage()) {
+function openStore(
+  fileStorage = createFakeFileStorage(),
+  keyValueStore = createFakeKeyValueStore(),
+) {
   const ownerStore = createStore(() => ({ ownerId: 'guest' }));
   const store = createViewItemStore({
     ownerStore,
     fileStorage,
+    keyValueStore,
     idGenerator: createFakeIdGenerator(),
     imageEditor: createFakeImageEditor({ fileStorage }),
     modelEngine: createFakeModelEngine({ fileStorage }),
   });
-  return { store, ownerStore, fileStorage, ...store.getState() };
+  return { store, ownerStore, fileStorage, keyValueStore, ...store.getState() };
 }
 
 async function openStoreWithFavorite() {
@@ -47,9 +52,9 @@ it('crops the image to the shape of the item', async () => {
 });
 
 it('builds a favorite from its own image after a restart and an app update', async () => {
-  const { item, fileStorage } = await openStoreWithFavorite();
+  const { item, fileStorage, keyValueStore } = await openStoreWithFavorite();
   fileStorage.moveRoot();
-  const { findItem, buildModelFile } = openStore(fileStorage.reopen());
+  const { findItem, buildModelFile } = openStore(fileStorage.reopen(), keyValueStore);
 
   const { sizeCm } = await buildModelFile(await findItem(item.id), 'glb');
 
@@ -86,12 +91,28 @@ it("hides an owner's favorites and photo from the next owner", async () => {
 });
 
 it("moves a guest's favorites and their images to the account", async () => {
-  const { item, moveGuestItems, fileStorage } = await openStoreWithFavorite();
+  const { item, moveGuestItems, fileStorage, keyValueStore } = await openStoreWithFavorite();
 
   await moveGuestItems('account');
 
-  expect(fileStorage.listAllPaths()).toEqual([
-    `owners/account/favorite-images/${item.id}.jpg`,
-    `owners/account/favorites/${item.id}.json`,
-  ]);
+  expect(fileStorage.listAllPaths()).toEqual([`owners/account/favorite-images/${item.id}.jpg`]);
+  expect([...keyValueStore.items.keys()]).toEqual(['owners/account/favorites']);
+});
+
+it("deletes an owner's favorites", async () => {
+  const { deleteOwnerItems, keyValueStore } = await openStoreWithFavorite();
+
+  await deleteOwnerItems('guest');
+
+  expect(keyValueStore.items.size).toBe(0);
+});
+
+it('does not overwrite favorites that cannot be read', async () => {
+  const keyValueStore = createFakeKeyValueStore();
+  await keyValueStore.setItem('owners/guest/favorites', 'corrupt');
+  const { createItem, addFavorite } = openStore(createFakeFileStorage(), keyValueStore);
+
+  await expect(addFavorite(await createItem(RUG_DRAFT))).rejects.toThrow();
+
+  expect(await keyValueStore.getItem('owners/guest/favorites')).toBe('corrupt');
 });

@@ -38,13 +38,18 @@ export interface StagedModelFile extends Pick<ModelInspection, 'format' | 'sizeC
 export type NewModelFields = Pick<Model, 'name' | 'source'> &
   Partial<Pick<Model, 'kind' | 'categoryId' | 'notes' | 'sampleId' | 'fileUnit'>>;
 
+interface ImportOptions extends EngineJobOptions {
+  /** Defaults to the current owner. */
+  ownerId?: string;
+}
+
 /** Failures reject with a `ModelEngineError` or a `FileStorageError`, and save nothing. */
 export interface ModelImporter {
   /** Imports a file of known unit in one step: a scan, or a file that the engine built. */
   importFile: (
     location: ModelFileLocation,
     fields: NewModelFields,
-    options?: EngineJobOptions,
+    options?: ImportOptions,
   ) => Promise<Model>;
   /** Resolves with the owner's model of `sample`, which it creates when there is none. */
   saveSample: (sample: Sample) => Promise<Model>;
@@ -97,8 +102,8 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
     }
   }
 
-  async function stageFile(location: ModelFileLocation, options: EngineJobOptions = {}) {
-    const ownerId = requireOwnerId(ownerStore);
+  async function stageFile(location: ModelFileLocation, importOptions: ImportOptions = {}) {
+    const { ownerId = requireOwnerId(ownerStore), ...options } = importOptions;
     const byteLength = await ('uri' in location
       ? fileStorage.getUriByteLength(location.uri)
       : fileStorage.getByteLength(location.path));

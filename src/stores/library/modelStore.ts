@@ -57,6 +57,14 @@ export async function editModel(
   getNext: (model: Model) => Model,
 ): Promise<void> {
   await collections.models.edit(id, (model) => model && getNext(model));
+  await refreshPlacements(collections, id);
+}
+
+/** Copies the name and true size of model `id`, if it exists, to its placements. */
+export async function refreshPlacements(
+  collections: LibraryCollections,
+  id: string,
+): Promise<void> {
   const model = collections.models.store.getState().records.get(id);
   if (model) await editRoomPlans(collections, (plan) => refreshModelPlacements(plan, model));
 }

@@ -8,6 +8,12 @@ import { getOwnerDirectory } from './owner';
 
 const RECORD_EXTENSION = '.json';
 
+/** The part of `FileStorage` that a collection needs. */
+export type RecordStorage = Pick<
+  FileStorage,
+  'listNames' | 'readText' | 'writeText' | 'move' | 'delete'
+>;
+
 export interface RecordsState<Value> {
   status: 'loading' | 'ready' | 'error';
   /** An unchanged record keeps its identity. */
@@ -49,7 +55,7 @@ export function createLoadingState<Value>(): RecordsState<Value> {
 }
 
 export function createRecordCollection<Value>(options: {
-  fileStorage: FileStorage;
+  fileStorage: RecordStorage;
   type: RecordType<Value>;
   ownerId: string;
 }): RecordCollection<Value> {

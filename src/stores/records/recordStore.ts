@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FileStorage } from '@/services/fileStorage';
-
 import { followOwner, memoizeByOwner } from './followOwner';
 import { requireOwnerId, type OwnerStore } from './owner';
 import {
@@ -9,6 +7,7 @@ import {
   createRecordCollection,
   type RecordCollection,
   type RecordsState,
+  type RecordStorage,
   type RecordType,
 } from './recordCollection';
 
@@ -27,13 +26,13 @@ export type RecordStore<Value> = StoreApi<RecordStoreState<Value>>;
 
 /** Creates a store of the current owner's records that stay on this phone. */
 export function createRecordStore<Value extends { id: string }>(options: {
-  fileStorage: FileStorage;
+  storage: RecordStorage;
   ownerStore: OwnerStore;
   type: RecordType<Value>;
 }): RecordStore<Value> {
-  const { fileStorage, ownerStore, type } = options;
+  const { storage, ownerStore, type } = options;
   const getCollection = memoizeByOwner((ownerId) =>
-    createRecordCollection({ fileStorage, type, ownerId }),
+    createRecordCollection({ fileStorage: storage, type, ownerId }),
   );
   const getCurrentCollection = () => getCollection(requireOwnerId(ownerStore));
 

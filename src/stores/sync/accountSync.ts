@@ -172,6 +172,13 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
       scheduleNextSync();
     }),
   );
+  // An edit may have made a refused plan small enough.
+  unsubscribers.push(
+    roomPlans.store.subscribe(() => {
+      retries.skipDelays('payload_too_large');
+      scheduleNextSync();
+    }),
+  );
   signal.addEventListener('abort', () => {
     clearTimeout(timer);
     for (const unsubscribe of unsubscribers) unsubscribe();

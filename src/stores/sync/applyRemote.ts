@@ -1,5 +1,6 @@
 import { categorySchema, type Category } from '@/domain/category/category';
 import { modelSchema, type Model } from '@/domain/model/model';
+import { refreshModelPlacements } from '@/domain/model/modelPlacementDetails';
 import { roomPlanSchema, type RoomPlan } from '@/domain/roomPlan/roomPlan';
 import type {
   ChangePage,
@@ -101,6 +102,20 @@ export async function applyPage(context: SyncContext, page: ChangePage): Promise
       ]),
     ]),
   ]);
+  await refreshPendingPlans(context, page.models);
+}
+
+/** The phone that resizes a model refreshes the plans that it has, which excludes these versions. */
+async function refreshPendingPlans({ collections }: SyncContext, pulled: readonly RemoteModel[]) {
+  const { records } = collections.models.store.getState();
+  const models = pulled.flatMap(({ id }) => records.get(id) ?? []);
+  for (const [id, { isPending }] of await collections.roomPlans.entries.load()) {
+    if (!isPending) continue;
+    await collections.roomPlans.edit(
+      id,
+      (plan) => plan && models.reduce(refreshModelPlacements, plan),
+    );
+  }
 }
 
 export function applyCategory(

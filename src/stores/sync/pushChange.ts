@@ -2,6 +2,7 @@ import { hasErrorCode } from '@/domain/errors';
 import type { RecordKind } from '@/services/api/libraryApi';
 
 import { getOriginalPath } from '../library/modelPaths';
+import { refreshPlacements } from '../library/modelStore';
 import { applyCategory, applyDeletion, applyModel, applyRoomPlan } from './applyRemote';
 import { getDeviceId } from './deviceId';
 import type { SyncContext } from './syncContext';
@@ -101,4 +102,6 @@ async function pushModel(context: SyncContext, id: string, onProgress: (fraction
     await libraryApi.uploadGlb(model, path, signal);
   }
   await applyModel(context, remote, model);
+  // Another phone may have placed the model since this edit, or made a later edit of it.
+  await refreshPlacements(collections, id);
 }

@@ -1,3 +1,4 @@
+import { createGlb } from '../../../../dev/factories/glb';
 import { createMemoryServer } from '../../../../dev/memory-server/memoryServer';
 import { installFakeClock, startTestPhone } from '../../../../dev/testing/testPhone';
 
@@ -25,6 +26,25 @@ it('gives an import to the account that started it, not to the next user', async
   await phone.stores.session.getState().signOut();
   await phone.signIn('pro');
   expect(phone.listModelNames()).toEqual(['Prototype']);
+});
+
+it('gives a scan to its account when that is signed out during reconstruction', async () => {
+  const { services, stores, signIn, listModelNames } = await startTestPhone(
+    createMemoryServer(),
+    'pro',
+  );
+  jest.spyOn(services.objectCapture, 'reconstruct').mockImplementation(async ({ outputPath }) => {
+    await stores.session.getState().signOut();
+    await services.fileStorage.writeBytes(outputPath, createGlb());
+  });
+  const { startSession, processSession } = stores.scanSessions.getState();
+  const { signal } = new AbortController();
+
+  await processSession(await startSession(), { modelName: 'Vase', signal, onProgress() {} });
+
+  expect(listModelNames()).toEqual([]);
+  await signIn('pro');
+  expect(listModelNames()).toEqual(['Vase']);
 });
 
 it('leaves no file of an account that is deleted during a pull', async () => {

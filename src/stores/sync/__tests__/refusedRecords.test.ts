@@ -108,4 +108,18 @@ describe('a plan that the server refuses', () => {
       pendingCount: 1,
     });
   });
+
+  it('syncs without waiting for a retry once an edit makes it small enough', async () => {
+    phone.intercept((route, send) =>
+      route.startsWith('PUT') ? createErrorResponse(413, 'payload_too_large') : send(),
+    );
+    await phone.stores.roomPlans.getState().saveRoomPlan(plan);
+    await phone.sync();
+    phone.intercept();
+
+    await phone.stores.roomPlans.getState().updateRoomPlan(plan.id, { walls: [] });
+    await phone.stores.sync.getState().flush();
+
+    expect(phone.stores.sync.getState()).toMatchObject({ refusedPlans: [], pendingCount: 0 });
+  });
 });

@@ -1,5 +1,5 @@
 import { createGlb } from '../../../../dev/factories/glb';
-import { createRoomPlan, createWall } from '../../../../dev/factories/roomPlan';
+import { createPlacement, createRoomPlan, createWall } from '../../../../dev/factories/roomPlan';
 import { createMemoryServer } from '../../../../dev/memory-server/memoryServer';
 import { installFakeClock, startTestPhone } from '../../../../dev/testing/testPhone';
 
@@ -80,6 +80,21 @@ describe('models', () => {
       await (change === 'deletion' ? syncInOrder(first, second) : syncInOrder(second, first));
 
       expect([first.listModels(), second.listModels()]).toEqual([[], []]);
+    },
+  );
+
+  it.each(['resize', 'plan'])(
+    'resizes a placement that the other phone made offline when the %s syncs first',
+    async (change) => {
+      goOffline();
+      await first.stores.models.getState().updateModel(id, { scale: 2 });
+      const plan = createRoomPlan({ placements: [createPlacement({ modelId: id })] });
+      await second.stores.roomPlans.getState().saveRoomPlan(plan);
+
+      await (change === 'resize' ? syncInOrder(first, second) : syncInOrder(second, first, second));
+
+      const widthCm = second.listModels()[0].widthCm * 2;
+      expect(second.listRoomPlans()).toMatchObject([{ placements: [{ widthCm }] }]);
     },
   );
 

@@ -28,6 +28,8 @@ export function Screen({ title, headerActions, footer, refreshControl, children 
     <KeyboardAvoidingFrame style={styles.screen}>
       <ScreenHeader title={title} actions={headerActions} />
       <FormScrollView
+        // Lets a hardware keyboard scroll content that holds no control.
+        tabIndex={0}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >

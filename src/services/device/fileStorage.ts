@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 // Only the legacy API encodes a byte range as base64 natively. Hermes is too slow to do it.
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { copyAsync, readAsStringAsync } from 'expo-file-system/legacy';
 
 import { CACHE_DIRECTORY, FileStorageError, type FileStorage } from '../fileStorage';
 
@@ -71,9 +71,15 @@ export function createDeviceFileStorage(): FileStorage {
 
     getUriByteLength: (uri) => runOperation(uri, () => requireExisting(new File(uri)).size),
     copyFromUri: (uri, path) =>
-      runOperation(path, () =>
-        requireExisting(new File(uri)).copy(prepareFile(path), { overwrite: true }),
-      ),
+      runOperation(path, async () => {
+        const source = requireExisting(new File(uri));
+        const destination = prepareFile(path);
+        await source.copy(destination, { overwrite: true });
+        // Some Android providers serve a pipe, which `copy` takes for an empty file.
+        if (destination.size === 0 && source.size > 0) {
+          await copyAsync({ from: uri, to: destination.uri });
+        }
+      }),
     copy: (sourcePath, destinationPath) =>
       runOperation(destinationPath, () =>
         getExistingFile(sourcePath).copy(prepareFile(destinationPath), { overwrite: true }),

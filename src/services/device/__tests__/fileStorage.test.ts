@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 
 import { createDeviceFileStorage } from '../fileStorage';
 
@@ -55,4 +56,13 @@ it('lists a file under its unescaped name', async () => {
   await fileStorage.writeText('records/Sofa [v2].json', 'text');
 
   expect(await fileStorage.listNames('records')).toEqual(['a.json', 'Sofa [v2].json']);
+});
+
+it('copies again as a stream when a provider’s file arrives empty', async () => {
+  const uri = fileStorage.getUri('records/a.json');
+  jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (file) => file.create());
+
+  await fileStorage.copyFromUri(uri, 'records/b.json');
+
+  expect(copyAsync).toHaveBeenCalledWith({ from: uri, to: fileStorage.getUri('records/b.json') });
 });

@@ -60,7 +60,6 @@ describe('upload', () => {
   });
 
   it('derives the share files again when the same bytes arrive after a failure', async () => {
-    const user = await createUser(server);
     const { id } = await createModel(user);
     await server.database.query("UPDATE models SET share_state = 'failed' WHERE id = $1", [id]);
 

@@ -1,7 +1,7 @@
 import { decodeJwt } from 'jose';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createEmail, createHttpClient, createUser, PASSWORD } from './support/factories.js';
-import { dumpDatabase, waitForBlockedQuery } from './support/state.js';
+import { dumpDatabase, sendDuringTransaction } from './support/state.js';
 import { startTestServer, type TestServer } from './support/test-server.js';
 
 let server: TestServer;
@@ -92,16 +92,14 @@ describe('login', () => {
 
   it('starts no session when the password is reset during its verification', async () => {
     const user = await createUser(server);
-    const resetClient = await server.database.pool.connect();
-    await resetClient.query('BEGIN');
-    await resetClient.query("UPDATE users SET password_hash = 'new hash' WHERE id = $1", [user.id]);
+    const reset = {
+      text: "UPDATE users SET password_hash = 'new hash' WHERE id = $1",
+      values: [user.id],
+    };
 
-    const login = Promise.resolve(logIn(user.email));
-    await Promise.race([login, waitForBlockedQuery(server)]);
-    await resetClient.query('COMMIT');
-    resetClient.release();
+    const { body } = await sendDuringTransaction(server, reset, logIn(user.email));
 
-    expect((await login).body.code).toBe('invalid_credentials');
+    expect(body.code).toBe('invalid_credentials');
   });
 
   it('refuses the eleventh attempt, and says when to retry', async () => {

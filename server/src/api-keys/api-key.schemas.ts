@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createNameSchema, idSchema, timestampSchema } from '../http/common.schemas.js';
 import { createPageSchema } from '../http/pagination.js';
 
-export const apiKeySchema = z
+const apiKeySchema = z
   .object({
     id: idSchema,
     name: z.string(),

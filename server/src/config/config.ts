@@ -4,7 +4,7 @@ import { z } from 'zod';
 const countSchema = z.coerce.number().int().nonnegative();
 
 /** Environment files hold a PEM on one line, with `\n` for its line breaks. */
-export const pemSchema = z.string().transform((pem) => pem.replaceAll('\\n', '\n'));
+const pemSchema = z.string().transform((pem) => pem.replaceAll('\\n', '\n'));
 
 export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
 

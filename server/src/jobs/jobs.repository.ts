@@ -25,6 +25,15 @@ export class JobsRepository {
     );
   }
 
+  /** Subtracts `offset` from each waiting job whose priority value is at least `offset`. */
+  async removePriorityOffset(jobKeys: string[], offset: number): Promise<void> {
+    await this.database.query(
+      `SELECT graphile_worker.reschedule_jobs(ARRAY[id], priority => priority - $2::integer)
+       FROM graphile_worker.jobs WHERE key = ANY($1) AND priority >= $2`,
+      [jobKeys, offset],
+    );
+  }
+
   async unlockJobs(poolId: string): Promise<void> {
     await this.database.query('SELECT graphile_worker.force_unlock_workers($1)', [[poolId]]);
   }

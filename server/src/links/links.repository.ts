@@ -63,6 +63,13 @@ export class LinksRepository {
     return count;
   }
 
+  async existsForModel(modelId: string): Promise<boolean> {
+    const rows = await this.database.query('SELECT FROM links WHERE model_id = $1 LIMIT 1', [
+      modelId,
+    ]);
+    return rows.length > 0;
+  }
+
   listByIds(ids: string[]): Promise<LinkRow[]> {
     return this.database.query(
       `${SELECT_LINKS} WHERE links.id = ANY($1) ORDER BY sequence_number`,

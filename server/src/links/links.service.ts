@@ -4,6 +4,8 @@ import { Injectable } from '@nestjs/common';
 import { type Config, InjectConfig } from '../config/config.js';
 import { ApiError } from '../http/api-error.js';
 import { type Page, readPage } from '../http/pagination.js';
+import { JobsRepository } from '../jobs/jobs.repository.js';
+import { getDerivationJobKey, UNLINKED_PRIORITY_OFFSET } from '../models/derive-share-files.job.js';
 import { SUBSCRIPTION_PLANS } from '../plans/subscription-plan.js';
 import type { User } from '../users/user.schemas.js';
 import { UsersService } from '../users/users.service.js';
@@ -29,6 +31,7 @@ const SLUG_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZabcdefghijkmnopqrstuvwxyz
 export class LinksService {
   constructor(
     @InjectConfig() private readonly config: Config,
+    private readonly jobs: JobsRepository,
     private readonly links: LinksRepository,
     private readonly usersService: UsersService,
   ) {}
@@ -62,6 +65,8 @@ export class LinksService {
       assertViewLimitWithinPlan(owner, request.viewLimit);
       const ids = await this.links.insertMany(ownerId, request, request.modelIds.map(createSlug));
       await this.assertActiveLinksWithinPlan(owner);
+      const jobKeys = request.modelIds.map(getDerivationJobKey);
+      await this.jobs.removePriorityOffset(jobKeys, UNLINKED_PRIORITY_OFFSET);
       const rows = await this.links.listByIds(ids);
       return rows.map((row) => toLinkResponse(row, this.config.PUBLIC_URL));
     });

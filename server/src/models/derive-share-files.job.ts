@@ -7,3 +7,10 @@ export const DERIVE_SHARE_FILES_JOB: JobDefinition<{ modelId: string }> = {
   payloadSchema: z.object({ modelId: z.guid() }),
   maxAttempts: 5,
 };
+
+/** Added to the job's priority value while the model has no link, as no visitor is waiting for it. */
+export const UNLINKED_PRIORITY_OFFSET = 10_000;
+
+export function getDerivationJobKey(modelId: string): string {
+  return `${DERIVE_SHARE_FILES_JOB.name}:${modelId}`;
+}

@@ -11,7 +11,11 @@ import { RecordDeleter } from '../sync/record-deleter.js';
 import { assertNewerThanTombstone, isLiveRecord } from '../sync/sync-record.js';
 import { UsersRepository } from '../users/users.repository.js';
 import { UsersService } from '../users/users.service.js';
-import { DERIVE_SHARE_FILES_JOB } from './derive-share-files.job.js';
+import {
+  DERIVE_SHARE_FILES_JOB,
+  getDerivationJobKey,
+  UNLINKED_PRIORITY_OFFSET,
+} from './derive-share-files.job.js';
 import {
   applyModelUpdate,
   createModelRecord,
@@ -114,9 +118,13 @@ export class ModelsService {
     await this.models.invalidateShareFiles(id);
     if (!hasSource) return;
     // Each waiting model lowers its owner's priority, so a bulk upload delays no other account.
-    const priority = await this.models.countPreparing(ownerId);
-    const jobKey = `${DERIVE_SHARE_FILES_JOB.name}:${id}`;
-    await this.jobs.enqueue(DERIVE_SHARE_FILES_JOB, { modelId: id }, { jobKey, priority });
+    const waitingCount = await this.models.countPreparing(ownerId);
+    const offset = (await this.links.existsForModel(id)) ? 0 : UNLINKED_PRIORITY_OFFSET;
+    await this.jobs.enqueue(
+      DERIVE_SHARE_FILES_JOB,
+      { modelId: id },
+      { jobKey: getDerivationJobKey(id), priority: waitingCount + offset },
+    );
   }
 
   private async saveEdit(stored: ModelRow, edited: ModelRecord): Promise<ModelRow> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SHARE_FILE_NAMES } from '../share-files/share-file-name.js';
 
-export const endReasonSchema = z.enum(['paused', 'expired', 'limit_reached', 'revoked']);
+const endReasonSchema = z.enum(['paused', 'expired', 'limit_reached', 'revoked']);
 
 export const openLinkRequestSchema = z
   .object({

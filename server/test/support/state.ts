@@ -1,3 +1,4 @@
+import type { QueryConfig } from 'pg';
 import { expect, vi } from 'vitest';
 import type { FileStore } from '../../src/file-store/file-store.js';
 import type { TestServer } from './test-server.js';
@@ -47,8 +48,23 @@ export function waitUntil<Result>(assertion: () => Result | Promise<Result>): Pr
   return vi.waitFor(assertion, { timeout: 100_000, interval: 50 });
 }
 
-/** Resolves once a query on the server's database is waiting for a lock. */
-export function waitForBlockedQuery({ database }: TestServer): Promise<void> {
-  const sql = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  return waitUntil(async () => expect(await database.query(sql)).toHaveLength(1));
+/** Sends a request while `statement` is uncommitted, and commits once the request waits for a lock. */
+export async function sendDuringTransaction<Response>(
+  { database }: TestServer,
+  statement: QueryConfig,
+  request: PromiseLike<Response>,
+): Promise<Response> {
+  const blockedQueriesSql = `
+    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  const client = await database.pool.connect();
+  try {
+    await client.query('BEGIN');
+    await client.query(statement);
+    const response = Promise.resolve(request);
+    await waitUntil(async () => expect(await database.query(blockedQueriesSql)).toHaveLength(1));
+    await client.query('COMMIT');
+    return await response;
+  } finally {
+    client.release(true);
+  }
 }

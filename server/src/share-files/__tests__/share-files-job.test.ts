@@ -100,6 +100,17 @@ describe('a change of scale', () => {
     expect((await server.http.get(usdz)).status).toBe(404);
   });
 
+  it('serves no file of the new size to a page that shows the previous one', async () => {
+    const { modelId, slug } = await createModelWithLink();
+    await server.runJobs();
+    const { usdz } = findSharePaths((await server.http.get(`/v/${slug}`)).text)!;
+
+    await doubleScale(modelId);
+    await server.runJobs();
+
+    expect((await server.http.get(usdz)).status).toBe(404);
+  });
+
   it('discards the result of a job that was already running', async () => {
     await server.runJobs();
     const { modelId, slug } = await createModelWithLink();

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { Document, Texture } from '@gltf-transform/core';
 import { TextureChannel } from '@gltf-transform/core';
 import { EXTTextureWebP } from '@gltf-transform/extensions';
@@ -16,28 +17,39 @@ const WEB_SIZE_PX = 1024;
 /** Roughness, metalness and occlusion vary slowly, and their detail is the least visible. */
 const WEB_DATA_SIZE_PX = 512;
 
+/** An encoder uses one core, and holds one decoded texture in memory. */
+const ENCODER_CONCURRENCY = 3;
+
 /** Re-encodes every texture as JPEG, or as PNG where its alpha channel is in use. */
 export async function encodeCompatibleTextures(document: Document): Promise<void> {
   removeImageExtensions(document);
-  for (const texture of document.getRoot().listTextures()) {
+  await forEachTexture(document, async (texture) => {
     const { image, hasAlpha } = await decodeTexture(texture, COMPATIBLE_SIZE_PX);
     // Subsampling would mix the independent channels of a normal or data map.
     const chromaSubsampling = isColorTexture(texture) ? '4:2:0' : '4:4:4';
     const encoder = hasAlpha ? image.png() : image.jpeg({ quality: 85, chromaSubsampling });
     replaceImage(texture, await encoder.toBuffer(), hasAlpha ? 'image/png' : 'image/jpeg');
-  }
+  });
 }
 
 export async function encodeWebTextures(document: Document): Promise<void> {
   removeImageExtensions(document);
-  const textures = document.getRoot().listTextures();
-  for (const texture of textures) {
+  await forEachTexture(document, async (texture) => {
     const isDetailed = isColorTexture(texture) || isNormalTexture(texture);
     const { image } = await decodeTexture(texture, isDetailed ? WEB_SIZE_PX : WEB_DATA_SIZE_PX);
     const encoder = image.webp({ quality: 72, smartSubsample: true });
     replaceImage(texture, await encoder.toBuffer(), 'image/webp');
-  }
-  if (textures.length > 0) document.createExtension(EXTTextureWebP).setRequired(true);
+  });
+  const hasTextures = document.getRoot().listTextures().length > 0;
+  if (hasTextures) document.createExtension(EXTTextureWebP).setRequired(true);
+}
+
+function forEachTexture(
+  document: Document,
+  encode: (texture: Texture) => Promise<void>,
+): Promise<void> {
+  const textures = Readable.from(document.getRoot().listTextures());
+  return textures.forEach(encode, { concurrency: ENCODER_CONCURRENCY });
 }
 
 function removeImageExtensions(document: Document): void {

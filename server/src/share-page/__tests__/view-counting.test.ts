@@ -8,6 +8,7 @@ import {
   type TestUser,
 } from '../../../test/support/factories.js';
 import { findSharePaths, getViewCount } from '../../../test/support/share-page.js';
+import { sendDuringTransaction } from '../../../test/support/state.js';
 import { startTestServer, type TestServer } from '../../../test/support/test-server.js';
 
 const CRAWLER_USER_AGENTS = [
@@ -162,6 +163,15 @@ describe('the view limit', () => {
     expect(downloads.map(({ status }) => status)).toEqual(Array(10).fill(200));
     expect(pages.filter(({ status }) => status === 410)).toHaveLength(90);
     expect(await countViews()).toBe(10);
+  });
+
+  it('refuses a visitor who arrives while another one is taking the last view', async () => {
+    await setViewCount(9);
+    const lastView = { text: 'SELECT admit_visitor($1, gen_random_uuid())', values: [link.id] };
+
+    const { status } = await sendDuringTransaction(server, lastView, server.http.get(pagePath));
+
+    expect(status).toBe(410);
   });
 
   it('lets the visitor who took the last view reload', async () => {

@@ -36,7 +36,7 @@ mockNativeModules({
   ExpoFetchModule: createNativeFetchModule((url, init) => server.fetch(url, init)),
   ExpoHaptics: { performHapticsAsync: async () => undefined },
   ExpoLinking: { getLinkingURL: () => launchUrl },
-  ExpoMediaLibraryNext: { Asset: class {}, Album: class {}, Query: class {} },
+  ExpoMediaLibraryNext: { Asset: jest.fn(), Album: jest.fn(), Query: jest.fn() },
   ExpoSecureStore: {
     getValueWithKeyAsync: async (key: string) => keychain.get(key) ?? null,
     setValueWithKeyAsync: async (value: string, key: string) => keychain.set(key, value),

@@ -115,6 +115,20 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'room-interrupted',
+    launch: { account: 'guest' },
+    async run({ page, capture }) {
+      await openRoomScan(page);
+      await pressControl(page, 'Start scanning');
+      await pressControl(page, 'Next room');
+      await pressControl(page, 'Scan this room');
+      await page.reload();
+      await openRoomScan(page);
+      await page.getByText('A scan wasn’t saved').waitFor();
+      await capture('notice');
+    },
+  },
+  {
     name: 'merge-failed',
     launch: { account: 'guest', scenario: { scanOutcome: 'failure' } },
     async run({ page, capture }) {

@@ -105,6 +105,12 @@ export const scan = {
       pace: { title: 'Follow the walls slowly', text: 'Show where each wall meets the floor.' },
       rooms: { title: 'Add more rooms', text: 'Tap Next room and keep the camera up as you walk.' },
     },
+    unsaved: {
+      title: 'A scan wasn’t saved',
+      message_one: 'Roomwright closed during a scan. Its finished room was kept.',
+      message_other: 'Roomwright closed during a scan. Its {{count}} finished rooms were kept.',
+      review: 'Review the scan',
+    },
     otherWays: 'Other ways to start',
     noLidarTitle: 'This phone can’t scan rooms',
     noLidarMessage:

@@ -5,5 +5,7 @@ export interface PlanDraft {
   layout: PlanLayout;
   /** Defaults to a numbered name. */
   name?: string;
+  /** Identifies the scan's copy on disk, which saving or discarding the draft deletes. */
+  backupId?: string;
   hasMergeFailed?: boolean;
 }

@@ -142,3 +142,12 @@ describe('in Models', () => {
     expect(listCapturePaths(services)).toEqual([]);
   });
 });
+
+it('explains a retry on a phone that can no longer scan', async () => {
+  await renderApp({ seeds: [seedFailedScan], scenario: { hasLidar: false } });
+  await openTab('Models');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('This phone can’t scan objects')).toBeOnTheScreen();
+});

@@ -43,6 +43,40 @@ async function savePlan(services) {
   return (await readStoredRecords(services)).roomPlans[0];
 }
 
+describe('the backup of a scan', () => {
+  const listBackups = ({ fileStorage }) =>
+    fileStorage.listAllPaths().filter((path) => path.includes('/room-scans/'));
+
+  it('gives the finished rooms back after an app kill', async () => {
+    const { services, restartApp } = await scanTwoRooms();
+    await restartApp();
+    await openTab('Room Plan');
+    await pressControl('Scan room');
+
+    await pressControl('Review the scan');
+
+    expect(await savePlan(services)).toMatchObject({ roomLabels: [{ name: 'Living room' }] });
+  });
+
+  it('is deleted when the plan is saved', async () => {
+    const { services } = await scanTwoRooms();
+    await pressControl('Done');
+
+    await savePlan(services);
+
+    expect(listBackups(services)).toEqual([]);
+  });
+
+  it('is deleted when the scan is discarded', async () => {
+    const { services } = await scanTwoRooms();
+    await pressControl('Close');
+
+    await pressControl('Discard scan');
+
+    await waitFor(() => expect(listBackups(services)).toEqual([]));
+  });
+});
+
 describe('scanning', () => {
   it('counts doors and windows as they are found', async () => {
     await scanFirstRoom();

@@ -18,6 +18,7 @@ import type { CreatedPlan } from '@/screens/room-plans/list/NewPlanSheet';
 import { DiscardGuard } from '../DiscardGuard';
 import { FigureRow } from '../FigureRow';
 import type { PlanDraft } from '../planDraft';
+import { useScanBackups } from '../room/useScanBackups';
 import { useCountFigures } from '../useCountFigures';
 import { OpenSides } from './OpenSides';
 import { ReviewDrawing } from './ReviewDrawing';
@@ -32,6 +33,7 @@ export function ReviewStep({ draft, onCreated }: ReviewStepProps) {
   const { t } = useTranslation();
   const { idGenerator } = useServices();
   const { roomPlans } = useStores();
+  const { deleteBackup } = useScanBackups();
   const unit = useLengthUnit();
   const [removedIds, setRemovedIds] = useState<string[]>([]);
   const [name, setName] = useState('');
@@ -54,11 +56,17 @@ export function ReviewStep({ draft, onCreated }: ReviewStepProps) {
   });
   const areaFigure = { value: formatRoomsArea(topology.rooms, unit), label: t('scan.review.area') };
 
+  // A backup that cannot be deleted is only offered again.
+  async function discardBackup(): Promise<void> {
+    if (draft.backupId !== undefined) await Promise.allSettled([deleteBackup(draft.backupId)]);
+  }
+
   const saving = useMutation({
     async mutationFn() {
       const plan = { id: idGenerator.createId(), name: name.trim() || defaultName, unit };
       const areaM2 = sumRoomAreasM2(topology.rooms);
       await roomPlans.getState().saveRoomPlan({ ...plan, ...layout, areaM2 });
+      await discardBackup();
       return { id: plan.id, areaM2 };
     },
   });
@@ -111,7 +119,11 @@ export function ReviewStep({ draft, onCreated }: ReviewStepProps) {
         returnKeyType="done"
         onChangeText={setName}
       />
-      <DiscardGuard hasWork={!saving.isSuccess} message={t('scan.review.discardMessage')} />
+      <DiscardGuard
+        hasWork={!saving.isSuccess}
+        message={t('scan.review.discardMessage')}
+        onDiscard={() => void discardBackup()}
+      />
     </Screen>
   );
 }

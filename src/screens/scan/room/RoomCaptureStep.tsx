@@ -1,5 +1,5 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useEffect, useEffectEvent, useReducer, useRef } from 'react';
+import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,18 +12,23 @@ import {
 } from '@/domain/scan/roomScanFlow';
 import { ScanError } from '@/domain/scan/scanError';
 import { useServices } from '@/hooks/useAppContext';
+import { useToast } from '@/hooks/useToast';
 import type { RoomCaptureViewHandle } from '@/services/roomCapture';
 
 import { CameraLayout } from '../CameraLayout';
 import { DiscardGuard } from '../DiscardGuard';
 import type { PlanDraft } from '../planDraft';
 import { RoomControls } from './RoomControls';
-import { useScanConverter } from './useScanConverter';
+import { useDraftBuilder } from './useDraftBuilder';
+import { useScanBackups } from './useScanBackups';
 
 /** The camera stays mounted through a failure, so that all rooms share one coordinate frame. */
 export function RoomCaptureStep({ onDone }: { onDone: (draft: PlanDraft) => void }) {
-  const { roomCapture } = useServices();
-  const convertJsons = useScanConverter();
+  const { idGenerator, roomCapture } = useServices();
+  const { showError } = useToast();
+  const { saveBackup, deleteBackup } = useScanBackups();
+  const buildDraft = useDraftBuilder();
+  const [scanId] = useState(idGenerator.createId);
   const viewRef = useRef<RoomCaptureViewHandle>(null);
   const [flow, dispatch] = useReducer(reduceRoomScan, INITIAL_ROOM_SCAN);
   const { step, rooms, counts } = flow;
@@ -32,17 +37,14 @@ export function RoomCaptureStep({ onDone }: { onDone: (draft: PlanDraft) => void
     dispatch({ type: 'fail', error });
   }
 
-  async function buildDraft(): Promise<PlanDraft> {
-    if (rooms.length === 1) return { layout: convertJsons(rooms) };
-    try {
-      return { layout: convertJsons([await roomCapture.mergeRooms(rooms)]) };
-    } catch {
-      return { layout: convertJsons(rooms), hasMergeFailed: true };
-    }
-  }
+  // A failed backup must not stop the scan, whose rooms are still in memory.
+  const backUpRooms = useEffectEvent(() => void saveBackup({ id: scanId, rooms }).catch(showError));
+  useEffect(() => {
+    if (rooms.length > 0) backUpRooms();
+  }, [rooms]);
 
   const enterStep = useEffectEvent((nextStep: RoomScanFlow['step']) => {
-    if (nextStep === 'merging') buildDraft().then(onDone, reportFailure);
+    if (nextStep === 'merging') buildDraft({ id: scanId, rooms }).then(onDone, reportFailure);
     if (nextStep === 'finishingRoom' || nextStep === 'finishingLastRoom') {
       viewRef.current?.finishRoom().catch(reportFailure);
     }
@@ -83,7 +85,10 @@ export function RoomCaptureStep({ onDone }: { onDone: (draft: PlanDraft) => void
           }}
         />
       </CameraLayout>
-      <DiscardGuard hasWork={rooms.length > 0 || (step !== 'failed' && counts.wallCount > 0)} />
+      <DiscardGuard
+        hasWork={rooms.length > 0 || (step !== 'failed' && counts.wallCount > 0)}
+        onDiscard={() => void deleteBackup(scanId).catch(showError)}
+      />
     </>
   );
 }

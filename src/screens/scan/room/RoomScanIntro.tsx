@@ -13,6 +13,7 @@ import { useCaptureSupport } from '@/hooks/useCaptureSupport';
 
 import { ScanIllustration } from '../ScanIllustration';
 import { OtherWays, type OtherWaysProps } from './OtherWays';
+import { UnsavedScanNotice } from './UnsavedScanNotice';
 
 interface RoomScanIntroProps extends OtherWaysProps {
   onScan: () => void;
@@ -43,6 +44,7 @@ export function RoomScanIntro({ onScan, ...otherWaysProps }: RoomScanIntroProps)
 
   return (
     <Screen title={title} footer={<Button label={t('scan.room.start')} onPress={onScan} />}>
+      <UnsavedScanNotice onRecovered={otherWaysProps.onImported} />
       <ScanIllustration subject="room" />
       <Text variant="bodyLarge" color="textSecondary">
         {t('scan.room.intro')}

@@ -1,4 +1,4 @@
-import { getBounds, Logger, WebIO } from '@gltf-transform/core';
+import { getBounds, ImageUtils, Logger, WebIO } from '@gltf-transform/core';
 import { strFromU8 } from 'fflate';
 
 import { CM_PER_METER, type SizeCm } from '@/domain/length';
@@ -34,7 +34,9 @@ async function inspectGlb(bytes: Uint8Array): Promise<ModelInspection> {
     triangleCount: indexCount / 3,
     hasDeclaredUnit: true,
     isServerDecodable: isServerDecodable(document),
-    hasMissingTextures: root.listTextures().some((texture) => texture.getSize() === null),
+    hasMissingTextures: root
+      .listTextures()
+      .some((texture) => ImageUtils.getMimeType(texture.getImage() ?? new Uint8Array()) === null),
   };
 }
 

@@ -1,14 +1,9 @@
 import type { Page } from 'playwright-core';
 
 import { createGlb } from '../../../dev/factories/glb';
-import { openTab, pressControl, setScenario } from '../../browser/openApp';
+import { applyTexture, createEditedGlb } from '../../../dev/factories/glbVariants';
+import { chooseFile, openTab, pressControl, setScenario } from '../../browser/openApp';
 import type { Scene } from '../scene';
-
-async function chooseFile(page: Page, buttonName: string, name: string, bytes: Uint8Array) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressControl(page, buttonName);
-  await (await fileChooser).setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
-}
 
 async function waitForPreview(page: Page) {
   await page.getByLabel(/^3D preview of/).waitFor();
@@ -165,6 +160,19 @@ export const scenes: Scene[] = [
       });
       await page.getByText('This model is gone').waitFor();
       await capture('deleted');
+    },
+  },
+  {
+    name: 'missing-texture',
+    launch: { account: 'guest' },
+    async run({ page, capture }) {
+      const bytes = await createEditedGlb((parts) => {
+        applyTexture(parts, new Uint8Array(64), 'image/png');
+      });
+      await openTab(page, 'Models');
+      await chooseFile(page, 'Import file', 'Oak cabinet.glb', bytes);
+      await page.getByText('Some textures are missing').waitFor();
+      await capture('question');
     },
   },
   {

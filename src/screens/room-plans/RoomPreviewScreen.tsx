@@ -139,7 +139,7 @@ function RoomPreview({ plan }: { plan: RoomPlan }) {
         {roomFile && roomFile.missingModelNames.length > 0 && (
           <Notice
             message={t('roomPlans.preview.missingModels', {
-              name: roomFile.missingModelNames[0],
+              name: roomFile.missingModelNames[0] ?? '',
               count: roomFile.missingModelNames.length,
             })}
           />

@@ -10,7 +10,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
-import { EXPIRY_DAY_OPTIONS, MIN_VIEW_LIMIT } from '@/domain/link/linkRules';
+import { EXPIRY_DAY_OPTIONS, MIN_VIEW_LIMIT, type ExpiryDays } from '@/domain/link/linkRules';
 import { useCreateLinks } from '@/hooks/queries/linkQueries';
 import { useStores } from '@/hooks/useAppContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -25,7 +25,7 @@ import { ModelPicker } from './ModelPicker';
 import { UploadStatus } from './UploadStatus';
 import { useModelUploads } from './useModelUploads';
 
-const DEFAULT_EXPIRY_DAYS = 7;
+const DEFAULT_EXPIRY_DAYS: ExpiryDays = 7;
 
 interface CreateLinkFormProps {
   initialModelIds: string[];

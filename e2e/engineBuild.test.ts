@@ -9,7 +9,8 @@ import {
   createPlacement,
   createWall,
 } from '../dev/factories/roomPlan';
-import { createTwoColorJpeg, readDominantChannel, setUpEngine } from './support/setUpEngine';
+import { createTwoColorJpeg, readDominantChannel } from './support/images';
+import { setUpEngine } from './support/setUpEngine';
 
 const { getEngine, writeInput, readOutput } = setUpEngine();
 

@@ -7,18 +7,17 @@ import { createEngineClient } from '@/services/modelEngineBridge/engineClient';
 import { createJobQueue } from '@/services/modelEngineBridge/jobQueue';
 import { readFileChunk } from '@/services/modelEngineBridge/readModelFile';
 
-import { createGlb, createUsdz } from '../dev/factories/glb';
+import { createGlb, createUsdz, DEFAULT_BOX_SIZE } from '../dev/factories/glb';
 import { createDracoGlb, createKtx2Glb, createMeshoptGlb } from '../dev/factories/glbVariants';
 import { launchChromium } from '../scripts/browser/launchChromium';
 import { createDiskStorage } from '../scripts/engine/diskStorage';
 import { exportProductionApp } from '../scripts/support/exportBundles';
+import { readDominantChannel } from './support/images';
 import { openDomPage } from './support/openDomPage';
-import { readDominantChannel } from './support/setUpEngine';
 
 // These tests run the page that ships in the iOS app, offline, through the phone's bridge code.
 
 const EXPORT_TIMEOUT_MS = 900_000;
-const BOX_SIZE = { widthCm: 80, heightCm: 90, depthCm: 70 };
 let browser, directory, storage, htmlPath, jobPage, engine;
 
 beforeAll(async () => {
@@ -44,9 +43,13 @@ async function writeModel(bytes) {
 }
 
 it.each([
-  ['a GLB of several chunks', () => createGlb({ byteLength: 3.5 * CHUNK_BYTE_LENGTH }), BOX_SIZE],
-  ['a USDZ', createUsdz, BOX_SIZE],
-  ['a meshopt GLB', createMeshoptGlb, BOX_SIZE],
+  [
+    'a GLB of several chunks',
+    () => createGlb({ byteLength: 3.5 * CHUNK_BYTE_LENGTH }),
+    DEFAULT_BOX_SIZE,
+  ],
+  ['a USDZ', createUsdz, DEFAULT_BOX_SIZE],
+  ['a meshopt GLB', createMeshoptGlb, DEFAULT_BOX_SIZE],
   [
     'a Draco GLB',
     createDracoGlb,
@@ -74,7 +77,7 @@ it('converts a GLB to a USDZ of the same size', async () => {
 
   expect(await engine.inspectModel({ path: 'converted' })).toMatchObject({
     format: 'usdz',
-    sizeCm: BOX_SIZE,
+    sizeCm: DEFAULT_BOX_SIZE,
   });
 });
 
@@ -87,7 +90,7 @@ it('runs the next job after one is cancelled in transit', async () => {
     code: 'cancelled',
   });
 
-  expect((await engine.inspectModel({ path: modelPath })).sizeCm).toEqual(BOX_SIZE);
+  expect((await engine.inspectModel({ path: modelPath })).sizeCm).toEqual(DEFAULT_BOX_SIZE);
 });
 
 it('fails the running job when the page reloads', async () => {

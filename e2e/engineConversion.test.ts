@@ -9,18 +9,15 @@ import { unzipSync } from 'fflate';
 
 import { createUsdz } from '../dev/factories/glb';
 import { applyTexture, createEditedGlb, createKtx2Glb } from '../dev/factories/glbVariants';
-import { createTwoColorJpeg, readDominantChannel, setUpEngine } from './support/setUpEngine';
+import { createTwoColorJpeg, readDominantChannel } from './support/images';
+import { setUpEngine } from './support/setUpEngine';
 
-const { getEngine, writeInput, readOutput } = setUpEngine();
+const { getEngine, writeInput, readOutput, inspectBytes } = setUpEngine();
 
 async function convertBytes(bytes, format, unitFactor = 1) {
   const path = await writeInput('source', bytes);
   await getEngine().convertModel({ path, format, unitFactor, outputPath: 'converted' });
   return readOutput('converted');
-}
-
-async function inspectBytes(bytes) {
-  return getEngine().inspectModel({ path: await writeInput('model', bytes) });
 }
 
 /** Returns the dominant channels at the top and the bottom of the box's front. */

@@ -5,17 +5,14 @@ import {
   createUsdBoxPrim,
   createUsdLayer,
   createUsdz,
+  DEFAULT_BOX_SIZE,
   packUsdz,
 } from '../dev/factories/glb';
 import { applyTexture, createEditedGlb } from '../dev/factories/glbVariants';
-import { readDominantChannel, readPixel, setUpEngine } from './support/setUpEngine';
+import { readDominantChannel, readPixel } from './support/images';
+import { setUpEngine } from './support/setUpEngine';
 
-const { getEngine, writeInput, readOutput } = setUpEngine();
-const BOX_SIZE = { widthCm: 80, heightCm: 90, depthCm: 70 };
-
-async function inspectBytes(bytes, outputs = {}) {
-  return getEngine().inspectModel({ path: await writeInput('model', bytes), ...outputs });
-}
+const { readOutput, inspectBytes } = setUpEngine();
 
 const packPrims = (prims) => packUsdz({ 'root.usda': createUsdLayer(prims) });
 const createXform = (name, metadata, body = '') =>
@@ -27,7 +24,7 @@ describe('measuring', () => {
   it('reads the size and triangle count of a GLB', async () => {
     expect(await inspectBytes(createGlb())).toEqual({
       format: 'glb',
-      sizeCm: BOX_SIZE,
+      sizeCm: DEFAULT_BOX_SIZE,
       triangleCount: 12,
       hasDeclaredUnit: true,
       isServerDecodable: true,
@@ -49,7 +46,9 @@ describe('measuring', () => {
   });
 
   it('applies the metersPerUnit of a USDZ', async () => {
-    expect((await inspectBytes(createUsdz({ metersPerUnit: 0.01 }))).sizeCm).toEqual(BOX_SIZE);
+    expect((await inspectBytes(createUsdz({ metersPerUnit: 0.01 }))).sizeCm).toEqual(
+      DEFAULT_BOX_SIZE,
+    );
   });
 
   it('reports a USDZ with no metersPerUnit', async () => {
@@ -73,7 +72,7 @@ describe('measuring', () => {
     });
   });
 
-  it('leaves out an invisible USD prim', async () => {
+  it('omits an invisible USD prim', async () => {
     const hidden = createUsdBoxPrim(
       'Hidden',
       { heightCm: 500 },
@@ -83,7 +82,7 @@ describe('measuring', () => {
 
     const { sizeCm } = await inspectBytes(packPrims(`${createUsdBoxPrim('Box')}\n${hidden}`));
 
-    expect(sizeCm).toEqual(BOX_SIZE);
+    expect(sizeCm).toEqual(DEFAULT_BOX_SIZE);
   });
 
   it('keeps the USD faces that are in no subset', async () => {
@@ -105,7 +104,7 @@ describe('measuring', () => {
 });
 
 describe('refusing', () => {
-  const besideBox = (prim) => packPrims(`${createUsdBoxPrim('Box')}\n${prim}`);
+  const packBesideBox = (prim) => packPrims(`${createUsdBoxPrim('Box')}\n${prim}`);
 
   it.each([
     ['a truncated USDZ', createUsdz().subarray(0, 300), { code: 'file_truncated' }],
@@ -115,20 +114,24 @@ describe('refusing', () => {
     ['a GLB with an infinite vertex', createGlb({ widthCm: Infinity }), { code: 'file_corrupt' }],
     [
       'a missing USD layer',
-      besideBox(createXform('Part', 'prepend references = @./absent.usda@')),
+      packBesideBox(createXform('Part', 'prepend references = @./absent.usda@')),
       { lossCause: 'external_files' },
     ],
     [
       'a USD payload',
-      besideBox(createXform('Part', 'prepend payload = @./part.usda@')),
+      packBesideBox(createXform('Part', 'prepend payload = @./part.usda@')),
       { lossCause: 'composition' },
     ],
     [
       'a USD instancer',
-      besideBox('def PointInstancer "Leaves"\n{\n}'),
+      packBesideBox('def PointInstancer "Leaves"\n{\n}'),
       { lossCause: 'instancing' },
     ],
-    ['USD curves', besideBox('def BasisCurves "Cord"\n{\n}'), { lossCause: 'non_mesh_geometry' }],
+    [
+      'USD curves',
+      packBesideBox('def BasisCurves "Cord"\n{\n}'),
+      { lossCause: 'non_mesh_geometry' },
+    ],
     [
       'a USD reference cycle',
       packUsdz({ 'a.usda': createAssetLayer(createXform('Part', 'references = @a.usda@')) }),

@@ -1,5 +1,5 @@
 import { createUsdz } from '../dev/factories/glb';
-import { openTab, pressControl } from '../scripts/browser/openApp';
+import { chooseFile, openTab, pressControl } from '../scripts/browser/openApp';
 import { startDevServer } from '../scripts/support/startDevServer';
 import { setUpBrowser } from './support/setUpBrowser';
 
@@ -15,12 +15,8 @@ it('shows a USDZ from one phone at its chosen size on a second phone', async () 
   const launch = { apiUrl: server.url, account: 'pro' };
   const firstPhone = await launchApp(launch);
   await openTab(firstPhone, 'Models');
-  const fileChooser = firstPhone.waitForEvent('filechooser');
-  await pressControl(firstPhone, 'Import file');
   const bytes = createUsdz({ widthCm: 8000, depthCm: 7000, heightCm: 9000, metersPerUnit: null });
-  await (
-    await fileChooser
-  ).setFiles({ name: 'Crate.usdz', mimeType: '', buffer: Buffer.from(bytes) });
+  await chooseFile(firstPhone, 'Import file', 'Crate.usdz', bytes);
   await pressControl(firstPhone, 'Centimeters');
   await firstPhone.getByText('Synced').waitFor();
 

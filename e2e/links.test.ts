@@ -1,17 +1,25 @@
 import { randomUUID } from 'node:crypto';
+
 import type { Page } from 'playwright-core';
+import { PNG } from 'pngjs';
 import sharp from 'sharp';
 
 import { createGlb } from '../dev/factories/glb';
 import type { SeedName } from '../dev/seed/allSeeds';
 import { SURFACE_POINTS } from '../dev/simulated-ar/roomLayout';
 import { measureEntities, placeItemAt } from '../scripts/browser/arDriver';
-import { openTab, pressControl, setScenario } from '../scripts/browser/openApp';
+import {
+  chooseFile,
+  fillField,
+  openTab,
+  pressControl,
+  setScenario,
+} from '../scripts/browser/openApp';
 import { startDevServer } from '../scripts/support/startDevServer';
-import { decodeQrCode } from './support/decodeQrCode';
+import { waitUntil } from '../scripts/support/waitUntil';
 import { createDevServerControls } from './support/devServerControls';
+import { decodeQrCode } from './support/images';
 import { setUpBrowser } from './support/setUpBrowser';
-import { waitUntil } from './support/waitUntil';
 
 const { launchApp, getBrowser } = setUpBrowser();
 let server;
@@ -33,7 +41,8 @@ function listLinks(page: Page) {
 }
 
 async function scanQrCode(page: Page): Promise<string> {
-  return decodeQrCode(await page.getByRole('img', { name: /^QR code for/ }).screenshot());
+  const image = await page.getByRole('img', { name: /^QR code for/ }).screenshot();
+  return decodeQrCode(PNG.sync.read(image));
 }
 
 /** Opens `url` in a browser that has no account and no cookies. */
@@ -52,17 +61,13 @@ function waitForText(page: Page, text: string | RegExp): Promise<void> {
 it('acceptance check 9: sign up, import a GLB, share it, and see it at true size from its QR code', async () => {
   const page = await launchApp({ apiUrl: server.url, account: 'none' });
   await pressControl(page, 'Create account');
-  await page.getByLabel('Email', { exact: true }).fill(`${randomUUID()}@shop.test`);
-  await page.getByLabel('Password', { exact: true }).fill('long enough');
+  await fillField(page, 'Email', `${randomUUID()}@shop.test`);
+  await fillField(page, 'Password', 'long enough');
   await pressControl(page, 'Create account');
 
   await openTab(page, 'Models');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressControl(page, 'Import file'),
-  ]);
-  const buffer = Buffer.from(createGlb({ widthCm: 120, heightCm: 45, depthCm: 38 }));
-  await fileChooser.setFiles({ name: 'Bench.glb', mimeType: 'model/gltf-binary', buffer });
+  const glb = createGlb({ widthCm: 120, heightCm: 45, depthCm: 38 });
+  await chooseFile(page, 'Import file', 'Bench.glb', glb);
   await page.getByRole('button', { name: 'Place in AR' }).waitFor();
   await pressControl(page, 'Back');
   await page.getByLabel('Synced').waitFor();
@@ -75,7 +80,7 @@ it('acceptance check 9: sign up, import a GLB, share it, and see it at true size
   await openTab(page, 'Links');
   await pressControl(page, 'Create link');
   await pressControl(page, '7 days', 'radio');
-  await page.getByLabel('View limit', { exact: true }).fill('50');
+  await fillField(page, 'View limit', '50');
   await pressControl(page, 'Create link');
   for (const text of ['7d 0h', 'Active', '0/50']) await waitForText(page, text);
 
@@ -147,5 +152,5 @@ it('saves a QR image that decodes to the link', async () => {
     async (url) => [...new Uint8Array(await (await fetch(url)).arrayBuffer())],
     uri,
   );
-  expect(decodeQrCode(Buffer.from(bytes))).toBe(link.url);
+  expect(decodeQrCode(PNG.sync.read(Buffer.from(bytes)))).toBe(link.url);
 });

@@ -1,7 +1,7 @@
 import { EMPTY_LAYOUT } from '@/domain/roomPlan/roomPlan';
 
 import { createLayout } from '../dev/factories/roomPlan';
-import { openTab, pressControl } from '../scripts/browser/openApp';
+import { fillField, openTab, pressControl } from '../scripts/browser/openApp';
 import { createPlanEditorDriver, getBox } from '../scripts/browser/planEditorDriver';
 import { setUpBrowser } from './support/setUpBrowser';
 
@@ -41,7 +41,7 @@ it('keeps the position and rotation of a model dragged from the tray after a res
   // Writes are ordered, so the rotation is stored once the title shows the later rename.
   await pressControl(page, 'Plan options');
   await pressControl(page, 'Rename plan');
-  await page.getByLabel('Name', { exact: true }).fill('Spare room, furnished');
+  await fillField(page, 'Name', 'Spare room, furnished');
   await pressControl(page, 'Save');
   await page.getByRole('heading', { name: 'Spare room, furnished' }).waitFor();
   await page.reload();

@@ -1,4 +1,3 @@
-import jsQR from 'jsqr';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { PNG } from 'pngjs';
 
@@ -8,6 +7,7 @@ import { serveShopPage } from '../scripts/browser/serveShopPage';
 import { USER_AGENTS } from '../scripts/browser/userAgents';
 import { createSharedLink } from '../scripts/support/createSharedLink';
 import { startDevServer } from '../scripts/support/startDevServer';
+import { decodeQrCode } from './support/images';
 import { setUpBrowser } from './support/setUpBrowser';
 
 const NAME = '</script><img src=x onerror=alert(1)>';
@@ -36,12 +36,6 @@ async function createPage(options: BrowserContextOptions = {}): Promise<Page> {
   return context.newPage();
 }
 
-async function openLink(options: BrowserContextOptions = {}): Promise<Page> {
-  const page = await createPage(options);
-  await page.goto(link.url);
-  return page;
-}
-
 /** Rendering in software takes seconds, so a test that needs no model withholds the viewer. */
 async function createPageWithoutViewer(): Promise<Page> {
   const page = await createPage();
@@ -49,8 +43,18 @@ async function createPageWithoutViewer(): Promise<Page> {
   return page;
 }
 
+/** The AR button needs the viewer, but its dialogs need no rendered model. */
+async function openLinkWithoutModel(options: BrowserContextOptions): Promise<Page> {
+  const page = await createPage(options);
+  await page.route('**/web.glb', () => undefined);
+  await page.goto(link.url, { waitUntil: 'domcontentloaded' });
+  return page;
+}
+
 /** Returns the URL that the page hands to the system's AR viewer, without following it. */
-async function launchAr(page: Page): Promise<string> {
+async function launchAr(userAgent: string): Promise<string> {
+  const page = await createPage({ userAgent });
+  await page.goto(link.url);
   await page.locator(LOADED_PAGE).waitFor();
   await page.evaluate(() => {
     HTMLAnchorElement.prototype.click = function () {
@@ -61,25 +65,31 @@ async function launchAr(page: Page): Promise<string> {
   return (await page.waitForFunction(() => window.launchedUrl)).jsonValue();
 }
 
-it('loads the model at its true size', async () => {
-  const page = await openLink();
-  await page.locator(LOADED_PAGE).waitFor();
+describe('a first visit', () => {
+  const requestedUrls: string[] = [];
+  let size;
 
-  const size = await page.locator('model-viewer').evaluate((viewer) => viewer.getDimensions());
+  beforeAll(async () => {
+    const page = await createPage();
+    page.on('request', (request) => requestedUrls.push(request.url()));
+    await page.goto(link.url);
+    await page.locator(LOADED_PAGE).waitFor();
+    size = await page.locator('model-viewer').evaluate((viewer) => viewer.getDimensions());
+  });
 
-  expect([size.x, size.y, size.z]).toEqual([1.27, 2.54, 0.508].map((m) => expect.closeTo(m, 2)));
-});
+  it('loads the model at its true size', () => {
+    expect([size.x, size.y, size.z]).toEqual([1.27, 2.54, 0.508].map((m) => expect.closeTo(m, 2)));
+  });
 
-it('downloads the model once, and contacts no other host', async () => {
-  const page = await createPage();
-  const urls: string[] = [];
-  page.on('request', (request) => urls.push(request.url()));
+  it('downloads the model once', () => {
+    expect(requestedUrls.filter((url) => url.endsWith('.glb'))).toHaveLength(1);
+  });
 
-  await page.goto(link.url);
-  await page.locator(LOADED_PAGE).waitFor();
-
-  expect(urls.filter((url) => url.endsWith('.glb'))).toHaveLength(1);
-  expect(urls.filter((url) => url.startsWith('http') && !url.startsWith(server.url))).toEqual([]);
+  it('contacts no other host', () => {
+    expect(
+      requestedUrls.filter((url) => url.startsWith('http') && !url.startsWith(server.url)),
+    ).toEqual([]);
+  });
 });
 
 it('shows markup in a name as text', async () => {
@@ -143,24 +153,23 @@ it('counts five reloads in a cross-site iframe that keeps no cookie as 1', async
 
 describe('"View in your space"', () => {
   it('shows a QR code of the link on a desktop', async () => {
-    const page = await openLink({ userAgent: USER_AGENTS.desktopChrome });
+    const page = await openLinkWithoutModel({ userAgent: USER_AGENTS.desktopChrome });
 
     await pressControl(page, 'View in your space');
 
     const image = page.getByAltText('QR code of this link');
     await image.evaluate((element) => element.decode());
-    const { data, width, height } = PNG.sync.read(await image.screenshot());
-    expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toBe(link.url);
+    expect(decodeQrCode(PNG.sync.read(await image.screenshot()))).toBe(link.url);
   });
 
   it('opens the USDZ in Quick Look at a fixed scale on an iPhone', async () => {
-    const url = await launchAr(await openLink({ userAgent: USER_AGENTS.iphoneChrome }));
+    const url = await launchAr(USER_AGENTS.iphoneChrome);
 
     expect(url).toMatch(/\/model\.usdz#allowsContentScaling=0$/);
   });
 
   it('opens the compatible GLB in Scene Viewer at a fixed scale on Android', async () => {
-    const url = await launchAr(await openLink({ userAgent: USER_AGENTS.androidChrome }));
+    const url = await launchAr(USER_AGENTS.androidChrome);
 
     expect(Object.fromEntries(new URL(url).searchParams)).toEqual({
       file: expect.stringMatching(/^http.+\/compatible\.glb$/),
@@ -171,7 +180,7 @@ describe('"View in your space"', () => {
   });
 
   it('offers the system browser in an in-app browser', async () => {
-    const page = await openLink({ userAgent: USER_AGENTS.iphoneInstagram });
+    const page = await openLinkWithoutModel({ userAgent: USER_AGENTS.iphoneInstagram });
 
     await pressControl(page, 'View in your space');
 

@@ -1,9 +1,9 @@
-import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
 import { buildShelfTagSheet, TAGS_PER_PAGE } from '@/domain/link/shelfTagSheet';
 
 import { renderPdf } from '../scripts/browser/renderPdf';
+import { decodeQrCode } from './support/images';
 import { rasterizePdf } from './support/rasterizePdf';
 import { setUpBrowser } from './support/setUpBrowser';
 
@@ -27,7 +27,7 @@ function decodeTags(page: PNG): string[] {
       width,
       height,
     );
-    return jsQR(new Uint8ClampedArray(tag.data), width, height)?.data;
+    return decodeQrCode(tag);
   }).filter((url) => url !== undefined);
 }
 

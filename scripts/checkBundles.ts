@@ -23,7 +23,8 @@ async function listBundledSources(exportDirectory: string): Promise<string[]> {
 
 runScript(async () => {
   for (const platform of ['ios', 'android'] as const) {
-    const sources = await listBundledSources(await exportProductionApp(platform));
+    const exportDirectory = await exportProductionApp(platform, ['--source-maps']);
+    const sources = await listBundledSources(exportDirectory);
     if (!sources.includes('/src/App.tsx')) {
       throw new Error(`The ${platform} source maps do not list /src/App.tsx.`);
     }

@@ -6,7 +6,7 @@ import { createDeviceModelEngine } from '@/services/device/modelEngine';
 import { createDeviceSampleFiles } from '@/services/device/sampleFiles';
 import type { Services } from '@/services/services';
 
-import { createFakeBilling } from '../fakes/billing';
+import { createFakeBilling, PREVIEW_APPROVAL_DELAY_MS } from '../fakes/billing';
 import { createFakeClipboard } from '../fakes/clipboard';
 import { createCommonFakes } from '../fakes/createCommonFakes';
 import { createFakeFileTransfer } from '../fakes/fileTransfer';
@@ -45,7 +45,7 @@ export async function createBrowserServices({ scenario, server, apiUrl }: Browse
     ar: createSimulatedAr({ scenario, fileStorage }),
     billing: createFakeBilling({
       scenario,
-      approvalDelayMs: navigator.webdriver ? undefined : 8000,
+      approvalDelayMs: navigator.webdriver ? undefined : PREVIEW_APPROVAL_DELAY_MS,
     }),
     camera: createBrowserCamera(),
     clipboard: navigator.webdriver ? createFakeClipboard() : createDeviceClipboard(),

@@ -1,7 +1,9 @@
 import { createStore, delMany, entries, set } from 'idb-keyval';
 
+import { encodeBase64 } from '@/model-engine/bridge/encodeBase64';
 import { FileStorageError, type ByteRange, type FileStorage } from '@/services/fileStorage';
 
+import { filterPathsAt, listChildNames } from '../fakes/storagePaths';
 import type { ScenarioStore } from '../scenario';
 
 /** Keeps files as IndexedDB blobs. Their handles load up front, because `getUri` is synchronous. */
@@ -13,8 +15,7 @@ export async function createBrowserFileStorage(
   const objectUrls = new WeakMap<Blob, string>();
 
   const isFull = () => options.scenario?.getState().isStorageFull ?? false;
-  const listPathsAt = (path: string) =>
-    [...blobs.keys()].filter((key) => key === path || key.startsWith(`${path}/`));
+  const listPathsAt = (path: string) => filterPathsAt(blobs.keys(), path);
 
   function getBlob(path: string, range?: ByteRange): Blob {
     const blob = blobs.get(path);
@@ -53,10 +54,7 @@ export async function createBrowserFileStorage(
       const { quota = 0, usage = 0 } = await navigator.storage.estimate();
       return isFull() ? 0 : quota - usage;
     },
-    listNames(directory) {
-      const relativePaths = listPathsAt(directory).map((key) => key.slice(directory.length + 1));
-      return Promise.resolve([...new Set(relativePaths.map((path) => path.replace(/\/.*/, '')))]);
-    },
+    listNames: (directory) => Promise.resolve(listChildNames(blobs.keys(), directory)),
     readText: async (path) => getBlob(path).text(),
     writeText: (path, text) => writeBlob(path, new Blob([text])),
     readBytes: async (path, range) => new Uint8Array(await getBlob(path, range).arrayBuffer()),
@@ -83,18 +81,4 @@ async function fetchBlob(uri: string): Promise<Blob> {
   const response = await fetch(uri);
   if (!response.ok) throw new FileStorageError('file_not_found', `No file at uri "${uri}"`);
   return response.blob();
-}
-
-function encodeBase64(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => {
-      const dataUrl = typeof reader.result === 'string' ? reader.result : '';
-      resolve(dataUrl.split(',')[1] ?? '');
-    };
-    reader.onerror = () => {
-      reject(new FileStorageError('storage_failed', 'Blob read failed', { cause: reader.error }));
-    };
-    reader.readAsDataURL(blob);
-  });
 }

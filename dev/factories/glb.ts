@@ -2,7 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import { CM_PER_METER, type SizeCm } from '@/domain/length';
 
-const DEFAULT_SIZE: SizeCm = { widthCm: 80, heightCm: 90, depthCm: 70 };
+export const DEFAULT_BOX_SIZE: SizeCm = { widthCm: 80, heightCm: 90, depthCm: 70 };
 const BOX_INDICES = [
   [0, 2, 3, 0, 3, 1],
   [4, 5, 7, 4, 7, 6],
@@ -27,7 +27,7 @@ export interface UsdzOptions extends Partial<SizeCm> {
 
 /** Returns a valid GLB of a green box with 12 triangles, 80 × 90 × 70 cm by default. */
 export function createGlb({ byteLength = 0, json, ...size }: GlbOptions = {}): Uint8Array {
-  const corners = listBoxCorners({ ...DEFAULT_SIZE, ...size }, 1);
+  const corners = listBoxCorners({ ...DEFAULT_BOX_SIZE, ...size }, 1);
   const positions = new Float32Array(corners.flat());
   const indices = new Uint16Array(BOX_INDICES);
   const geometry = new Uint8Array(positions.byteLength + indices.byteLength);
@@ -66,7 +66,7 @@ export function createGlb({ byteLength = 0, json, ...size }: GlbOptions = {}): U
 
 /** Returns a valid USDZ of a box with 12 triangles, 80 × 90 × 70 cm by default. */
 export function createUsdz({ metersPerUnit = 1, ...size }: UsdzOptions = {}): Uint8Array {
-  const header = metersPerUnit === null ? '' : `metersPerUnit = ${String(metersPerUnit)}`;
+  const header = metersPerUnit === null ? '' : `metersPerUnit = ${metersPerUnit}`;
   const mesh = createUsdBoxPrim('Box', size, metersPerUnit ?? 1);
   return packUsdz({ 'model.usda': createUsdLayer(mesh, header) });
 }
@@ -82,7 +82,7 @@ export function createUsdBoxPrim(
   metersPerUnit = 1,
   body = '',
 ): string {
-  const points = listBoxCorners({ ...DEFAULT_SIZE, ...size }, metersPerUnit);
+  const points = listBoxCorners({ ...DEFAULT_BOX_SIZE, ...size }, metersPerUnit);
   return [
     `def Mesh "${name}"`,
     '{',

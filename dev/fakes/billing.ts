@@ -1,5 +1,9 @@
 import type { Billing, PaidPlanId, StorePlan, StorePurchase } from '@/services/billing';
+
 import type { ScenarioStore } from '../scenario';
+
+/** Long enough for a developer to read the pending state. */
+export const PREVIEW_APPROVAL_DELAY_MS = 8000;
 
 const PLANS: readonly StorePlan[] = [
   { planId: 'pro', displayPrice: '$9.99', periodUnit: 'month', periodCount: 1 },

@@ -3,6 +3,7 @@ import { Buffer } from 'node:buffer';
 import { FileStorageError, type ByteRange, type FileStorage } from '@/services/fileStorage';
 
 import type { ScenarioStore } from '../scenario';
+import { filterPathsAt, listChildNames } from './storagePaths';
 
 const FREE_BYTE_LENGTH = 64 * 1024 ** 3;
 
@@ -45,26 +46,25 @@ function openDisk(disk: FakeDisk, scenario: ScenarioStore | undefined): FakeFile
   let pendingKill: { remainingWriteCount: number; notify: () => void } | null = null;
 
   const isFull = () => scenario?.getState().isStorageFull ?? false;
-  const getRootUri = () => `file:///container-${String(disk.rootIndex)}/`;
-  const listPathsAt = (path: string) =>
-    [...files.keys()].filter((key) => key === path || key.startsWith(`${path}/`));
+  const getRootUri = () => `file:///container-${disk.rootIndex}/`;
+  const listPathsAt = (path: string) => filterPathsAt(files.keys(), path);
   const findUri = (uri: string) =>
     uri.startsWith(getRootUri())
       ? files.get(uri.slice(getRootUri().length))
       : externalFiles.get(uri);
   const getFile = (path: string) => requireFile(files.get(path), path);
 
-  async function read<Result>(operation: () => Result): Promise<Result> {
+  async function runOperation<Result>(operation: () => Result): Promise<Result> {
     return isKilled ? new Promise(() => undefined) : operation();
   }
 
-  function mutate(operation: () => void, interrupt?: () => void): Promise<void> {
+  function runWrite(operation: () => void, interrupt?: () => void): Promise<void> {
     if (!isKilled && pendingKill && pendingKill.remainingWriteCount-- === 0) {
       isKilled = true;
       interrupt?.();
       pendingKill.notify();
     }
-    return read(operation);
+    return runOperation(operation);
   }
 
   function storeFile(path: string, file: FakeFile): void {
@@ -74,7 +74,7 @@ function openDisk(disk: FakeDisk, scenario: ScenarioStore | undefined): FakeFile
 
   /** A write that is not atomic leaves half of the file when it is interrupted. */
   function writeFile(path: string, createFile: () => FakeFile): Promise<void> {
-    return mutate(
+    return runWrite(
       () => {
         storeFile(path, createFile());
       },
@@ -92,44 +92,41 @@ function openDisk(disk: FakeDisk, scenario: ScenarioStore | undefined): FakeFile
 
   return {
     getUri: (path) => getRootUri() + path,
-    exists: (path) => read(() => files.has(path) || listPathsAt(path).length > 0),
+    exists: (path) => runOperation(() => files.has(path) || listPathsAt(path).length > 0),
     getByteLength: (path) =>
-      read(() => listPathsAt(path).reduce((sum, key) => sum + getFile(key).byteLength, 0)),
-    getFreeByteLength: () => read(() => (isFull() ? 0 : FREE_BYTE_LENGTH)),
-    listNames: (directory) =>
-      read(() => {
-        const relativePaths = listPathsAt(directory).map((key) => key.slice(directory.length + 1));
-        return [...new Set(relativePaths.map((path) => path.replace(/\/.*/, '')))];
-      }),
-    readText: (path) => read(() => Buffer.from(getFile(path).bytes).toString()),
+      runOperation(() => listPathsAt(path).reduce((sum, key) => sum + getFile(key).byteLength, 0)),
+    getFreeByteLength: () => runOperation(() => (isFull() ? 0 : FREE_BYTE_LENGTH)),
+    listNames: (directory) => runOperation(() => listChildNames(files.keys(), directory)),
+    readText: (path) => runOperation(() => Buffer.from(getFile(path).bytes).toString()),
     writeText: (path, text) =>
-      mutate(() => {
+      runWrite(() => {
         storeFile(path, toFile(Buffer.from(text)));
       }),
-    readBytes: (path, range) => read(() => readRange(path, range)),
-    readBase64: (path, range) => read(() => Buffer.from(readRange(path, range)).toString('base64')),
+    readBytes: (path, range) => runOperation(() => readRange(path, range)),
+    readBase64: (path, range) =>
+      runOperation(() => Buffer.from(readRange(path, range)).toString('base64')),
     writeBytes: (path, bytes) => writeFile(path, () => toFile(bytes)),
     appendBase64: (path, base64) =>
       writeFile(path, () => {
         const existingBytes = files.get(path)?.bytes ?? new Uint8Array();
         return toFile(Buffer.concat([existingBytes, Buffer.from(base64, 'base64')]));
       }),
-    getUriByteLength: (uri) => read(() => requireFile(findUri(uri), uri).byteLength),
+    getUriByteLength: (uri) => runOperation(() => requireFile(findUri(uri), uri).byteLength),
     copyFromUri: (uri, path) => writeFile(path, () => requireFile(findUri(uri), uri)),
     copy: (sourcePath, destinationPath) => writeFile(destinationPath, () => getFile(sourcePath)),
     move: (sourcePath, destinationPath) =>
-      mutate(() => {
+      runWrite(() => {
         const file = getFile(sourcePath);
         files.delete(sourcePath);
         files.set(destinationPath, file);
       }),
     delete: (path) =>
-      mutate(() => {
+      runWrite(() => {
         for (const key of listPathsAt(path)) files.delete(key);
       }),
 
     addExternalFile(name, bytes, byteLength = bytes.length) {
-      const uri = `file:///external/${String(externalFiles.size)}/${encodeURIComponent(name)}`;
+      const uri = `file:///external/${externalFiles.size}/${encodeURIComponent(name)}`;
       externalFiles.set(uri, { bytes, byteLength });
       return uri;
     },

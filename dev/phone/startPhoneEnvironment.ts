@@ -6,7 +6,7 @@ import { createDeviceObjectCapture } from '@/services/device/objectCapture';
 import { createDeviceRoomCapture } from '@/services/device/roomCapture';
 
 import type { DevEnvironment } from '../DevApp';
-import { createFakeBilling } from '../fakes/billing';
+import { createFakeBilling, PREVIEW_APPROVAL_DELAY_MS } from '../fakes/billing';
 import { createMemoryServer } from '../memory-server/memoryServer';
 import { createScenarioStore } from '../scenario';
 import { createSimulatedAr } from '../simulated-ar/createSimulatedAr';
@@ -22,7 +22,7 @@ export async function startPhoneEnvironment(): Promise<DevEnvironment> {
   const services = {
     ...expoServices,
     ar: await selectSupported(deviceAr, createSimulatedAr({ ...expoServices, scenario })),
-    billing: createFakeBilling({ scenario, approvalDelayMs: 8000 }),
+    billing: createFakeBilling({ scenario, approvalDelayMs: PREVIEW_APPROVAL_DELAY_MS }),
     objectCapture: await selectSupported(
       createDeviceObjectCapture(expoServices),
       scanners.objectCapture,

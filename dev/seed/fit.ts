@@ -1,22 +1,14 @@
 import type { SizeCm } from '@/domain/length';
 import type { PlanLayout } from '@/domain/roomPlan/roomPlan';
-import { computeAreaM2 } from '@/domain/roomPlan/rooms';
 
 import {
   createLayout,
   createOpening,
   createPlacement,
   createRectangleWalls,
-  createRoomPlan,
 } from '../factories/roomPlan';
-import type { Seed, SeedContext } from './seed';
-
-async function savePlan({ stores, services }: SeedContext, name: string, layout: PlanLayout) {
-  const id = services.idGenerator.createId();
-  await stores.roomPlans
-    .getState()
-    .saveRoomPlan(createRoomPlan({ ...layout, id, name, areaM2: computeAreaM2(layout) }));
-}
+import { savePlan } from './savePlan';
+import type { Seed } from './seed';
 
 function createRoom({ heightCm, ...size }: SizeCm, doorWidthCm: number): PlanLayout {
   return createLayout({

@@ -5,9 +5,7 @@ import {
   type Placement,
   type PlanLayout,
 } from '@/domain/roomPlan/roomPlan';
-import { computeAreaM2 } from '@/domain/roomPlan/rooms';
 import { FileStorageError } from '@/services/fileStorage';
-import { findSample } from '@/services/sampleCatalog';
 
 import {
   createDetectedObject,
@@ -16,6 +14,8 @@ import {
   createRectangleWalls,
   createWall,
 } from '../factories/roomPlan';
+import { saveSampleModel } from './models';
+import { savePlan } from './savePlan';
 import type { Seed, SeedContext } from './seed';
 
 type Furniture = readonly (readonly [
@@ -28,9 +28,7 @@ type Furniture = readonly (readonly [
 const WINDOW = { kind: 'window', heightCm: 135, sillHeightCm: 85 } as const;
 
 function createOpenings(openings: readonly Partial<Opening>[]): Opening[] {
-  return openings.map((opening, index) =>
-    createOpening({ id: `opening-${String(index)}`, ...opening }),
-  );
+  return openings.map((opening, index) => createOpening({ id: `opening-${index}`, ...opening }));
 }
 
 /** 660 × 920 cm: a bedroom and a study above a living and dining room. */
@@ -110,20 +108,11 @@ const SCANNED_KITCHEN: PlanLayout = {
   ),
 };
 
-async function savePlan({ stores, services }: SeedContext, name: string, layout: PlanLayout) {
-  const id = services.idGenerator.createId();
-  await stores.roomPlans
-    .getState()
-    .saveRoomPlan({ ...layout, id, name, unit: 'cm', areaM2: computeAreaM2(layout) });
-}
-
 export const seedFurnishedFlat: Seed = async (context) => {
   const placements: Placement[] = [];
   for (const [sampleId, x, y, rotationDeg] of FLAT_FURNITURE) {
-    const sample = findSample(sampleId);
-    if (!sample) throw new Error(`Unknown sampleId "${sampleId}"`);
-    const model = await context.stores.modelImporter.saveSample(sample);
-    const id = `placement-${String(placements.length)}`;
+    const model = await saveSampleModel(context.stores, sampleId);
+    const id = `placement-${placements.length}`;
     placements.push({ id, modelId: model.id, ...getPlacementDetails(model), x, y, rotationDeg });
   }
   await savePlan(context, 'Garden flat', { ...FLAT, placements });

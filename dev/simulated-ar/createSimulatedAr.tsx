@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 
+import { encodeBase64 } from '@/model-engine/bridge/encodeBase64';
 import type { ArService, ArViewHandle, ArViewProps } from '@/services/ar';
 import { TEMPORARY_DIRECTORY, type FileStorage } from '@/services/fileStorage';
 
@@ -46,7 +47,7 @@ export function createSimulatedAr(options: {
       (await sendQuery({ method: 'projectPoints', positions })).points ?? [],
     async captureScreenshot() {
       const { jpegBase64 = '' } = await sendQuery({ method: 'captureScreenshot' });
-      const path = `${TEMPORARY_DIRECTORY}/simulated-ar/${String(Date.now())}.jpg`;
+      const path = `${TEMPORARY_DIRECTORY}/simulated-ar/${Date.now()}.jpg`;
       await fileStorage.appendBase64(path, jpegBase64);
       return fileStorage.getUri(path);
     },
@@ -90,11 +91,5 @@ export function createSimulatedAr(options: {
 // A WebView cannot read the app's files, so their bytes cross the bridge.
 async function readDataUri(fileUri: string): Promise<string> {
   const blob = await (await fetch(fileUri)).blob();
-  const reader = new FileReader();
-  await new Promise((resolve) => {
-    reader.onloadend = resolve;
-    reader.readAsDataURL(blob);
-  });
-  if (typeof reader.result !== 'string') throw new Error(`Cannot read fileUri "${fileUri}"`);
-  return reader.result;
+  return `data:application/octet-stream;base64,${await encodeBase64(blob)}`;
 }

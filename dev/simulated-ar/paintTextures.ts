@@ -1,15 +1,15 @@
 import { MathUtils } from 'three';
 
+import { createCanvasContext } from '@/model-engine/scene/textures';
+
 export function paintCanvas(
   width: number,
   height: number,
   paint: (context: CanvasRenderingContext2D) => void,
 ): HTMLCanvasElement {
-  const canvas = Object.assign(document.createElement('canvas'), { width, height });
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error('The 2d canvas context is unavailable');
+  const context = createCanvasContext(width, height);
   paint(context);
-  return canvas;
+  return context.canvas;
 }
 
 /** Oak planks. The random sequence is seeded, so that screenshots are repeatable. */
@@ -21,10 +21,10 @@ export function paintFloor(): HTMLCanvasElement {
   return paintCanvas(width, height, (context) => {
     for (let x = 0; x < width; x += plankWidth) {
       for (let y = -getRandom() * plankLength; y < height; y += plankLength) {
-        context.fillStyle = `hsl(32 36% ${String(59 + getRandom() * 7)}%)`;
+        context.fillStyle = `hsl(32 36% ${59 + getRandom() * 7}%)`;
         context.fillRect(x, y, plankWidth, plankLength);
         for (let grainIndex = 0; grainIndex < 22; grainIndex++) {
-          context.fillStyle = `rgb(96 60 28 / ${String(getRandom() * 0.09)})`;
+          context.fillStyle = `rgb(96 60 28 / ${getRandom() * 0.09})`;
           const grainLength = getRandom() * plankLength;
           context.fillRect(
             x + getRandom() * plankWidth,
@@ -70,8 +70,8 @@ function shadeEdges(context: CanvasRenderingContext2D, distance: number, opacity
     [0, height, 0, height - distance],
   ] as const) {
     const gradient = context.createLinearGradient(line[0], line[1], line[2], line[3]);
-    gradient.addColorStop(0, `rgb(40 26 14 / ${String(opacity)})`);
-    gradient.addColorStop(0.4, `rgb(40 26 14 / ${String(opacity / 3)})`);
+    gradient.addColorStop(0, `rgb(40 26 14 / ${opacity})`);
+    gradient.addColorStop(0.4, `rgb(40 26 14 / ${opacity / 3})`);
     gradient.addColorStop(1, 'rgb(40 26 14 / 0)');
     context.fillStyle = gradient;
     context.fillRect(0, 0, width, height);

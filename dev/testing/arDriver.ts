@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 
 import type { Vector3 } from '@/domain/ar/geometry';
 import { scaleSize, type SizeCm } from '@/domain/length';
@@ -7,15 +6,9 @@ import { scaleSize, type SizeCm } from '@/domain/length';
 import type { FakeAr } from '../fakes/ar';
 import type { FakeFileStorage } from '../fakes/fileStorage';
 import { inspectModelBytes } from '../fakes/inspectModelBytes';
+import { fillField } from './fillField';
+import { fireGesture } from './fireGesture';
 import { openTab, pressControl } from './renderApp';
-
-/** Fires `events` at the gesture with this test ID, and waits for the AR view's answers. */
-export async function fireGesture(testId: string, events: Record<string, number>[]): Promise<void> {
-  await act(async () => {
-    fireGestureHandler(getByGestureTestId(testId), events);
-    await new Promise(setImmediate);
-  });
-}
 
 export function tapPosition(ar: FakeAr, position: Vector3): Promise<void> {
   return fireGesture('ar-tap', [{ ...ar.getScreenPoint(position) }]);
@@ -49,8 +42,8 @@ export async function draftRugFromCamera(): Promise<void> {
   await pressControl('Camera');
   await pressControl('Take photo');
   await pressControl('Use photo');
-  fireEvent.changeText(await screen.findByLabelText('Width'), '200');
-  fireEvent.changeText(screen.getByLabelText('Length'), '300');
+  await fillField('Width', '200');
+  await fillField('Length', '300');
 }
 
 /** Opens the AR screen with the featured sample, an armchair. */

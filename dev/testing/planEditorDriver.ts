@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { interpolatePoints, type Point } from '@/domain/roomPlan/geometry/point';
 import type { PlanLayout } from '@/domain/roomPlan/roomPlan';
 
+import { fireGesture } from './fireGesture';
 import { createPlanLocator } from './planScreenPoints';
 
 const CANVAS_FRAME = { x: 0, y: 100, width: 390, height: 570 };
@@ -11,14 +11,6 @@ const TRAY_POINT = { x: 50, y: 750 };
 const DRAG_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
 type PlanPoint = readonly [xCm: number, yCm: number];
-
-/** Fires one whole gesture: its first event begins it, and its last one ends it. */
-async function fireGesture(testId: string, events: readonly Record<string, number>[]) {
-  await act(() => {
-    fireGestureHandler(getByGestureTestId(testId), [...events]);
-    return Promise.resolve();
-  });
-}
 
 function toTouchEvent({ x, y }: Point) {
   return { x: x - CANVAS_FRAME.x, y: y - CANVAS_FRAME.y, absoluteX: x, absoluteY: y };

@@ -4,8 +4,8 @@ import { createStores, type Stores } from '@/stores/createStores';
 
 import { createGlb } from '../factories/glb';
 import type { MemoryServer } from '../memory-server/memoryServer';
-import { createScenarioStore } from '../scenario';
 import { TEST_PASSWORD } from '../memory-server/state';
+import { createScenarioStore } from '../scenario';
 import type { SeedAccount } from '../seed/seed';
 import { createTestServices } from './createTestServices';
 
@@ -20,8 +20,6 @@ const sendUnchanged: Interceptor = (_route, send) => send();
 export function installFakeClock(): void {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 }
-
-export type TestPhone = Awaited<ReturnType<typeof startTestPhone>>;
 
 /** Runs one phone's stores, without screens, against `server`. */
 export async function startTestPhone(server: MemoryServer, account: TestAccount) {

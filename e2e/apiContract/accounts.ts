@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { readData } from '@/services/api/apiClient';
 
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../../scripts/support/waitUntil';
 import type { Backend } from './backends';
 import { createApi, createUser, PASSWORD } from './contractUser';
 

@@ -3,7 +3,7 @@ import { differenceInHours } from 'date-fns';
 
 import { readData } from '@/services/api/apiClient';
 
-import { waitUntil } from '../support/waitUntil';
+import { waitUntil } from '../../scripts/support/waitUntil';
 import type { Backend } from './backends';
 import { createApi, createUser, getPastTimestamp } from './contractUser';
 

@@ -1,7 +1,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import sharp from 'sharp';
+import type { InspectModelRequest } from '@/domain/modelFile/engineJobs';
 
 import { startEngine, type RunningEngine } from '../../scripts/engine/startEngine';
 
@@ -14,41 +14,17 @@ export function setUpEngine() {
   });
   afterAll(() => engine.close());
 
+  /** Returns `name`, for use as a request's path. */
+  async function writeInput(name: string, bytes: Uint8Array): Promise<string> {
+    await writeFile(path.join(engine.directory, name), bytes);
+    return name;
+  }
+
   return {
     getEngine: () => engine,
+    writeInput,
     readOutput: (name: string) => readFile(path.join(engine.directory, name)),
-    /** Returns `name`, for use as a request's path. */
-    writeInput: async (name: string, bytes: Uint8Array) => {
-      await writeFile(path.join(engine.directory, name), bytes);
-      return name;
-    },
+    inspectBytes: async (bytes: Uint8Array, outputs: Omit<InspectModelRequest, 'path'> = {}) =>
+      engine.inspectModel({ path: await writeInput('model', bytes), ...outputs }),
   };
-}
-
-/** Returns the RGBA of the pixel at the fractions `x` and `y` of the image's width and height. */
-export async function readPixel(image: Uint8Array, x = 0.5, y = 0.5): Promise<number[]> {
-  const { data, info } = await sharp(image)
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const offset = 4 * (Math.floor(y * info.height) * info.width + Math.floor(x * info.width));
-  return [...data.subarray(offset, offset + 4)];
-}
-
-/** Names the channel that is at least 1.5 times each other one, so that lighting does not matter. */
-export async function readDominantChannel(image: Uint8Array, x?: number, y?: number) {
-  const channels = (await readPixel(image, x, y)).slice(0, 3);
-  const index = channels.findIndex(
-    (value) => channels.filter((other) => value > 1.5 * other).length === 2,
-  );
-  return ['red', 'green', 'blue'][index] ?? 'none';
-}
-
-/** Returns a JPEG whose stored upper half is red and lower half is blue. */
-export function createTwoColorJpeg(width = 64, height = 64, orientation = 1): Promise<Buffer> {
-  return sharp({ create: { width, height: height / 2, channels: 3, background: 'red' } })
-    .extend({ bottom: height / 2, background: 'blue' })
-    .withMetadata({ orientation })
-    .jpeg()
-    .toBuffer();
 }

@@ -62,8 +62,22 @@ export async function pressControl(
   await page.getByRole(role, { name, exact: true }).last().click();
 }
 
+/** Replaces the text of the field with exactly this label; in a sheet, the sheet's own. */
+export function fillField(page: Page, label: string, text: string): Promise<void> {
+  return page.getByLabel(label, { exact: true }).last().fill(text);
+}
+
 export function openTab(page: Page, name: string): Promise<void> {
   return pressControl(page, name, 'tab');
+}
+
+/** Presses the button that opens the document picker, and picks a file of `bytes`. */
+export async function chooseFile(page: Page, buttonName: string, name: string, bytes: Uint8Array) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressControl(page, buttonName),
+  ]);
+  await fileChooser.setFiles({ name, mimeType: '', buffer: Buffer.from(bytes) });
 }
 
 export function setScenario(page: Page, changes: Partial<Scenario>): Promise<void> {

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import type { Vector3 } from '@/domain/ar/geometry';
 
 import { aimAt } from './arDriver';
-import { pressControl } from './openApp';
+import { chooseFile, pressControl } from './openApp';
 
 /** A ray at the exact seam of three planes can miss them all, so the aim falls 5 mm short at most. */
 const AIM_FRACTION = 0.999;
@@ -17,10 +17,6 @@ export async function addCorner(page: Page, corner: Vector3): Promise<void> {
 }
 
 /** Picks a file with `text` on the Room Scan screen. */
-export async function importScanFile(page: Page, name: string, text: string): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressControl(page, 'Import a RoomPlan file'),
-  ]);
-  await fileChooser.setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+export function importScanFile(page: Page, name: string, text: string): Promise<void> {
+  return chooseFile(page, 'Import a RoomPlan file', name, Buffer.from(text));
 }

@@ -1,10 +1,11 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { PROJECT_DIRECTORY } from '../support/project';
+
 // The engine's page is loaded from `file://`, where it cannot fetch sibling files. This script runs
 // after every install and embeds the decoders of the installed three.js as data URLs.
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const LIBRARY_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules/three/examples/jsm/libs');
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/model-engine/load/decoders.generated.ts');
 const DECODER_PATHS = [

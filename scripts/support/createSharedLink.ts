@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { z } from 'zod';
 
 import type { SizeCm } from '@/domain/length';
 
-const POLL_INTERVAL_MS = 250;
+import { waitUntil } from './waitUntil';
 
 export interface SharedLinkOptions {
   name: string;
@@ -65,8 +64,6 @@ export async function createSharedLink(serverUrl: string, options: SharedLinkOpt
     url,
     getViewCount: async () => (await getLink()).viewCount,
     revokeLink: () => callApi('POST', `/links/${id}/revoke`),
-    async waitUntilPrepared() {
-      while ((await getLink()).shareState === 'preparing') await delay(POLL_INTERVAL_MS);
-    },
+    waitUntilPrepared: () => waitUntil(async () => (await getLink()).shareState !== 'preparing'),
   };
 }

@@ -23,7 +23,10 @@ export function exportBrowserPreview(): Promise<string> {
   return exportBundle('dev', 'preview', ['--platform', 'web']);
 }
 
-/** Exports the production entry with source maps, and returns its directory. */
-export function exportProductionApp(platform: 'ios' | 'android'): Promise<string> {
-  return exportBundle('.', platform, ['--platform', platform, '--no-bytecode', '--source-maps']);
+/** Exports the production entry, and returns its directory. `extraArgs` go to `expo export`. */
+export function exportProductionApp(
+  platform: 'ios' | 'android',
+  extraArgs: string[] = [],
+): Promise<string> {
+  return exportBundle('.', platform, ['--platform', platform, '--no-bytecode', ...extraArgs]);
 }

@@ -1,11 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { setTimeout as delay } from 'node:timers/promises';
+
 import getPort from 'get-port';
 
 import { SERVER_DIRECTORY } from './project';
-
-const POLL_INTERVAL_MS = 200;
+import { waitUntil } from './waitUntil';
 
 /** Spawns the built dev entry of the server, and resolves once it answers on `port`. */
 export async function spawnDevServer(
@@ -23,10 +22,10 @@ export async function spawnDevServer(
   );
   const exited = once(child, 'exit');
 
-  while (!(await isHealthy(port))) {
+  await waitUntil(() => {
     if (child.exitCode !== null) throw new Error('The server did not start.');
-    await delay(POLL_INTERVAL_MS);
-  }
+    return isHealthy(port);
+  });
   return {
     exited,
     async close() {

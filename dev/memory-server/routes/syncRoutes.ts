@@ -96,7 +96,7 @@ function saveRoomPlan(
   return {
     roomPlan: isSuccessor || isIncomingLater ? saveVersion({ ...incoming, updatedAt }) : stored,
     conflictCopy: isConflict
-      ? keepAsCopy(account, isIncomingLater ? stored : incoming, conflictCopySuffix)
+      ? saveConflictCopy(account, isIncomingLater ? stored : incoming, conflictCopySuffix)
       : null,
   };
 }
@@ -106,7 +106,7 @@ function serializeContent({ name, unit, layout }: RoomPlan): string {
 }
 
 /** A retried request finds the copy that its first attempt made. */
-function keepAsCopy(
+function saveConflictCopy(
   account: AccountRecord,
   losingVersion: RoomPlan,
   suffix: string,

@@ -13,9 +13,12 @@ function getChartBounds({ geometry }) {
   return new Box2().setFromPoints(points);
 }
 
-const length = fc.integer({ min: 1, max: 250 });
+const lengthArbitrary = fc.integer({ min: 1, max: 250 });
 const boxes = fc
-  .array(fc.tuple(length, length, length), { minLength: 1, maxLength: 5 })
+  .array(fc.tuple(lengthArbitrary, lengthArbitrary, lengthArbitrary), {
+    minLength: 1,
+    maxLength: 5,
+  })
   .map((sizes) => sizes.flatMap((size) => buildBox({ size, material: PAPER })));
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 25 };
 

@@ -23,7 +23,7 @@ import {
   createPatch,
   joinParts,
   placePart,
-  subdivide,
+  subdivideRange,
   type Part,
   type Point,
 } from '../kit/part';
@@ -75,14 +75,16 @@ function buildBraidedRug(): Part {
 
 /** Builds a leaf that grows from the origin toward +z and droops at its tip. */
 function buildLeaf(length: number): Part {
-  const surface = (u: number, v: number) => {
+  const getSurfacePoint = (u: number, v: number) => {
     const halfWidth = length * 0.34 * (0.02 + Math.abs(Math.sin(Math.PI * u ** 1.3)) ** 0.7);
     const ripple = 0.02 * Math.sin(u * 16) * v ** 2;
     const y = length * (ripple - 0.3 * u ** 2) + 0.3 * halfWidth * Math.abs(v);
     return new Vector3(v * halfWidth, y, u * length);
   };
-  const uValues = subdivide(0, Math.PI, 12).map((angle) => (1 - Math.cos(angle)) / 2);
-  return [createPatch({ surface, uValues, vValues: subdivide(-1, 1, 4), material: LEAF })];
+  const uValues = subdivideRange(0, Math.PI, 12).map((angle) => (1 - Math.cos(angle)) / 2);
+  return [
+    createPatch({ getSurfacePoint, uValues, vValues: subdivideRange(-1, 1, 4), material: LEAF }),
+  ];
 }
 
 function buildBranch(start: Point, end: Point, leafCount: number): Part {
@@ -139,9 +141,9 @@ function buildArchMirror(): Part {
   const panels = [MIRROR, OAK].map((material, index) =>
     createPatch({
       material,
-      uValues: subdivide(-Math.PI / 2, Math.PI / 2, 18),
+      uValues: subdivideRange(-Math.PI / 2, Math.PI / 2, 18),
       vValues: [0, 1],
-      surface: (angle, v) => {
+      getSurfacePoint: (angle, v) => {
         const x = Math.sin(angle) * radius * (index === 0 ? 1 : -1);
         return new Vector3(x, 10 + v * (archY - 10 + Math.cos(angle) * radius), -index);
       },

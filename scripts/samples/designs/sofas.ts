@@ -13,7 +13,7 @@ import {
   RUST_VELVET,
   WALNUT,
 } from '../kit/materials';
-import { buildPair, buildRow, joinParts, placePart, subdivide, type Part } from '../kit/part';
+import { buildPair, buildRow, joinParts, placePart, subdivideRange, type Part } from '../kit/part';
 import { buildRod, buildSweep } from '../kit/sweep';
 import { buildCushion, buildPillow } from '../kit/upholstery';
 import type { Design } from './design';
@@ -55,7 +55,7 @@ function buildChannelLoveseat(): Part {
       material,
     });
   const cornerChannels = buildPair((side) =>
-    subdivide(22.5, 90, 3).flatMap((angleDeg, index) =>
+    subdivideRange(22.5, 90, 3).flatMap((angleDeg, index) =>
       placePart(
         placePart(buildChannel(79 - index * 2.5), [0, 0, -33]),
         [side * 40, 0, 0],

@@ -1,7 +1,7 @@
 import { Vector3 } from 'three';
 
 import type { Material } from './materials';
-import { createPatch, subdivide, type Part, type Point } from './part';
+import { createPatch, subdivideRange, type Part, type Point } from './part';
 
 export interface BoxOptions {
   size: Point;
@@ -9,7 +9,7 @@ export interface BoxOptions {
   radius?: number;
   /** Segments across the flat area of each axis. Only a deformed box needs more than one. */
   segments?: Point;
-  deform?: (point: Vector3) => Vector3;
+  deformPoint?: (point: Vector3) => Vector3;
 }
 
 type Axis = 0 | 1 | 2;
@@ -28,7 +28,7 @@ export function buildBox(options: BoxOptions): Part {
     material,
     radius = 0.4,
     segments = [1, 1, 1],
-    deform = (point: Vector3) => point,
+    deformPoint = (point: Vector3) => point,
   } = options;
   const innerExtent = new Vector3(...size).multiplyScalar(0.5).subScalar(radius);
   const innerMin = innerExtent.clone().negate();
@@ -36,11 +36,11 @@ export function buildBox(options: BoxOptions): Part {
 
   function listCoordinates(axis: Axis): number[] {
     const inner = innerExtent.getComponent(axis);
-    const edge = subdivide(0, Math.PI / 4, edgeSegmentCount)
+    const edge = subdivideRange(0, Math.PI / 4, edgeSegmentCount)
       .slice(1)
       .map((angle) => inner + radius * Math.tan(angle));
     const oppositeEdge = edge.map((value) => -value).reverse();
-    return [...oppositeEdge, ...subdivide(-inner, inner, segments[axis]), ...edge];
+    return [...oppositeEdge, ...subdivideRange(-inner, inner, segments[axis]), ...edge];
   }
 
   return FACE_AXES.flatMap(([normalAxis, firstAxis, secondAxis]) =>
@@ -52,13 +52,13 @@ export function buildBox(options: BoxOptions): Part {
         material,
         uValues: listCoordinates(uAxis),
         vValues: listCoordinates(vAxis),
-        surface: (u, v) => {
+        getSurfacePoint: (u, v) => {
           const point = new Vector3()
             .setComponent(normalAxis, (normalSign * size[normalAxis]) / 2)
             .setComponent(uAxis, u)
             .setComponent(vAxis, v * vSign);
           const innerPoint = point.clone().clamp(innerMin, innerExtent);
-          return deform(point.sub(innerPoint).setLength(radius).add(innerPoint));
+          return deformPoint(point.sub(innerPoint).setLength(radius).add(innerPoint));
         },
       });
     }),

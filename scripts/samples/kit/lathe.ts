@@ -1,7 +1,7 @@
 import { CatmullRomCurve3, MathUtils, Vector3 } from 'three';
 
 import type { Material } from './materials';
-import { createPatch, subdivide, type Part } from './part';
+import { createPatch, subdivideRange, type Part } from './part';
 import { computeSuperellipseRadius } from './sweep';
 
 export interface LatheOptions {
@@ -19,15 +19,20 @@ export function buildLathe(options: LatheOptions): Part {
   const { sideCount = flutes.count * 4 || 36, segmentCount = (profile.length - 1) * 3 } = options;
   const curve = new CatmullRomCurve3(profile.map(([radius, y]) => new Vector3(radius, y, 0)));
 
-  function surface(fraction: number, angle: number): Vector3 {
+  function getSurfacePoint(fraction: number, angle: number): Vector3 {
     const { x, y } = curve.getPoint(fraction);
     const radius = x * (1 - flutes.depthRatio * Math.sin((angle * flutes.count) / 2) ** 2);
     return new Vector3(Math.sin(angle) * radius, y, -Math.cos(angle) * radius);
   }
 
-  const uValues = subdivide(0, 1, segmentCount);
+  const uValues = subdivideRange(0, 1, segmentCount);
   return [
-    createPatch({ surface, uValues, vValues: subdivide(0, 2 * Math.PI, sideCount), material }),
+    createPatch({
+      getSurfacePoint,
+      uValues,
+      vValues: subdivideRange(0, 2 * Math.PI, sideCount),
+      material,
+    }),
   ];
 }
 
@@ -46,7 +51,7 @@ export interface SlabOptions {
 export function buildSlab(options: SlabOptions): Part {
   const { width, depth = width, thickness, material, squareness = 2, undercut = 0 } = options;
   const edgeRadius = Math.min(thickness / 2.5, 0.8);
-  const angles = subdivide(0, 2 * Math.PI, width > 30 ? 64 : 24);
+  const angles = subdivideRange(0, 2 * Math.PI, width > 30 ? 64 : 24);
 
   function getOutlinePoint(angle: number, inset: number): Vector3 {
     const radius = computeSuperellipseRadius(angle, squareness);
@@ -57,8 +62,8 @@ export function buildSlab(options: SlabOptions): Part {
   const edge = createPatch({
     material,
     uValues: angles,
-    vValues: subdivide(-Math.PI / 2, Math.PI / 2, 6),
-    surface: (angle, edgeAngle) => {
+    vValues: subdivideRange(-Math.PI / 2, Math.PI / 2, 6),
+    getSurfacePoint: (angle, edgeAngle) => {
       const sine = Math.sin(edgeAngle);
       const heightRatio = (1 + sine) / 2;
       const inset = edgeRadius * (1 - Math.cos(edgeAngle)) + undercut * Math.max(-sine, 0);
@@ -74,7 +79,7 @@ export function buildSlab(options: SlabOptions): Part {
       isPlanar: true,
       uValues: [0, 1],
       vValues: angles,
-      surface: (fraction, angle) =>
+      getSurfacePoint: (fraction, angle) =>
         getOutlinePoint(angle * direction, inset)
           .multiplyScalar(fraction)
           .setY(y),

@@ -17,7 +17,7 @@ export interface Patch {
 export type Part = readonly Patch[];
 
 export interface PatchOptions {
-  surface: Surface;
+  getSurfacePoint: Surface;
   uValues: readonly number[];
   vValues: readonly number[];
   material: Material;
@@ -28,16 +28,16 @@ export interface PatchOptions {
 const DERIVATIVE_STEP = 1e-4;
 
 /** Returns `segmentCount + 1` evenly spaced values from `start` to `end`. */
-export function subdivide(start: number, end: number, segmentCount: number): number[] {
+export function subdivideRange(start: number, end: number, segmentCount: number): number[] {
   return Array.from({ length: segmentCount + 1 }, (_, index) =>
     MathUtils.lerp(start, end, index / segmentCount),
   );
 }
 
 export function createPatch(options: PatchOptions): Patch {
-  const { surface, uValues, vValues, material, isPlanar = false } = options;
-  const uDistances = measureDistances(uValues, vValues, surface);
-  const vDistances = measureDistances(vValues, uValues, (v, u) => surface(u, v));
+  const { getSurfacePoint, uValues, vValues, material, isPlanar = false } = options;
+  const uDistances = measureDistances(uValues, vValues, getSurfacePoint);
+  const vDistances = measureDistances(vValues, uValues, (v, u) => getSurfacePoint(u, v));
   const positions: number[] = [];
   const normals: number[] = [];
   const uvs: number[] = [];
@@ -45,9 +45,11 @@ export function createPatch(options: PatchOptions): Patch {
 
   vValues.forEach((v, row) => {
     uValues.forEach((u, column) => {
-      const position = surface(u, v);
+      const position = getSurfacePoint(u, v);
       positions.push(...position);
-      normals.push(...computeNormal(surface, moveInside(u, uValues), moveInside(v, vValues)));
+      normals.push(
+        ...computeNormal(getSurfacePoint, moveInside(u, uValues), moveInside(v, vValues)),
+      );
       if (isPlanar) uvs.push(position.x, position.z);
       else uvs.push(uDistances[column] ?? 0, vDistances[row] ?? 0);
 
@@ -100,7 +102,7 @@ export function buildRow(
   { start, end, count }: { start: number; end: number; count: number },
   buildPart: (value: number, index: number) => Part,
 ): Part {
-  return subdivide(start, end, count - 1).flatMap(buildPart);
+  return subdivideRange(start, end, count - 1).flatMap(buildPart);
 }
 
 /** Builds `count` copies of `part`, rotated evenly about the y axis. */
@@ -114,13 +116,15 @@ export function buildRing(count: number, part: Part, startAngleDeg = 0): Part {
 function measureDistances(
   values: readonly number[],
   crossValues: readonly number[],
-  surface: Surface,
+  getSurfacePoint: Surface,
 ): number[] {
   let distance = 0;
   return values.map((value, index) => {
     const previous = values[index - 1] ?? value;
     distance += Math.max(
-      ...crossValues.map((cross) => surface(value, cross).distanceTo(surface(previous, cross))),
+      ...crossValues.map((cross) =>
+        getSurfacePoint(value, cross).distanceTo(getSurfacePoint(previous, cross)),
+      ),
     );
     return distance;
   });
@@ -132,8 +136,12 @@ function moveInside(value: number, values: readonly number[]): number {
   return MathUtils.clamp(value, Math.min(...values) + margin, Math.max(...values) - margin);
 }
 
-function computeNormal(surface: Surface, u: number, v: number): Vector3 {
-  const uTangent = surface(u + DERIVATIVE_STEP, v).sub(surface(u - DERIVATIVE_STEP, v));
-  const vTangent = surface(u, v + DERIVATIVE_STEP).sub(surface(u, v - DERIVATIVE_STEP));
+function computeNormal(getSurfacePoint: Surface, u: number, v: number): Vector3 {
+  const uTangent = getSurfacePoint(u + DERIVATIVE_STEP, v).sub(
+    getSurfacePoint(u - DERIVATIVE_STEP, v),
+  );
+  const vTangent = getSurfacePoint(u, v + DERIVATIVE_STEP).sub(
+    getSurfacePoint(u, v - DERIVATIVE_STEP),
+  );
   return uTangent.cross(vTangent).normalize();
 }

@@ -1,7 +1,7 @@
 import { CatmullRomCurve3, MathUtils, Vector3 } from 'three';
 
 import type { Material } from './materials';
-import { createPatch, subdivide, type Part, type Point } from './part';
+import { createPatch, subdivideRange, type Part, type Point } from './part';
 
 export interface SweepOptions {
   path: readonly Point[];
@@ -38,7 +38,7 @@ export function buildSweep(options: SweepOptions): Part {
   const capSegmentCount = capLength > 2 ? 4 : 2;
 
   // u covers the start cap in [-1, 0], the path in [0, 1] and the end cap in [1, 2].
-  function surface(u: number, angle: number): Vector3 {
+  function getSurfacePoint(u: number, angle: number): Vector3 {
     const fraction = MathUtils.clamp(u, 0, 1);
     const capAngle = ((u - fraction) * Math.PI) / 2;
     const tangent = curve.getTangent(fraction);
@@ -54,13 +54,13 @@ export function buildSweep(options: SweepOptions): Part {
   }
 
   const uValues = [
-    ...subdivide(-1, 0, capSegmentCount).slice(0, -1),
-    ...subdivide(0, 1, segmentCount),
-    ...subdivide(1, 2, capSegmentCount).slice(1),
+    ...subdivideRange(-1, 0, capSegmentCount).slice(0, -1),
+    ...subdivideRange(0, 1, segmentCount),
+    ...subdivideRange(1, 2, capSegmentCount).slice(1),
   ];
   // The seam is on the side that faces away from `up`.
-  const vValues = subdivide(Math.PI / 2, Math.PI * 2.5, sideCount);
-  return [createPatch({ surface, uValues, vValues, material })];
+  const vValues = subdivideRange(Math.PI / 2, Math.PI * 2.5, sideCount);
+  return [createPatch({ getSurfacePoint, uValues, vValues, material })];
 }
 
 export interface RodOptions {
@@ -96,7 +96,7 @@ export interface ArcOptions {
 
 export function listArcPoints({ radiusX, radiusZ, halfAngleDeg, y }: ArcOptions): Point[] {
   const halfAngle = MathUtils.degToRad(halfAngleDeg);
-  return subdivide(-halfAngle, halfAngle, Math.ceil(halfAngleDeg / 10)).map((angle) => [
+  return subdivideRange(-halfAngle, halfAngle, Math.ceil(halfAngleDeg / 10)).map((angle) => [
     Math.sin(angle) * radiusX,
     y,
     -Math.cos(angle) * radiusZ,

@@ -3,7 +3,7 @@ import { MathUtils, Vector3 } from 'three';
 import { buildBox } from './box';
 import { buildLathe } from './lathe';
 import type { Material } from './materials';
-import { createPatch, joinParts, placePart, subdivide, type Part, type Point } from './part';
+import { createPatch, joinParts, placePart, subdivideRange, type Part, type Point } from './part';
 import { buildSweep } from './sweep';
 
 export interface CushionOptions {
@@ -26,7 +26,7 @@ export function buildCushion(options: CushionOptions): Part {
   const { size, material, radius = 3.5, crown = 2.5, buttons = [], hasPiping = true } = options;
   const [width, height, depth] = size;
 
-  function deform(point: Vector3): Vector3 {
+  function deformPoint(point: Vector3): Vector3 {
     const xFalloff = 1 - Math.abs((2 * point.x) / width) ** 2.6;
     const yRatio = (2 * point.y) / height;
     const zFalloff = 1 - Math.abs((2 * point.z) / depth) ** 2.6;
@@ -49,14 +49,14 @@ export function buildCushion(options: CushionOptions): Part {
       const startAngle = Math.PI + (quadrant * Math.PI) / 2;
       const x = Math.sign(Math.sin(startAngle + 1)) * (width / 2 - radius);
       const z = Math.sign(Math.cos(startAngle + 1)) * (depth / 2 - radius);
-      return subdivide(startAngle, startAngle + Math.PI / 2, 3).map(
+      return subdivideRange(startAngle, startAngle + Math.PI / 2, 3).map(
         (angle) => new Vector3(x + Math.sin(angle) * offset, y, z + Math.cos(angle) * offset),
       );
     });
     const path = loop.flatMap((point, index) => {
       const next = loop[(index + 1) % loop.length] ?? point;
       const fractions = point.distanceTo(next) > radius ? [0, 0.08, 0.5, 0.92] : [0];
-      return fractions.map((fraction) => deform(point.clone().lerp(next, fraction)).toArray());
+      return fractions.map((fraction) => deformPoint(point.clone().lerp(next, fraction)).toArray());
     });
     return buildSweep({
       path: [...path, ...path.slice(0, 1)],
@@ -70,23 +70,23 @@ export function buildCushion(options: CushionOptions): Part {
   const segmentLength = buttons.length > 0 ? 4 : 12;
   const segments: Point = [Math.ceil(width / segmentLength), 2, Math.ceil(depth / segmentLength)];
   return joinParts(
-    buildBox({ size, material, radius, segments, deform }),
+    buildBox({ size, material, radius, segments, deformPoint }),
     hasPiping ? [-1, 1].flatMap(buildPiping) : [],
     buttons.flatMap(([x, z]) =>
-      placePart(buildButton(material), deform(new Vector3(x, height / 2, z)).toArray()),
+      placePart(buildButton(material), deformPoint(new Vector3(x, height / 2, z)).toArray()),
     ),
   );
 }
 
 /** Builds an upright scatter pillow with pointed corners, centered on the origin. */
 export function buildPillow([width, height, thickness]: Point, material: Material): Part {
-  const angles = subdivide(-Math.PI / 2, Math.PI / 2, 12);
+  const angles = subdivideRange(-Math.PI / 2, Math.PI / 2, 12);
   return [-1, 1].map((zSign) =>
     createPatch({
       material,
       uValues: angles,
       vValues: angles,
-      surface: (uAngle, vAngle) => {
+      getSurfacePoint: (uAngle, vAngle) => {
         const [u, v] = [Math.sin(uAngle), Math.sin(vAngle)];
         const fullness = Math.abs(Math.cos(uAngle) * Math.cos(vAngle)) ** 0.85;
         return new Vector3(
@@ -109,7 +109,7 @@ export interface CoverOptions {
 export function buildCover({ size, material, radius = 7 }: CoverOptions): Part {
   const [width, height, depth] = size;
 
-  function deform({ x, y, z }: Vector3): Vector3 {
+  function deformPoint({ x, y, z }: Vector3): Vector3 {
     const dropRatio = 0.5 - y / height;
     const rumple =
       Math.sin(x * 0.09 + 2 * Math.sin(z * 0.06)) * 0.55 + Math.sin(z * 0.15 + x * 0.07) * 0.4;
@@ -122,7 +122,7 @@ export function buildCover({ size, material, radius = 7 }: CoverOptions): Part {
   }
 
   const segments: Point = [Math.ceil(width / 8), 2, Math.ceil(depth / 8)];
-  return buildBox({ size, material, radius, segments, deform });
+  return buildBox({ size, material, radius, segments, deformPoint });
 }
 
 function buildButton(material: Material): Part {

@@ -1,4 +1,4 @@
-import { pressControl, setScenario } from '../../browser/openApp';
+import { fillField, pressControl, setScenario } from '../../browser/openApp';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -6,21 +6,19 @@ export const scenes: Scene[] = [
     name: 'sign-in',
     launch: { account: 'none' },
     async run({ page, capture }) {
-      const fillField = (name: string, text: string) =>
-        page.getByLabel(name, { exact: true }).last().fill(text);
       await page.getByRole('button', { name: 'Continue with Apple' }).waitFor();
       await capture('onboarding');
 
       await pressControl(page, 'Create account');
       await capture('sign-up');
-      await fillField('Email', 'owner@shop');
-      await fillField('Password', 'short');
+      await fillField(page, 'Email', 'owner@shop');
+      await fillField(page, 'Password', 'short');
       await pressControl(page, 'Create account');
       await capture('sign-up-invalid');
 
       await pressControl(page, 'I already have an account');
-      await fillField('Email', 'pro@roomwright.test');
-      await fillField('Password', 'not-the-password');
+      await fillField(page, 'Email', 'pro@roomwright.test');
+      await fillField(page, 'Password', 'not-the-password');
       await pressControl(page, 'Sign in');
       await page.getByRole('alert').waitFor();
       await capture('wrong-password');

@@ -1,6 +1,8 @@
 import { CHUNK_BYTE_LENGTH, type FileChunk } from '@/domain/modelFile/engineProtocol';
 import { ModelEngineError } from '@/domain/modelFile/modelEngineError';
 
+import { encodeBase64 } from './encodeBase64';
+
 /** Overlaps the storage read of one chunk with the decoding of another. */
 const CONCURRENT_READ_COUNT = 2;
 
@@ -34,7 +36,7 @@ export async function receiveFile(
   storeChunk(firstChunk, 0);
   await Promise.all(Array.from({ length: CONCURRENT_READ_COUNT }, readRemainingChunks));
   if (receivedByteLength !== bytes.length) {
-    const message = `Received ${String(receivedByteLength)} of ${String(bytes.length)} bytes`;
+    const message = `Received ${receivedByteLength} of ${bytes.length} bytes`;
     throw new ModelEngineError('file_truncated', message);
   }
   return bytes.buffer;
@@ -50,17 +52,4 @@ export async function sendFile(
     await writeChunk(await encodeBase64(file.slice(offset, offset + CHUNK_BYTE_LENGTH)));
     onProgress(Math.min(1, (offset + CHUNK_BYTE_LENGTH) / file.size));
   }
-}
-
-// `FileReader` is the only native base64 encoder of bytes in the WebView of iOS 17.
-function encodeBase64(blob: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onloadend = () => {
-      const { result, error } = reader;
-      if (typeof result === 'string') resolve(result.slice(result.indexOf(',') + 1));
-      else reject(new Error('FileReader failed', { cause: error }));
-    };
-    reader.readAsDataURL(blob);
-  });
 }

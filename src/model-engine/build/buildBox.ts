@@ -6,7 +6,7 @@ import type { StaticMesh } from '../scene/staticMesh';
 import { createMatteMaterial, mergeIntoMeshes } from './shapes';
 
 const CARDBOARD_COLOR = '#A9875F';
-const MAX_EDGE_RADIUS_METERS = 0.015;
+const MAX_EDGE_RADIUS_M = 0.015;
 /** A scan reports no depth for some objects, such as a television. */
 const MIN_SIDE_CM = 0.1;
 
@@ -16,7 +16,7 @@ export function buildBox(sizeCm: SizeCm, color = CARDBOARD_COLOR): StaticMesh[] 
   const width = toMeters(sizeCm.widthCm);
   const height = toMeters(sizeCm.heightCm);
   const depth = toMeters(sizeCm.depthCm);
-  const radius = Math.min(MAX_EDGE_RADIUS_METERS, Math.min(width, height, depth) / 8);
+  const radius = Math.min(MAX_EDGE_RADIUS_M, Math.min(width, height, depth) / 8);
   const geometry = new RoundedBoxGeometry(width, height, depth, 2, radius);
   return mergeIntoMeshes('Box', [geometry.translate(0, height / 2, 0)], createMatteMaterial(color));
 }

@@ -1,6 +1,7 @@
 import {
   Color,
   FrontSide,
+  MathUtils,
   MeshBasicMaterial,
   MeshPhysicalMaterial,
   MeshStandardMaterial,
@@ -69,7 +70,7 @@ function foldTransmissionIntoOpacity(material: MeshPhysicalMaterial): void {
   const { r, g, b } = material.color;
   const opacity = 1 - (transmission * (r + g + b)) / 3;
   material.transparent = true;
-  material.opacity *= Math.min(MAX_GLASS_OPACITY, Math.max(MIN_GLASS_OPACITY, opacity));
+  material.opacity *= MathUtils.clamp(opacity, MIN_GLASS_OPACITY, MAX_GLASS_OPACITY);
 }
 
 function readMeanColor(texture: Texture): Color {

@@ -43,7 +43,7 @@ export function createModelLoader(renderer: WebGLRenderer): ModelLoader {
   async function loadModel(buffer: ArrayBuffer): Promise<LoadedModel> {
     const format = detectModelFormat(new Uint8Array(buffer), buffer.byteLength);
     try {
-      const { scene, ...facts } =
+      const { scene, ...fileProperties } =
         format === 'glb'
           ? await loadGlb(buffer)
           : { ...(await loadUsdz(new Uint8Array(buffer))), isServerDecodable: false };
@@ -51,7 +51,7 @@ export function createModelLoader(renderer: WebGLRenderer): ModelLoader {
       const bounds = computeBounds(meshes);
       const sizeCm = getSizeCm(bounds);
       const triangleCount = countTriangles(meshes);
-      return { meshes, bounds, inspection: { format, sizeCm, triangleCount, ...facts } };
+      return { meshes, bounds, inspection: { format, sizeCm, triangleCount, ...fileProperties } };
     } catch (error) {
       if (error instanceof ModelEngineError) throw error;
       throw new ModelEngineError('file_corrupt', `The ${format} loader failed: ${String(error)}`);

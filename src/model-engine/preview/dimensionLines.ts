@@ -19,7 +19,7 @@ export function layOutDimensionLines(
   viewport: Vector2,
 ): DimensionLine[] {
   const { max } = bounds;
-  const project = (x: number, y: number, z: number) => {
+  const projectPoint = (x: number, y: number, z: number) => {
     const point = new Vector3(x, y, z).project(camera);
     return new Vector2(point.x + 1, 1 - point.y).multiply(viewport).divideScalar(2);
   };
@@ -31,8 +31,12 @@ export function layOutDimensionLines(
   const [heightX, heightZ] = signX === signZ ? [nearX, -nearZ] : [-nearX, nearZ];
 
   return [
-    { name: 'width', start: project(-max.x, 0, nearZ), end: project(max.x, 0, nearZ) },
-    { name: 'depth', start: project(nearX, 0, -max.z), end: project(nearX, 0, max.z) },
-    { name: 'height', start: project(heightX, 0, heightZ), end: project(heightX, max.y, heightZ) },
+    { name: 'width', start: projectPoint(-max.x, 0, nearZ), end: projectPoint(max.x, 0, nearZ) },
+    { name: 'depth', start: projectPoint(nearX, 0, -max.z), end: projectPoint(nearX, 0, max.z) },
+    {
+      name: 'height',
+      start: projectPoint(heightX, 0, heightZ),
+      end: projectPoint(heightX, max.y, heightZ),
+    },
   ];
 }

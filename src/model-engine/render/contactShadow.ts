@@ -3,6 +3,7 @@ import {
   DoubleSide,
   Group,
   LinearFilter,
+  MathUtils,
   Mesh,
   MeshBasicMaterial,
   MeshDepthMaterial,
@@ -12,8 +13,6 @@ import {
   WebGLRenderTarget,
   type WebGLRenderer,
 } from 'three';
-
-import { clamp } from '@/domain/roomPlan/geometry/point';
 
 import type { StaticMesh } from '../scene/staticMesh';
 
@@ -112,7 +111,7 @@ function shadePixels(proximity: Uint8Array, options: ContactShadowOptions): Uint
   }
   const pixels = new Uint8Array(proximity.length).fill(255);
   light.forEach((value, index) => {
-    pixels[index * 4 + 3] = Math.round(clamp(1 - value, 0, 1) * 255);
+    pixels[index * 4 + 3] = Math.round(MathUtils.clamp(1 - value, 0, 1) * 255);
   });
   return pixels;
 }

@@ -5,10 +5,10 @@ import type { StaticMesh } from '../scene/staticMesh';
 import type { ContactShadowOptions } from './contactShadow';
 import type { StagedModel } from './studio';
 
-export const FLOOR_THICKNESS_METERS = 0.02;
+export const FLOOR_THICKNESS_M = 0.02;
 /** Above a rug, so that furniture on the rug has a shadow and the rug has none. */
-const SHADOW_HEIGHT_METERS = FLOOR_THICKNESS_METERS + 0.025;
-const SHADOW_REACH_METERS = 0.9;
+const SHADOW_HEIGHT_M = FLOOR_THICKNESS_M + 0.025;
+const MAX_CASTER_HEIGHT_M = 0.9;
 /** A wall seen at a shallower angle than this cosine hides little, so it stays. */
 const MIN_EXTERIOR_FACING = 0.05;
 const MIN_PARTITION_FACING = 0.6;
@@ -49,10 +49,10 @@ export function applyCutaway(meshes: readonly StaticMesh[], cameraDirection: Vec
 }
 
 export function computeRoomShadowOptions({ bounds, scale }: StagedModel): ContactShadowOptions {
-  const maxHeight = SHADOW_REACH_METERS * scale;
+  const maxHeight = MAX_CASTER_HEIGHT_M * scale;
   return {
     extent: 2 * Math.max(bounds.max.x, bounds.max.z) + maxHeight,
-    groundY: SHADOW_HEIGHT_METERS * scale,
+    groundY: SHADOW_HEIGHT_M * scale,
     maxHeight,
     resolution: 640,
   };

@@ -69,12 +69,12 @@ export function frameCamera(
 
   // Each side plane of the frustum is moved inward until it touches a point.
   const fitAxis = (axis: 'x' | 'y') => {
-    const findReach = (sign: number) =>
+    const computeMaxExtent = (sign: number) =>
       viewPoints.reduce(
         (max, point) => Math.max(max, sign * point[axis] + slope * point.z),
         -Infinity,
       );
-    const [positive, negative] = [findReach(1), findReach(-1)];
+    const [positive, negative] = [computeMaxExtent(1), computeMaxExtent(-1)];
     return { center: (positive - negative) / 2, distance: (positive + negative) / (2 * slope) };
   };
   const [x, y] = [fitAxis('x'), fitAxis('y')];

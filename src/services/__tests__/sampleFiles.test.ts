@@ -2,7 +2,7 @@ import { createSample } from '../../../dev/factories/sample';
 import { createFakeFileStorage } from '../../../dev/fakes/fileStorage';
 import { createSampleFiles } from '../sampleFiles';
 
-function setUp({ failureCount = 0 } = {}) {
+function setUpSampleFiles({ failureCount = 0 } = {}) {
   const fileStorage = createFakeFileStorage({});
   let copyCount = 0;
   const sampleFiles = createSampleFiles({
@@ -21,7 +21,7 @@ function setUp({ failureCount = 0 } = {}) {
 }
 
 it('returns the path of each asset', async () => {
-  const { fileStorage, sampleFiles } = setUp();
+  const { fileStorage, sampleFiles } = setUpSampleFiles();
   const sample = createSample({ revision: 'a' });
 
   const paths = await Promise.all([
@@ -35,7 +35,7 @@ it('returns the path of each asset', async () => {
 });
 
 it('copies an asset once for concurrent and later calls', async () => {
-  const { sampleFiles, getCopyCount } = setUp();
+  const { sampleFiles, getCopyCount } = setUpSampleFiles();
   const sample = createSample();
 
   await Promise.all([sampleFiles.getModelPath(sample), sampleFiles.getModelPath(sample)]);
@@ -45,7 +45,7 @@ it('copies an asset once for concurrent and later calls', async () => {
 });
 
 it('returns a complete file after an interrupted copy', async () => {
-  const { fileStorage, sampleFiles } = setUp({ failureCount: 1 });
+  const { fileStorage, sampleFiles } = setUpSampleFiles({ failureCount: 1 });
   const sample = createSample({ revision: 'a' });
   await expect(sampleFiles.getModelPath(sample)).rejects.toThrow('Copy interrupted');
 
@@ -55,7 +55,7 @@ it('returns a complete file after an interrupted copy', async () => {
 });
 
 it('does not reuse the file of another revision', async () => {
-  const { fileStorage, sampleFiles } = setUp();
+  const { fileStorage, sampleFiles } = setUpSampleFiles();
   await sampleFiles.getModelPath(createSample({ revision: 'a' }));
 
   const path = await sampleFiles.getModelPath(createSample({ revision: 'b' }));

@@ -50,20 +50,20 @@ export function createJobQueue(storage: EngineStorage): JobQueue {
     deliverJob = undefined;
   }
 
-  function abandonPage(): void {
+  function detachPage(): void {
     runningJob?.fail(createTerminationError());
     runningJob = undefined;
     deliverJob = undefined;
   }
 
   function reportTermination(): void {
-    abandonPage();
+    detachPage();
     pageStore.setState(({ pageId }) => ({ pageId: pageId + 1 }));
     dispatchJob();
   }
 
   function getRunningJob(jobId: number): PendingJob {
-    if (runningJob?.jobId !== jobId) throw new Error(`Job ${String(jobId)} is not running`);
+    if (runningJob?.jobId !== jobId) throw new Error(`Job ${jobId} is not running`);
     stallTimer.restart();
     return runningJob;
   }
@@ -72,7 +72,7 @@ export function createJobQueue(storage: EngineStorage): JobQueue {
     takeJob: () =>
       new Promise((resolve) => {
         // A page asks only when it is idle, so a job that is still running was lost in a reload.
-        abandonPage();
+        detachPage();
         deliverJob = ({ jobId, job }) => {
           resolve({ jobId, job });
         };

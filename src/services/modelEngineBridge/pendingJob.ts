@@ -45,13 +45,13 @@ export function createPendingJob(
     settle({ error });
   }
 
-  function cancel(): void {
-    fail(new ModelEngineError('cancelled', `Job ${String(jobId)} was aborted by its signal`));
+  function cancelJob(): void {
+    fail(new ModelEngineError('cancelled', `Job ${jobId} was aborted by its signal`));
   }
 
   /** The bridge reduces an error to its message, so a storage error fails the job from this side. */
   async function runTransfer<Result>(transfer: () => Result | Promise<Result>): Promise<Result> {
-    if (hasEnded) throw new Error(`Job ${String(jobId)} has ended`);
+    if (hasEnded) throw new Error(`Job ${jobId} has ended`);
     try {
       return await transfer();
     } catch (error) {
@@ -63,7 +63,7 @@ export function createPendingJob(
   async function appendChunk(path: string, base64: string): Promise<void> {
     let temporaryPath = temporaryPaths.get(path);
     if (temporaryPath === undefined) {
-      temporaryPath = `${TEMPORARY_DIRECTORY}/engine-${String(jobId)}-${String(temporaryPaths.size)}`;
+      temporaryPath = `${TEMPORARY_DIRECTORY}/engine-${jobId}-${temporaryPaths.size}`;
       temporaryPaths.set(path, temporaryPath);
       // Job ids restart at every launch.
       await storage.delete(temporaryPath);
@@ -73,7 +73,7 @@ export function createPendingJob(
 
   async function waitForResult(): Promise<unknown> {
     const outcome = await ending;
-    signal?.removeEventListener('abort', cancel);
+    signal?.removeEventListener('abort', cancelJob);
     try {
       if ('error' in outcome) throw outcome.error;
       for (const [path, temporaryPath] of temporaryPaths) await storage.move(temporaryPath, path);
@@ -86,8 +86,8 @@ export function createPendingJob(
     return outcome.result;
   }
 
-  if (signal?.aborted) cancel();
-  signal?.addEventListener('abort', cancel);
+  if (signal?.aborted) cancelJob();
+  signal?.addEventListener('abort', cancelJob);
 
   return {
     jobId,

@@ -7,7 +7,7 @@ import { buildFloorTopology } from '@/domain/roomPlan/rooms';
 import { buildWallBodies } from '@/domain/roomPlan/wallBodies';
 
 import type { LoadedModel } from '../../load/modelLoader';
-import { FLOOR_THICKNESS_METERS } from '../../render/cutaway';
+import { FLOOR_THICKNESS_M } from '../../render/cutaway';
 import { groundMeshes, transformMeshes, type StaticMesh } from '../../scene/staticMesh';
 import { buildBox } from '../buildBox';
 import { projectUvs } from '../shapes';
@@ -17,7 +17,7 @@ import { extrudePolygon } from './extrudePolygon';
 import { createRoomMaterials, FLOOR_TILE_CM } from './roomMaterials';
 
 const DETECTED_OBJECT_COLOR = '#A9A49C';
-const FLOOR_BOTTOM_CM = -FLOOR_THICKNESS_METERS * CM_PER_METER;
+const FLOOR_BOTTOM_CM = -FLOOR_THICKNESS_M * CM_PER_METER;
 /** Separates overlapping rugs, whose top faces would otherwise flicker. */
 const RUG_SPACING_CM = 0.1;
 const RUG_LAYER_COUNT = 5;
@@ -31,10 +31,14 @@ export function buildRoom(
   const furniture = layout.placements.flatMap((placement) => {
     const elevationCm = Math.max(0, rugs.indexOf(placement) % RUG_LAYER_COUNT) * RUG_SPACING_CM;
     const meshes = buildPlacement(placement, models.get(placement.modelId));
-    return placeOnPlan(meshes, placement, elevationCm);
+    return transformToPlan(meshes, placement, elevationCm);
   });
   const detectedObjects = layout.detectedObjects.flatMap((object) =>
-    placeOnPlan(buildBox(object, DETECTED_OBJECT_COLOR), object, Math.max(0, object.elevationCm)),
+    transformToPlan(
+      buildBox(object, DETECTED_OBJECT_COLOR),
+      object,
+      Math.max(0, object.elevationCm),
+    ),
   );
   return [...buildStructure(layout), ...furniture, ...detectedObjects];
 }
@@ -72,7 +76,7 @@ function buildPlacement(placement: Placement, model: LoadedModel | undefined): S
   return meshes;
 }
 
-function placeOnPlan(meshes: readonly StaticMesh[], box: PlanBox, elevationCm: number) {
+function transformToPlan(meshes: readonly StaticMesh[], box: PlanBox, elevationCm: number) {
   // Clockwise on the plan is clockwise seen from above, which is negative about +Y.
   const matrix = new Matrix4()
     .makeRotationY(-MathUtils.degToRad(box.rotationDeg))

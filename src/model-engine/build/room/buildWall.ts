@@ -93,7 +93,7 @@ function buildUpperSlice(body: WallBody, slice: WallSlice): Part[] {
 
   const z: Interval = [-body.leftCm, body.rightCm];
   const frame = buildOpening(opening, { x: measureSlice(body, slice), y: [sillCm, headCm], z });
-  return [...parts, ...placeOnWall(frame, body)];
+  return [...parts, ...transformFromWall(frame, body)];
 }
 
 /** Returns one mesh for each material that `parts` use. */
@@ -131,7 +131,7 @@ function buildSkirting(body: WallBody, slice: WallSlice): Part[] {
   if (edge.leftRoom) faces.push([-leftCm - SKIRTING_THICKNESS_CM, -leftCm]);
   if (edge.rightRoom) faces.push([rightCm, rightCm + SKIRTING_THICKNESS_CM]);
   const y: Interval = [0, Math.min(SKIRTING_HEIGHT_CM, edge.wall.heightCm / 4)];
-  return placeOnWall(
+  return transformFromWall(
     faces.map((z) => ['trim', createBoxGeometry(x, y, z)]),
     body,
   );
@@ -146,7 +146,7 @@ function measureSlice({ edge }: WallBody, { outline }: WallSlice): Interval {
 }
 
 /** Moves parts from the wall's frame (x along it, z to its right) to the plan's. */
-function placeOnWall(parts: Part[], { edge }: WallBody): Part[] {
+function transformFromWall(parts: Part[], { edge }: WallBody): Part[] {
   const { origin, direction } = getSegmentLine(edge);
   const matrix = new Matrix4()
     .makeRotationY(-Math.atan2(direction.y, direction.x))

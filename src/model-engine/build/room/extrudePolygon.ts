@@ -14,7 +14,7 @@ export function extrudePolygon(
 ): BufferGeometry {
   const toVectors = (ring: Polygon) => ring.map(({ x, y }) => new Vector2(x, y));
   const shape = new Shape(toVectors(shell));
-  shape.holes = holes.map((hole) => new Path(toVectors(hole)));
+  shape.holes.push(...holes.map((hole) => new Path(toVectors(hole))));
   return new ExtrudeGeometry(shape, { depth: top - bottom, bevelEnabled: false })
     .rotateX(Math.PI / 2)
     .translate(0, top, 0);

@@ -22,11 +22,11 @@ const FRAME_COLOR = '#4A2F1D';
 const LINER_COLOR = '#C9A45C';
 const BACKING_COLOR = '#B79B76';
 const FRAME_WIDTH_RATIO = 0.045;
-const MAX_FRAME_WIDTH_METERS = 0.05;
+const MAX_FRAME_WIDTH_M = 0.05;
 
 /** A walnut frame with a gilt liner around a recessed canvas. `size` includes the frame. */
 export function buildPainting(size: Vector3, cropPicture: PictureCropper): StaticMesh[] {
-  const frameWidth = Math.min(Math.min(size.x, size.y) * FRAME_WIDTH_RATIO, MAX_FRAME_WIDTH_METERS);
+  const frameWidth = Math.min(Math.min(size.x, size.y) * FRAME_WIDTH_RATIO, MAX_FRAME_WIDTH_M);
   const linerWidth = frameWidth / 4;
   const outer = new Vector2(size.x, size.y);
   const opening = outer.clone().subScalar(2 * frameWidth);

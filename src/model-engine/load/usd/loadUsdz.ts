@@ -45,13 +45,13 @@ export async function loadUsdz(
 
     const meshes = scene.getObjectsByProperty('isMesh', true).filter(isMesh);
     if (meshes.length < surfaceCount) {
-      const message = `Composed ${String(meshes.length)} of ${String(surfaceCount)} surfaces`;
+      const message = `Composed ${meshes.length} of ${surfaceCount} surfaces`;
       throw createLossError('composition', message);
     }
     for (const mesh of meshes) applyMeshAttributes(mesh, specs);
     const hasMissingTextures =
       hasUndecodedTexture(meshes) ||
-      namesAbsentImage(
+      referencesMissingImage(
         specs,
         images.map(({ name }) => name),
       );
@@ -72,7 +72,7 @@ function hasUndecodedTexture(meshes: readonly Mesh[]): boolean {
 }
 
 /** The composer matches a shader's file to an image by base name, and skips one with no match. */
-function namesAbsentImage(specs: UsdSpecs, imageNames: readonly string[]): boolean {
+function referencesMissingImage(specs: UsdSpecs, imageNames: readonly string[]): boolean {
   return listPrims(specs).some(([path]) => {
     const assetPath = getAttributeValue(specs, path, 'inputs:file');
     if (typeof assetPath !== 'string') return false;

@@ -5,12 +5,12 @@ import { findSample } from '@/services/sampleCatalog';
 
 import { SURFACE_POINTS } from '../../../../dev/simulated-ar/roomLayout';
 import {
-  fireGesture,
   measureEntities,
   openSampleInAr,
   tapPosition,
   waitForPendingItem,
 } from '../../../../dev/testing/arDriver';
+import { fireGesture } from '../../../../dev/testing/fireGesture';
 import { pressControl, renderApp } from '../../../../dev/testing/renderApp';
 
 const OTHER_FLOOR_POINT = { ...SURFACE_POINTS.floor, x: -2, z: -4 };

@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 200;
 
-/** Resolves with the first truthy result of `readValue`. The test's timeout bounds the wait. */
+/** Resolves with the first truthy result of `readValue`. It has no timeout of its own. */
 export async function waitUntil<Value>(
   readValue: () => Promise<Value | null | false>,
 ): Promise<Value> {

@@ -1,7 +1,0 @@
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
-
-export function decodeQrCode(png: Buffer): string | undefined {
-  const { data, width, height } = PNG.sync.read(png);
-  return jsQR(new Uint8ClampedArray(data), width, height)?.data;
-}

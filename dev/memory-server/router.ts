@@ -11,6 +11,8 @@ import { getTimeMs, type ServerState } from './state';
 
 type Handler = (request: RouteRequest) => Response | { status: number; body?: unknown };
 
+const MAX_JSON_BYTE_LENGTH = 1024 ** 2;
+
 const ROUTES: Routes = {
   ...accountRoutes,
   ...authRoutes,
@@ -40,6 +42,11 @@ export function matchRoute(url: string, { method = 'GET', headers, body }: Reque
     respond(state: ServerState): Response {
       const bearerToken = new Headers(headers).get('Authorization')?.replace(/^Bearer /, '') ?? '';
       try {
+        if (
+          typeof body === 'string' &&
+          new TextEncoder().encode(body).length > MAX_JSON_BYTE_LENGTH
+        )
+          throw new HttpError(413, 'payload_too_large');
         const reply = route.handler({
           state,
           bearerToken,

@@ -5,6 +5,7 @@ import * as models from './models';
 import * as roomPlans from './roomPlans';
 import * as scan from './scan';
 import type { Seed } from './seed';
+import * as sync from './sync';
 import * as view from './view';
 
 const seeds = {
@@ -14,6 +15,7 @@ const seeds = {
   ...models,
   ...roomPlans,
   ...scan,
+  ...sync,
   ...view,
 };
 

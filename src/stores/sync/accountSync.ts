@@ -115,7 +115,7 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
     scheduleSync(Math.min(Date.now() + delayMs, retries.getNextRetryAtMs()));
   }
 
-  async function pull(): Promise<boolean> {
+  async function runPull(): Promise<boolean> {
     try {
       await puller.pullChanges();
       retries.recordSuccess(PULL_KEY);
@@ -141,14 +141,14 @@ export function startAccountSync(context: SyncContext, options: AccountSyncOptio
 
   const syncRecords = coalesceRuns(async () => {
     // The pull comes first, so that an edit is not pushed for a model that was deleted elsewhere.
-    if (canRun() && (await pull())) {
+    if (canRun() && (await runPull())) {
       const changes = queue.listPending().filter(({ needsUpload }) => !needsUpload);
       await pushAll(changes);
       if (changes.some(({ isDeletion }) => isDeletion)) {
         // A deletion can make room under the plan limit, and a refused one returns in a pull.
         retries.skipDelays('plan_limit');
         retries.skipDelays('record_limit');
-        await pull();
+        await runPull();
       }
       void uploadFiles();
       void fetchThumbnails();

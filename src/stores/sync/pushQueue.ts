@@ -19,8 +19,6 @@ interface ActivePush {
   upload: { fileId: string; status: { state: 'uploading'; progress: number } } | null;
 }
 
-export type PushQueue = ReturnType<typeof createPushQueue>;
-
 /** Lists the pending changes, and pushes them so that one record never has two pushes in flight. */
 export function createPushQueue(context: SyncContext, retries: RetryTracker, onChange: () => void) {
   const { collections } = context;

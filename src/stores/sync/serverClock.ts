@@ -5,8 +5,6 @@ const STORAGE_KEY = 'sync.clockOffsetMs';
 /** A smaller offset is noise: the Date header has whole seconds, and a response takes time. */
 const TOLERANCE_MS = 30_000;
 
-export type ServerClock = ReturnType<typeof createServerClock>;
-
 /** Timestamps edits in the server's time, so that a phone with a wrong clock loses none of them. */
 export function createServerClock(services: { api: ApiClient; keyValueStore: KeyValueStore }) {
   const { api, keyValueStore } = services;

@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { createRoomPlan } from '../../../../dev/factories/roomPlan';
 import { createMemoryServer } from '../../../../dev/memory-server/memoryServer';
 import { installFakeClock, startTestPhone } from '../../../../dev/testing/testPhone';
 
-const DAY_MS = 24 * 60 * 60_000;
 const plan = createRoomPlan();
 
 let server;
@@ -12,7 +13,7 @@ let phone;
 beforeEach(async () => {
   installFakeClock();
   server = createMemoryServer();
-  server.advanceClock(DAY_MS);
+  server.advanceClock(millisecondsInDay);
   phone = await startTestPhone(server, 'pro');
   await phone.sync();
   await phone.stores.roomPlans.getState().saveRoomPlan(plan);
@@ -42,12 +43,12 @@ it("timestamps an edit in the server's time after an offline launch", async () =
 
   await phone.stores.roomPlans.getState().updateRoomPlan(plan.id, { name: 'Edited' });
 
-  const errorMs = Date.parse(phone.listRoomPlans()[0].updatedAt) - (Date.now() + DAY_MS);
+  const errorMs = Date.parse(phone.listRoomPlans()[0].updatedAt) - (Date.now() + millisecondsInDay);
   expect(Math.abs(errorMs)).toBeLessThan(1_000);
 });
 
 it("stops correcting once the phone's clock is right", async () => {
-  server.advanceClock(-DAY_MS);
+  server.advanceClock(-millisecondsInDay);
   await phone.sync();
 
   const model = await phone.importModel('Chair');

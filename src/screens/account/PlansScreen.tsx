@@ -105,11 +105,11 @@ export function PlansScreen({ planId: initialPlanId }: { planId?: PlanId }) {
           />
         ))}
       </View>
-      {isSignedIn && <SubscriptionActions canManage={false} />}
       <Text variant="caption" color="textSecondary" isCentered>
         {t('account.plans.terms')}
       </Text>
       <LegalLinks />
+      {isSignedIn && <SubscriptionActions canManage={false} />}
       <PurchaseOutcomeSheet requestedPlanId={requestedPlanId} />
     </Screen>
   );

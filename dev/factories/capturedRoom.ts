@@ -1,3 +1,5 @@
+import { toRadians } from '@/domain/angle';
+
 // Builds RoomPlan's JSON. Points are [x, z] in meters.
 
 export type FloorPoint = readonly [x: number, z: number];
@@ -55,7 +57,7 @@ export function createRectangleSpec(widthM = 4, depthM = 5): RoomSpec {
 
 export function createCapturedRoom(spec: RoomSpec) {
   const { name = 'room', yawDeg = 0, story = 0, openings = [], objects = [], sections = [] } = spec;
-  const yawRad = (yawDeg * Math.PI) / 180;
+  const yawRad = toRadians(yawDeg);
 
   function toWorld([x, z]: FloorPoint, heightM: number): number[] {
     const [cosine, sine] = [Math.cos(yawRad), Math.sin(yawRad)];
@@ -69,7 +71,7 @@ export function createCapturedRoom(spec: RoomSpec) {
 
   function createSurface(category: string, index: number) {
     return {
-      identifier: `${name}-${category}-${String(index)}`,
+      identifier: `${name}-${category}-${index}`,
       category: { [category]: {} },
       confidence: { high: {} },
       story,
@@ -78,7 +80,7 @@ export function createCapturedRoom(spec: RoomSpec) {
 
   function getWallFrame(wallIndex: number) {
     const wall = spec.walls[wallIndex];
-    if (!wall) throw new Error(`No wall at wallIndex ${String(wallIndex)}`);
+    if (!wall) throw new Error(`No wall at wallIndex ${wallIndex}`);
     const [[startX, startZ], [endX, endZ]] = wall;
     const angleRad = Math.atan2(endZ - startZ, endX - startX);
     const getPoint = (offsetM: number): FloorPoint => [
@@ -132,7 +134,7 @@ export function createCapturedRoom(spec: RoomSpec) {
     objects: objects.map(({ category, center, sizeM, yawDeg: objectYawDeg = 0 }, index) => ({
       ...createSurface(category, index),
       dimensions: sizeM,
-      transform: createTransform(center, sizeM[1] / 2, (objectYawDeg * Math.PI) / 180),
+      transform: createTransform(center, sizeM[1] / 2, toRadians(objectYawDeg)),
     })),
     sections: sections.map(({ label, center }) => ({ label, story, center: toWorld(center, 1) })),
   };

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { clamp } from '@/domain/clamp';
 import { radius } from '@/theme/tokens';
 import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
@@ -15,7 +16,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, fraction, tone = 'accent' }: ProgressBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clamp(fraction, 0, 1) * 100);
   const backgroundColor = tone === 'accent' ? colors.accent : colors[TONE_COLORS[tone]];
 
   return (

@@ -6,6 +6,7 @@ export interface SizeCm {
   depthCm: number;
 }
 
+export const MM_PER_CM = 10;
 export const CM_PER_METER = 100;
 export const CM_PER_INCH = 2.54;
 export const CM_PER_FOOT = 30.48;

@@ -132,18 +132,18 @@ export function createPurchaseStore(dependencies: PurchaseDependencies): Purchas
       },
 
       start() {
-        const deliverIf = (condition: boolean) => {
+        const deliverPurchasesIf = (condition: boolean) => {
           if (condition) void deliverUnfinishedPurchases();
         };
         const deliverAll = () => void deliverUnfinishedPurchases().then(deliverEntitlement);
         const retryTimer = setInterval(() => {
-          deliverIf(needsRetry);
+          deliverPurchasesIf(needsRetry);
         }, DELIVERY_RETRY_DELAY_MS);
         const unsubscribers = [
           billing.subscribeToPurchases(() => void deliverUnfinishedPurchases()),
-          appLifecycle.subscribe(deliverIf),
+          appLifecycle.subscribe(deliverPurchasesIf),
           connectivity.subscribe(({ isOnline }, previous) => {
-            deliverIf(isOnline && !previous.isOnline);
+            deliverPurchasesIf(isOnline && !previous.isOnline);
           }),
           session.subscribe(({ ownerId }, previous) => {
             if (ownerId === previous.ownerId) return;

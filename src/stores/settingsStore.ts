@@ -29,5 +29,3 @@ export function createSettingsStore({ keyValueStore, regionUnit }: Dependencies)
     }),
   );
 }
-
-export type SettingsStore = ReturnType<typeof createSettingsStore>;

@@ -4,7 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32
 
 export const radius = { small: 8, button: 12, card: 16, sheet: 24, pill: 999 } as const;
 
-export const durationMs = { fast: 150, medium: 250, slow: 400 } as const;
+export const durationMs = { fast: 150, medium: 250 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { CM_PER_METER, scaleSize, type SizeCm } from '../length';
 import { acceptsSurface, getDefaultScale, getMount, type ArItem } from './arItem';
 import {
@@ -81,7 +82,7 @@ export function rotatePlacement(placement: ArPlacement, yawRad: number): ArPlace
 export function scalePlacement(placement: ArPlacement, userScale: number): ArPlacement {
   if (placement.isScaleLocked || !Number.isFinite(userScale)) return placement;
   if (Math.abs(userScale - 1) < TRUE_SCALE_SNAP_TOLERANCE) return { ...placement, userScale: 1 };
-  return { ...placement, userScale: Math.min(MAX_USER_SCALE, Math.max(MIN_USER_SCALE, userScale)) };
+  return { ...placement, userScale: clamp(userScale, MIN_USER_SCALE, MAX_USER_SCALE) };
 }
 
 export function getDisplayedSizeCm({ item, userScale }: ArPlacement): SizeCm {

@@ -1,3 +1,4 @@
+import { toRadians } from '../angle';
 import { computeDotProduct, scaleVector, subtractVectors, type Vector3 } from './geometry';
 
 /** The platform's own label for a plane. ARCore has none and always reports `unknown`. */
@@ -17,7 +18,7 @@ export interface SurfaceHit {
 /** `raised` is a horizontal surface above the floor, such as a table top or a seat. */
 export type SurfaceKind = 'floor' | 'raised' | 'wall' | 'ceiling' | 'slope';
 
-const MAX_TILT_RAD = (20 * Math.PI) / 180;
+const MAX_TILT_RAD = toRadians(20);
 const MAX_FLOOR_STEP_M = 0.2;
 const MIN_CAMERA_HEIGHT_ABOVE_FLOOR_M = 0.85;
 const MAX_CAMERA_HEIGHT_ABOVE_FURNITURE_M = 1.3;

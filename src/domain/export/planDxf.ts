@@ -8,6 +8,7 @@ import {
   Units,
 } from '@tarikjabiri/dxf';
 
+import { MM_PER_CM } from '../length';
 import type { LabelRole } from '../roomPlan/drawing/labels';
 import { createLine, type PlanShape } from '../roomPlan/drawing/shapes';
 import { normalizeAngleDeg, type Point } from '../roomPlan/geometry/point';
@@ -15,7 +16,6 @@ import { getWallEnds } from '../roomPlan/walls';
 import { toSingleLine, type PlanDocument } from './planDocument';
 import { drawPlanForPrint } from './printDrawing';
 
-const MM_PER_CM = 10;
 /** Text is sized for a plot at 1:50. */
 const TEXT_SCALE_DENOMINATOR = 50;
 /** A DXF text's height is that of its capitals. */

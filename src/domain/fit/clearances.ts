@@ -1,7 +1,7 @@
-import { computeFootprintReach, type Footprint } from '../roomPlan/footprint';
+import { clamp } from '../clamp';
+import { computeFootprintHalfExtent, type Footprint } from '../roomPlan/footprint';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
 import {
-  clamp,
   computeDot,
   getAngleDeg,
   getDirectionAtAngle,
@@ -80,8 +80,8 @@ export function measureWallDistances(box: Footprint, walls: readonly Wall[]): Cl
     x: box.x,
     y: box.y,
     rotationDeg: getAngleDeg(direction),
-    widthCm: 2 * computeFootprintReach(box, direction),
-    depthCm: 2 * computeFootprintReach(box, getRightNormal(direction)),
+    widthCm: 2 * computeFootprintHalfExtent(box, direction),
+    depthCm: 2 * computeFootprintHalfExtent(box, getRightNormal(direction)),
   };
   return measureClearances(squaredBox, solidWalls.map(getWallEnds));
 }

@@ -18,19 +18,25 @@ type DoorSize = Pick<SizeCm, 'widthCm' | 'heightCm'>;
 export function checkDoorPassage(box: SizeCm, door: DoorSize): DoorPassage {
   const shortCm = Math.min(box.widthCm, box.depthCm);
   const longCm = Math.max(box.widthCm, box.depthCm);
-  const measure = (orientation: CarryOrientation, acrossCm: number, upCm: number): DoorPassage => {
+  const measurePassage = (
+    orientation: CarryOrientation,
+    acrossCm: number,
+    upCm: number,
+  ): DoorPassage => {
     const marginCm = Math.min(door.widthCm - acrossCm, door.heightCm - upCm);
     return { orientation, marginCm: Math.abs(marginCm) < ROUNDING_ERROR_CM ? 0 : marginCm };
   };
 
-  const upright = measure('upright', shortCm, box.heightCm);
+  const upright = measurePassage('upright', shortCm, box.heightCm);
   const passages = [
     upright,
-    measure('onSide', box.heightCm, shortCm),
+    measurePassage('onSide', box.heightCm, shortCm),
     // A box that is taller than it is long can also go through lying down, top first.
-    measure('lying', shortCm, longCm),
-    measure('lying', longCm, shortCm),
-    ...listTiltedExtents(box, door).map(([acrossCm, upCm]) => measure('tilted', acrossCm, upCm)),
+    measurePassage('lying', shortCm, longCm),
+    measurePassage('lying', longCm, shortCm),
+    ...listTiltedExtents(box, door).map(([acrossCm, upCm]) =>
+      measurePassage('tilted', acrossCm, upCm),
+    ),
   ];
   return (
     passages.find(({ marginCm }) => marginCm >= 0) ??

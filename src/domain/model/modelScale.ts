@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { parseLengthCm, type LengthUnit, type SizeCm } from '../length';
 import { MAX_MODEL_SCALE, MIN_MODEL_SCALE } from './model';
 
@@ -21,7 +22,7 @@ export function parseScaleInput(input: ScaleInput, sizeCm: SizeCm, unit: LengthU
   if (value === null) return { error: 'unreadable' };
 
   const scale = value / (input.field === 'percent' ? 100 : sizeCm[input.field]);
-  const clampedScale = Math.min(Math.max(scale, MIN_MODEL_SCALE), MAX_MODEL_SCALE);
+  const clampedScale = clamp(scale, MIN_MODEL_SCALE, MAX_MODEL_SCALE);
   return Math.abs(scale - clampedScale) <= SCALE_TOLERANCE
     ? { scale: clampedScale }
     : { error: 'out_of_range' };

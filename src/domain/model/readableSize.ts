@@ -1,7 +1,13 @@
-import { CM_PER_FOOT, CM_PER_METER, formatSize, type LengthUnit, type SizeCm } from '../length';
+import {
+  CM_PER_FOOT,
+  CM_PER_METER,
+  formatSize,
+  MM_PER_CM,
+  type LengthUnit,
+  type SizeCm,
+} from '../length';
 import { getLargestSideCm } from '../modelFile/modelUnit';
 
-const MM_PER_CM = 10;
 const MIN_LARGE_SIDE_CM = 1000;
 const MAX_SMALL_SIDE_CM = 1;
 

@@ -40,7 +40,7 @@ export function computeFootprintDistance(box: Footprint, point: Point): number {
 }
 
 /** Returns how far the footprint reaches from its center along the unit vector `direction`. */
-export function computeFootprintReach(box: Footprint, direction: Point): number {
+export function computeFootprintHalfExtent(box: Footprint, direction: Point): number {
   const widthAxis = getDirectionAtAngle(box.rotationDeg);
   return (
     (Math.abs(computeDot(direction, widthAxis)) * box.widthCm +

@@ -1,6 +1,7 @@
 import type { Point } from './geometry/point';
 import { getPolygonEdges } from './geometry/polygon';
-import { EMPTY_LAYOUT, type PlanLayout, type Wall } from './roomPlan';
+import { EMPTY_LAYOUT, type PlanLayout } from './roomPlan';
+import { createWall } from './walls';
 
 export interface RectangleSize {
   widthCm: number;
@@ -35,14 +36,8 @@ export function createOutlineLayout(
   heightCm: number,
   createId: () => string,
 ): PlanLayout {
-  const walls = getPolygonEdges(outline).map(({ start, end }): Wall => ({
-    id: createId(),
-    kind: 'solid',
-    x1: start.x,
-    y1: start.y,
-    x2: end.x,
-    y2: end.y,
-    heightCm,
-  }));
+  const walls = getPolygonEdges(outline).map((edge) =>
+    createWall(createId(), 'solid', edge, heightCm),
+  );
   return { ...EMPTY_LAYOUT, walls };
 }

@@ -1,5 +1,6 @@
+import { clamp } from '../clamp';
 import { getBoundsCenter, type Bounds } from './geometry/bounds';
-import { clamp, type Point } from './geometry/point';
+import { type Point } from './geometry/point';
 
 const MIN_POINTS_PER_CM = 0.02;
 const MAX_POINTS_PER_CM = 8;

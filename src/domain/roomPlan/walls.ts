@@ -30,6 +30,15 @@ export function getPointOnWall(wall: Wall, offsetCm: number): Point {
   return offsetPoint(origin, direction, offsetCm);
 }
 
+export function createWall(
+  id: string,
+  kind: Wall['kind'],
+  { start, end }: Segment,
+  heightCm: number,
+): Wall {
+  return { id, kind, x1: start.x, y1: start.y, x2: end.x, y2: end.y, heightCm };
+}
+
 export function setWallSegment(wall: Wall, { start, end }: Segment): Wall {
   return { ...wall, x1: start.x, y1: start.y, x2: end.x, y2: end.y };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { toDegrees } from '../angle';
 import { ScanError } from './scanError';
 
 // RoomPlan's JSON, as `JSONEncoder` writes a `CapturedRoom` or a `CapturedStructure`. Lengths are
@@ -42,7 +43,7 @@ const poseSchema = z
 /** A Foundation `Measurement<UnitAngle>`, read as degrees. */
 const angleSchema = z
   .object({ value: z.number(), unit: z.object({ symbol: z.enum(['°', 'rad']) }) })
-  .transform(({ value, unit }) => (unit.symbol === 'rad' ? (value * 180) / Math.PI : value));
+  .transform(({ value, unit }) => (unit.symbol === 'rad' ? toDegrees(value) : value));
 
 const curveSchema = z
   .object({
@@ -105,7 +106,7 @@ export function checkScanByteLength(byteLength: number): void {
   if (byteLength > MAX_SCAN_BYTE_LENGTH) {
     throw new ScanError(
       'scan_file_too_large',
-      `byteLength ${String(byteLength)} exceeds ${String(MAX_SCAN_BYTE_LENGTH)}`,
+      `byteLength ${byteLength} exceeds ${MAX_SCAN_BYTE_LENGTH}`,
     );
   }
 }

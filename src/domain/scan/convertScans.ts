@@ -16,12 +16,12 @@ import {
 } from '../roomPlan/roomPlan';
 import { findRoomAt, findRooms, type PlanStructure, type Room } from '../roomPlan/rooms';
 import { appendToGroup } from '../roomPlan/wallGraph';
-import { getWallSegment } from '../roomPlan/walls';
+import { createWall, getWallSegment } from '../roomPlan/walls';
 import { arrangeLayouts } from './arrangeLayouts';
 import { MAX_SCAN_ELEMENT_COUNT, type CapturedObject, type CapturedRoom } from './capturedRoom';
 import { createSquareProjection, projectFromAbove, roundCm } from './planProjection';
 import { ScanError } from './scanError';
-import { convertStructure, createWall, type StoryContext } from './scannedStructure';
+import { convertStructure, type StoryContext } from './scannedStructure';
 import { getBottomY, getFloorOutline, getSurfaceSegment } from './surfaceGeometry';
 import { findOutlineGaps } from './virtualWalls';
 
@@ -97,7 +97,7 @@ function addVirtualWalls(
   // Curves and floor corners multiply the number of edges, and the search is quadratic in it.
   const edgeCount = Math.max(walls.length, outlines.flat().length);
   if (edgeCount > MAX_SCAN_ELEMENT_COUNT) {
-    throw new ScanError('scan_too_large', `edgeCount ${String(edgeCount)} exceeds the limit`);
+    throw new ScanError('scan_too_large', `edgeCount ${edgeCount} exceeds the limit`);
   }
   if (walls.length === 0) return structure;
 

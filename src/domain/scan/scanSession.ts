@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 export const MIN_CAPTURE_COUNT = 20;
@@ -5,8 +6,6 @@ export const MAX_CAPTURE_COUNT = 200;
 export const RETENTION_DAYS = 7;
 /** Room for the photos with their depth maps, and for the reconstruction's checkpoints. */
 export const MIN_FREE_BYTE_LENGTH = 4_000_000_000;
-
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 export const scanSessionSchema = z.object({
   id: z.string().min(1),
@@ -25,7 +24,7 @@ export type ScanSession = z.infer<typeof scanSessionSchema>;
 
 /** Counts a part of a day as a day, so the result is 0 only once the captures have expired. */
 export function computeDaysLeft({ updatedAt }: ScanSession, nowMs: number): number {
-  const elapsedDays = Math.max(nowMs - Date.parse(updatedAt), 0) / MS_PER_DAY;
+  const elapsedDays = Math.max(nowMs - Date.parse(updatedAt), 0) / millisecondsInDay;
   return Math.max(Math.ceil(RETENTION_DAYS - elapsedDays), 0);
 }
 

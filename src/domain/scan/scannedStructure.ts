@@ -1,7 +1,8 @@
+import { clamp } from '../clamp';
 import { CM_PER_METER } from '../length';
 import { MIN_WALL_HEIGHT_CM } from '../roomPlan/edit/limits';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
-import { clamp, computeDistance, type Point } from '../roomPlan/geometry/point';
+import { computeDistance, type Point } from '../roomPlan/geometry/point';
 import { getPolygonEdges } from '../roomPlan/geometry/polygon';
 import {
   computeSegmentDistance,
@@ -11,7 +12,7 @@ import {
 } from '../roomPlan/geometry/segment';
 import type { Opening, OpeningKind, Wall } from '../roomPlan/roomPlan';
 import type { PlanStructure } from '../roomPlan/rooms';
-import { getWallLengthCm, getWallLine, getWallSegment } from '../roomPlan/walls';
+import { createWall, getWallLengthCm, getWallLine, getWallSegment } from '../roomPlan/walls';
 import type { CapturedRoom, CapturedSurface } from './capturedRoom';
 import { roundCm, type PlanProjection } from './planProjection';
 import { getBottomY, getSurfaceSegment, getWallPolyline } from './surfaceGeometry';
@@ -27,15 +28,6 @@ export interface StoryContext {
 const MIN_SURFACE_WIDTH_CM = 1;
 /** A passage whose sill is this low reaches the floor. */
 const MAX_THRESHOLD_CM = 15;
-
-export function createWall(
-  id: string,
-  kind: Wall['kind'],
-  { start, end }: Segment,
-  heightCm: number,
-): Wall {
-  return { id, kind, x1: start.x, y1: start.y, x2: end.x, y2: end.y, heightCm };
-}
 
 /** Converts the scan's walls, and puts each door, window and passage on its wall. */
 export function convertStructure(scan: CapturedRoom, context: StoryContext): PlanStructure {

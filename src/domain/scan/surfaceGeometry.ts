@@ -1,8 +1,8 @@
 import { addVectors, scaleVector, type Vector3 } from '../ar/geometry';
+import { clamp } from '../clamp';
 import { computeBounds, getBoundsCenter } from '../roomPlan/geometry/bounds';
 import {
   addPoints,
-  clamp,
   getDirectionAtAngle,
   offsetPoint,
   subtractPoints,

@@ -1,12 +1,8 @@
+import { toRadians } from '../angle';
+import { clamp } from '../clamp';
 import { MIN_WALL_LENGTH_CM } from '../roomPlan/edit/limits';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
-import {
-  clamp,
-  computeCross,
-  computeDistance,
-  offsetPoint,
-  type Point,
-} from '../roomPlan/geometry/point';
+import { computeCross, computeDistance, offsetPoint, type Point } from '../roomPlan/geometry/point';
 import { getPolygonEdges, type Polygon } from '../roomPlan/geometry/polygon';
 import {
   computeSegmentDistance,
@@ -18,8 +14,8 @@ import {
 import { JOIN_TOLERANCE_CM } from '../roomPlan/walls';
 
 /** A wall this close to the floor's outline stands on it: no wall would fit in between. */
-const WALL_REACH_CM = MIN_WALL_LENGTH_CM;
-const MAX_COVER_SINE = Math.sin((25 * Math.PI) / 180);
+const WALL_TOLERANCE_CM = MIN_WALL_LENGTH_CM;
+const MAX_COVER_SINE = Math.sin(toRadians(25));
 
 /** Returns the parts of `floorOutline` that have no wall, each end snapped to the nearest wall. */
 export function findOutlineGaps(floorOutline: Polygon, walls: readonly Segment[]): Segment[] {
@@ -40,7 +36,7 @@ function findUncoveredSpans(edge: Segment, walls: readonly Segment[]): Segment[]
       const sine = computeCross(line.direction, getSegmentLine(wall).direction);
       const offsetsCm = [getOffsetCm(wall.start), getOffsetCm(wall.end)];
       const isOnEdge = offsetsCm.every(
-        (offsetCm) => computeSegmentDistance(getPoint(offsetCm), wall) <= WALL_REACH_CM,
+        (offsetCm) => computeSegmentDistance(getPoint(offsetCm), wall) <= WALL_TOLERANCE_CM,
       );
       return Math.abs(sine) <= MAX_COVER_SINE && isOnEdge
         ? [{ fromCm: Math.min(...offsetsCm), toCm: Math.max(...offsetsCm) }]
@@ -61,7 +57,7 @@ function snapToWall(point: Point, walls: readonly Segment[]): Point {
   const wall = findMinimum(
     walls,
     (candidate) => computeSegmentDistance(point, candidate),
-    WALL_REACH_CM,
+    WALL_TOLERANCE_CM,
   );
   return wall ? findClosestPoint(point, wall) : point;
 }

@@ -1,3 +1,5 @@
+import { clamp } from '../clamp';
+
 export interface ImageSize {
   widthPx: number;
   heightPx: number;
@@ -68,8 +70,4 @@ export function roundCropRect(image: ImageSize, rect: CropRect): CropRect {
 
 function clampZoom(zoom: number): number {
   return clamp(zoom, MIN_CROP_ZOOM, MAX_CROP_ZOOM);
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
 }

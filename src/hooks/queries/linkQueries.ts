@@ -9,7 +9,7 @@ import { useServices, useStores } from '../useAppContext';
 import { useAccountQuery, useAccountQueryKey, useInvalidateAccount } from './useAccountQuery';
 
 export const LINK_REFRESH_INTERVAL_MS = 60_000;
-const PREPARING_REFRESH_INTERVAL_MS = 3_000;
+export const PREPARING_REFRESH_INTERVAL_MS = 3_000;
 
 /** Returns every link, newest first. It refetches sooner while `watchedLinkId` is being prepared. */
 export function useLinks(watchedLinkId?: string) {

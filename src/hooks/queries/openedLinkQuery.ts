@@ -3,8 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { readData } from '@/services/api/apiClient';
 
 import { useServices } from '../useAppContext';
-
-const PREPARING_REFRESH_INTERVAL_MS = 3_000;
+import { PREPARING_REFRESH_INTERVAL_MS } from './linkQueries';
 
 /** Opens a shared link as a visitor, which the server counts as a view. */
 export function useOpenedLink(slug: string) {

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ArSessionErrorScreen } from '@/components/ArSessionErrorScreen';
 import { Button } from '@/components/Button';
 import { CameraPermissionGate } from '@/components/CameraPermissionGate';
 import { EmptyState } from '@/components/EmptyState';
@@ -59,21 +59,13 @@ export function ArPlacementScreen({ source }: { source: ArSource }) {
 
   if (errorCode !== null) {
     return (
-      <Screen>
-        <EmptyState
-          icon={VideoOff}
-          title={t('ar.sessionError.title')}
-          message={t(`ar.sessionError.${errorCode}`)}
-        >
-          <Button
-            label={t('common.retry')}
-            onPress={() => {
-              setErrorCode(null);
-            }}
-          />
-          {previewButton}
-        </EmptyState>
-      </Screen>
+      <ArSessionErrorScreen
+        code={errorCode}
+        onRetry={() => {
+          setErrorCode(null);
+        }}
+        alternative={previewButton}
+      />
     );
   }
 

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { CameraOverlay } from '@/components/CameraOverlay';
 import { FocusedStatusBar } from '@/components/FocusedStatusBar';
-import { IconButton } from '@/components/IconButton';
 import type { ArItem } from '@/domain/ar/arItem';
 import type { ArSource } from '@/domain/ar/arSource';
 import { getCoaching } from '@/domain/ar/coaching';
@@ -16,7 +13,7 @@ import { CodedError } from '@/domain/errors';
 import { useServices } from '@/hooks/useAppContext';
 import { useToast } from '@/hooks/useToast';
 import type { ArSessionErrorCode } from '@/services/ar';
-import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { AddItemSheet } from './AddItemSheet';
@@ -36,9 +33,7 @@ interface ArSessionViewProps {
 
 /** The running AR session with its controls. */
 export function ArSessionView({ source, onSessionError }: ArSessionViewProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const navigation = useNavigation();
   const { ar, haptics } = useServices();
@@ -92,38 +87,22 @@ export function ArSessionView({ source, onSessionError }: ArSessionViewProps) {
         />
       )}
 
-      <View
-        style={[
-          styles.overlay,
-          { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.lg },
-        ]}
+      <CameraOverlay
+        hint={loadState.status === 'idle' && <CoachingBanner coaching={getCoaching(session)} />}
+        tools={
+          selection && (
+            <SelectionTools
+              controller={controller}
+              selection={selection}
+              areDimensionsVisible={areDimensionsVisible}
+              onToggleDimensions={() => {
+                setAreDimensionsVisible(!areDimensionsVisible);
+              }}
+            />
+          )
+        }
+        bottomGap={spacing.lg}
       >
-        <View style={styles.topRow}>
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            variant="overlay"
-            onPress={() => {
-              navigation.goBack();
-            }}
-          />
-          <View style={styles.coaching}>
-            {loadState.status === 'idle' && <CoachingBanner coaching={getCoaching(session)} />}
-          </View>
-          <View style={styles.tools}>
-            {selection && (
-              <SelectionTools
-                controller={controller}
-                selection={selection}
-                areDimensionsVisible={areDimensionsVisible}
-                onToggleDimensions={() => {
-                  setAreDimensionsVisible(!areDimensionsVisible);
-                }}
-              />
-            )}
-          </View>
-        </View>
-
         {loadState.status === 'idle' ? (
           <BottomControls
             controller={controller}
@@ -137,7 +116,7 @@ export function ArSessionView({ source, onSessionError }: ArSessionViewProps) {
         ) : (
           <LoadStatusCard state={loadState} onRetry={retryLoad} onCancel={cancelLoad} />
         )}
-      </View>
+      </CameraOverlay>
 
       {isAdding && (
         <AddItemSheet
@@ -153,18 +132,4 @@ export function ArSessionView({ source, onSessionError }: ArSessionViewProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  overlay: {
-    flex: 1,
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.md,
-    pointerEvents: 'box-none',
-  },
-  topRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  coaching: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
-  tools: { width: MIN_TOUCH_SIZE },
 }));

@@ -1,10 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { computeDaysLeft } from '@/domain/scan/scanSession';
 
 import { createMemoryServer } from '../../../dev/memory-server/memoryServer';
 import { captureFakeObject } from '../../../dev/testing/captureFakeObject';
 import { installFakeClock, startTestPhone } from '../../../dev/testing/testPhone';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 beforeEach(installFakeClock);
 afterEach(() => jest.useRealTimers());
@@ -125,7 +125,7 @@ it.each([
 
 it('keeps the captures until 1 ms before 7 days have passed', async () => {
   const scan = await startFailedScan();
-  jest.setSystemTime(Date.now() + 7 * DAY_MS - 1);
+  jest.setSystemTime(Date.now() + 7 * millisecondsInDay - 1);
 
   await scan.relaunch();
 
@@ -134,7 +134,7 @@ it('keeps the captures until 1 ms before 7 days have passed', async () => {
 
 it('deletes the captures at launch after exactly 7 days', async () => {
   const scan = await startFailedScan();
-  jest.setSystemTime(Date.now() + 7 * DAY_MS);
+  jest.setSystemTime(Date.now() + 7 * millisecondsInDay);
 
   await scan.relaunch();
 
@@ -153,7 +153,7 @@ it('deletes captures that no session names at launch', async () => {
 it('moves a guest’s scan to an account without extending its retention', async () => {
   const scan = await startFailedScan();
   const { updatedAt } = scan.getSession();
-  jest.setSystemTime(Date.now() + DAY_MS);
+  jest.setSystemTime(Date.now() + millisecondsInDay);
 
   await scan.getState().moveGuestItems('account');
 

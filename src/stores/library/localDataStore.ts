@@ -63,12 +63,12 @@ export function createLocalDataStore(dependencies: LocalDataDependencies): Local
     return { ...counts, otherCount };
   }
 
-  function publish(accountId: string, guestMigration: GuestMigration): void {
+  function publishMigration(accountId: string, guestMigration: GuestMigration): void {
     if (ownerStore.getState().ownerId === accountId) store.setState({ guestMigration });
   }
 
   async function moveItems(accountId: string, counts: GuestItemCounts): Promise<void> {
-    publish(accountId, { status: 'moving', counts });
+    publishMigration(accountId, { status: 'moving', counts });
     try {
       await keyValueStore.setItem(getAnswerKey(accountId), 'move');
       await waitForCleanup(accountId);
@@ -76,9 +76,9 @@ export function createLocalDataStore(dependencies: LocalDataDependencies): Local
       await moveGuestLibrary({ fileStorage, guest, account: getCollections(accountId) });
       for (const source of otherDataSources) await source.moveGuestItems(accountId);
       await keyValueStore.removeItem(getAnswerKey(accountId));
-      publish(accountId, IDLE);
+      publishMigration(accountId, IDLE);
     } catch (error) {
-      publish(accountId, { status: 'failed', counts, error });
+      publishMigration(accountId, { status: 'failed', counts, error });
     }
   }
 
@@ -90,7 +90,7 @@ export function createLocalDataStore(dependencies: LocalDataDependencies): Local
     const hasItems = counts.modelCount + counts.roomPlanCount + counts.otherCount > 0;
 
     if (hasItems && answer === 'move') await moveItems(accountId, counts);
-    else if (hasItems && answer === null) publish(accountId, { status: 'asking', counts });
+    else if (hasItems && answer === null) publishMigration(accountId, { status: 'asking', counts });
     if (isNewAccount) await completeGuestMigration();
   }
 

@@ -88,7 +88,7 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
     return fileStorage.delete(getStagingPaths(fileId).directory);
   }
 
-  async function stage(
+  async function stageModel(
     ownerId: string,
     writeFiles: (paths: StagingPaths) => Promise<Omit<StagedModelFile, 'fileId' | 'ownerId'>>,
   ): Promise<StagedModelFile> {
@@ -109,9 +109,9 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
       : fileStorage.getByteLength(location.path));
     checkModelByteLength(byteLength);
     if (byteLength > (await fileStorage.getFreeByteLength())) {
-      throw new FileStorageError('storage_full', `No space for byteLength ${String(byteLength)}`);
+      throw new FileStorageError('storage_full', `No space for byteLength ${byteLength}`);
     }
-    return stage(ownerId, async ({ path, thumbnailPath }) => {
+    return stageModel(ownerId, async ({ path, thumbnailPath }) => {
       await ('uri' in location
         ? fileStorage.copyFromUri(location.uri, path)
         : fileStorage.copy(location.path, path));
@@ -209,7 +209,7 @@ export function createModelImporter(dependencies: ModelImporterDependencies): Mo
     if (savedModel) return savedModel;
 
     const { id: sampleId, name, kind, sizeCm } = sample;
-    const staged = await stage(ownerId, async ({ path, thumbnailPath }) => {
+    const staged = await stageModel(ownerId, async ({ path, thumbnailPath }) => {
       await fileStorage.copy(await sampleFiles.getModelPath(sample), path);
       await fileStorage.copy(await sampleFiles.getThumbnailPath(sample), thumbnailPath);
       const byteLength = await fileStorage.getByteLength(path);

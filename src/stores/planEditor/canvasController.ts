@@ -30,11 +30,11 @@ import {
   type EditorDependencies,
 } from './drafts';
 
-const TOUCH_REACH_PT = 14;
-const HANDLE_REACH_PT = 22;
-const LABEL_REACH_PT = 10;
-const OPENING_TOOL_REACH_PT = 40;
-const TWO_FINGER_REACH_PT = 30;
+const TOUCH_TOLERANCE_PT = 14;
+const HANDLE_TOLERANCE_PT = 22;
+const LABEL_TOLERANCE_PT = 10;
+const OPENING_TOOL_TOLERANCE_PT = 40;
+const TWO_FINGER_TOLERANCE_PT = 30;
 
 type Gesture =
   | { kind: 'edit'; drag: Drag; from: Point }
@@ -44,8 +44,6 @@ type Gesture =
 
 /** What a tap needs the screen to do. */
 export type TapOutcome = 'done' | 'editDimension' | 'missedWall' | 'wallFull';
-
-export type CanvasController = ReturnType<typeof createCanvasController>;
 
 /** Turns touches on the canvas, in its own screen points, into edits and viewport changes. */
 export function createCanvasController(dependencies: EditorDependencies) {
@@ -61,12 +59,12 @@ export function createCanvasController(dependencies: EditorDependencies) {
 
   function findTarget(point: Point) {
     const { layout, topology } = editor.getState();
-    return findTargetAt({ layout, rooms: topology.rooms }, point, toCm(TOUCH_REACH_PT));
+    return findTargetAt({ layout, rooms: topology.rooms }, point, toCm(TOUCH_TOLERANCE_PT));
   }
 
   function snapWallStart(point: Point): Point {
     const { layout, unit, wallAnchor } = editor.getState();
-    if (wallAnchor && computeDistance(point, wallAnchor) <= toCm(HANDLE_REACH_PT))
+    if (wallAnchor && computeDistance(point, wallAnchor) <= toCm(HANDLE_TOLERANCE_PT))
       return wallAnchor;
     return snapPoint(point, { ...getViewport(), unit, walls: layout.walls }).point;
   }
@@ -80,7 +78,7 @@ export function createCanvasController(dependencies: EditorDependencies) {
     const handle = findMinimum(
       handles,
       (candidate) => computeDistance(point, candidate.point),
-      toCm(HANDLE_REACH_PT),
+      toCm(HANDLE_TOLERANCE_PT),
     );
     if (handle) return handle.drag;
 
@@ -120,7 +118,7 @@ export function createCanvasController(dependencies: EditorDependencies) {
     const wall = findMinimum(
       layout.walls.filter((candidate) => candidate.kind === 'solid'),
       (candidate) => computeSegmentDistance(point, getWallSegment(candidate)),
-      toCm(OPENING_TOOL_REACH_PT),
+      toCm(OPENING_TOOL_TOLERANCE_PT),
     );
     if (!wall) return 'missedWall';
 
@@ -138,7 +136,7 @@ export function createCanvasController(dependencies: EditorDependencies) {
     const dimension = findMinimum(
       labels.filter((label) => label.role === 'dimension'),
       (label) => computeFootprintDistance(label, point),
-      toCm(LABEL_REACH_PT),
+      toCm(LABEL_TOLERANCE_PT),
     );
     const target = dimension
       ? { kind: 'wall' as const, id: dimension.targetId }
@@ -199,7 +197,7 @@ export function createCanvasController(dependencies: EditorDependencies) {
       const isOnSelection =
         selectedItem?.kind === 'placement' &&
         computeFootprintDistance(selectedItem.placement, toPlan(focus)) <=
-          toCm(TWO_FINGER_REACH_PT);
+          toCm(TWO_FINGER_TOLERANCE_PT);
       gesture = isOnSelection
         ? { kind: 'turn', placement: selectedItem.placement }
         : { kind: 'zoom' };

@@ -85,7 +85,7 @@ export function createPlanEditorStore(options: {
       set({ ...deriveState(history, selection, topology), draft: null });
     }
 
-    function travel(history: History<PlanLayout>): void {
+    function restoreHistory(history: History<PlanLayout>): void {
       if (history === get().history) return;
       applyHistory(history, get().selection);
       // The next wall continues from an open end, if this step left one.
@@ -116,10 +116,10 @@ export function createPlanEditorStore(options: {
         void get().save();
       },
       undo: () => {
-        travel(undoStep(get().history));
+        restoreHistory(undoStep(get().history));
       },
       redo: () => {
-        travel(redoStep(get().history));
+        restoreHistory(redoStep(get().history));
       },
       select(selection) {
         const { history, topology } = get();

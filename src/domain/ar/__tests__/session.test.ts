@@ -9,9 +9,9 @@ import { INITIAL_SESSION, reduceSession } from '../session';
 
 const runActions = (...actions) =>
   actions.reduce(reduceSession, { ...INITIAL_SESSION, tracking: 'tracking' });
-const offer = (kind) => ({ type: 'setPendingItem', item: createArItem({ kind }) });
-const tap = (hit) => ({ type: 'tapSurface', hit });
-const place = (kind) => [offer(kind), tap(createFloorHit())];
+const createOffer = (kind) => ({ type: 'setPendingItem', item: createArItem({ kind }) });
+const createTap = (hit) => ({ type: 'tapSurface', hit });
+const createPlacementActions = (kind) => [createOffer(kind), createTap(createFloorHit())];
 
 it.each([
   ['rug', 'a wall', createWallHit(), 'floor'],
@@ -22,7 +22,10 @@ it.each([
   ['room', 'a table top', createTableHit(), 'floor'],
   ['object', 'no surface', null, 'no_surface'],
 ])('rejects a %s on %s', (kind, _surface, hit, rejection) => {
-  expect(runActions(offer(kind), tap(hit))).toMatchObject({ placements: [], rejection });
+  expect(runActions(createOffer(kind), createTap(hit))).toMatchObject({
+    placements: [],
+    rejection,
+  });
 });
 
 it('places nothing while tracking is lost', () => {
@@ -34,7 +37,7 @@ it('places nothing while tracking is lost', () => {
 it('moves the selected item on a second tap', () => {
   const position = { x: 1, y: -1.4, z: -3 };
 
-  const { placements } = runActions(...place('object'), tap(createFloorHit({ position })));
+  const { placements } = runActions(...place('object'), createTap(createFloorHit({ position })));
 
   expect(placements).toMatchObject([{ contactPoint: position }]);
 });
@@ -49,7 +52,7 @@ it('rotates only the selected item', () => {
 });
 
 it('leaves placed items alone while another is pending', () => {
-  const { placements } = runActions(...place('rug'), offer('object'), {
+  const { placements } = runActions(...place('rug'), createOffer('object'), {
     type: 'rotate',
     yawRad: 1,
   });
@@ -83,18 +86,18 @@ it('picks up a placed room when its size changes', () => {
 });
 
 it.each([
-  ['find_surface', 'no surface is in view', [offer('rug')]],
+  ['find_surface', 'no surface is in view', [createOffer('rug')]],
   [
     'find_surface',
     'a rug is aimed at a table',
-    [offer('rug'), { type: 'aim', hit: createTableHit() }],
+    [createOffer('rug'), { type: 'aim', hit: createTableHit() }],
   ],
   [
     'tap_to_place',
     'a rug is aimed at the floor',
-    [offer('rug'), { type: 'aim', hit: createFloorHit() }],
+    [createOffer('rug'), { type: 'aim', hit: createFloorHit() }],
   ],
-  ['loading', 'a placed file is loading', place('rug')],
+  ['loading', 'a placed file is loading', createPlacementActions('rug')],
   [
     'adjust',
     'a placed file has loaded',

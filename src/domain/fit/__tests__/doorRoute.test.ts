@@ -46,13 +46,16 @@ describe('checkDoorPassage', () => {
   });
 
   it('agrees with trying every cross-section at every quarter degree', () => {
-    const length = (min, max) => fc.integer({ min, max });
+    const createLengthArbitrary = (min, max) => fc.integer({ min, max });
     const boxes = fc.record({
-      widthCm: length(1, 260),
-      depthCm: length(1, 260),
-      heightCm: length(1, 260),
+      widthCm: createLengthArbitrary(1, 260),
+      depthCm: createLengthArbitrary(1, 260),
+      heightCm: createLengthArbitrary(1, 260),
     });
-    const doors = fc.record({ widthCm: length(60, 220), heightCm: length(150, 240) });
+    const doors = fc.record({
+      widthCm: createLengthArbitrary(60, 220),
+      heightCm: createLengthArbitrary(150, 240),
+    });
     fc.assert(
       fc.property(boxes, doors, (box, door) => {
         const { widthCm, depthCm, heightCm } = box;

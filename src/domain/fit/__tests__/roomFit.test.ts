@@ -106,23 +106,32 @@ describe('checkRoomFit', () => {
 
 describe('checkRoomFit against a brute-force check', () => {
   const GRID_CM = 10;
-  const gridLength = (min, max) => fc.integer({ min, max }).map((stepCount) => stepCount * GRID_CM);
+  const createGridLengthArbitrary = (min, max) =>
+    fc.integer({ min, max }).map((stepCount) => stepCount * GRID_CM);
   const furniture = fc.array(
     fc.record({
-      left: gridLength(0, 30),
-      top: gridLength(0, 40),
-      widthCm: gridLength(3, 20),
-      depthCm: gridLength(3, 20),
+      left: createGridLengthArbitrary(0, 30),
+      top: createGridLengthArbitrary(0, 40),
+      widthCm: createGridLengthArbitrary(3, 20),
+      depthCm: createGridLengthArbitrary(3, 20),
     }),
     { maxLength: 5 },
   );
-  const items = fc.record({ widthCm: gridLength(5, 45), depthCm: gridLength(5, 30) });
+  const items = fc.record({
+    widthCm: createGridLengthArbitrary(5, 45),
+    depthCm: createGridLengthArbitrary(5, 30),
+  });
 
   /** Returns the 400 × 500 cm room with `boxes` in it, all turned by `rotationDeg`. */
   function createTurnedLayout(boxes, rotationDeg) {
-    const turn = (x, y) =>
+    const rotatePoint = (x, y) =>
       transformFromBox({ x: 0, y: 0, rotationDeg, widthCm: 0, depthCm: 0 }, { x, y });
-    const corners = [turn(0, 0), turn(400, 0), turn(400, 500), turn(0, 500)];
+    const corners = [
+      rotatePoint(0, 0),
+      rotatePoint(400, 0),
+      rotatePoint(400, 500),
+      rotatePoint(0, 500),
+    ];
     return {
       walls: createLoopWalls(corners.map(({ x, y }) => [x, y])),
       placements: boxes.map(({ left, top, widthCm, depthCm }, index) =>

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createLayout, createWall } from '../../../../dev/factories/roomPlan';
+import { toRadians } from '../../angle';
 import { findById } from '../byId';
 import { moveWall, setWallLength } from '../edit/moveWalls';
 import { computeAreaM2, findRooms } from '../rooms';
@@ -34,7 +35,7 @@ const impreciseFlats = fc
     ),
   })
   .map(({ rotationDeg, flaws }) => {
-    const angleRad = (rotationDeg * Math.PI) / 180;
+    const angleRad = toRadians(rotationDeg);
     const rotatePoint = (x, y) => [
       x * Math.cos(angleRad) - y * Math.sin(angleRad),
       x * Math.sin(angleRad) + y * Math.cos(angleRad),

@@ -22,6 +22,6 @@ export function isValidEdit(layout: PlanLayout, previous: PlanLayout): boolean {
 
 export function areLayoutsEqual(a: PlanLayout, b: PlanLayout): boolean {
   // Parsing puts the keys in one order, whatever order an edit or the server left them in.
-  const serialize = (layout: PlanLayout) => JSON.stringify(planLayoutSchema.parse(layout));
-  return serialize(pickChangedItems(a, b)) === serialize(pickChangedItems(b, a));
+  const serializeLayout = (layout: PlanLayout) => JSON.stringify(planLayoutSchema.parse(layout));
+  return serializeLayout(pickChangedItems(a, b)) === serializeLayout(pickChangedItems(b, a));
 }

@@ -26,7 +26,7 @@ import {
 } from './snapPoint';
 import { addWall } from './wallEdits';
 
-const WALL_SNAP_REACH_PT = 12;
+const WALL_SNAP_TOLERANCE_PT = 12;
 
 export type Drag =
   | { kind: 'newWall'; id: string; start: Point }
@@ -180,7 +180,7 @@ function movePlacement(
   { pointsPerCm }: SnapScale,
 ): DragFrame {
   const box = { ...placement, x: Math.round(center.x), y: Math.round(center.y) };
-  const { pose, wallIds } = snapPlacement(box, layout.walls, WALL_SNAP_REACH_PT / pointsPerCm);
+  const { pose, wallIds } = snapPlacement(box, layout.walls, WALL_SNAP_TOLERANCE_PT / pointsPerCm);
   return {
     layout: setPlacementPose(layout, placement.id, pose),
     target: { kind: 'placement', id: placement.id },

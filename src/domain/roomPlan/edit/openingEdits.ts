@@ -1,6 +1,7 @@
+import { clamp } from '../../clamp';
 import { findById, replaceById } from '../byId';
 import { findMinimum } from '../geometry/findMinimum';
-import { clamp } from '../geometry/point';
+import {} from '../geometry/point';
 import { findOpeningRooms } from '../openings';
 import type { Opening, OpeningKind, PlanLayout, Wall } from '../roomPlan';
 import { findRooms } from '../rooms';

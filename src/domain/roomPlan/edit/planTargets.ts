@@ -23,13 +23,13 @@ export type ItemKind = 'wall' | 'opening' | 'placement' | 'detectedObject';
 export type PlanTarget = { kind: ItemKind; id: string } | { kind: 'corner' | 'room'; point: Point };
 
 /** Furniture is often flush with a wall, so inside it a wall must be this close to win. */
-const COVERED_WALL_REACH_FACTOR = 0.25;
+const COVERED_WALL_TOLERANCE_FACTOR = 0.25;
 
-/** Returns the topmost thing within `reachCm` of `point`. */
+/** Returns the topmost thing within `toleranceCm` of `point`. */
 export function findTargetAt(
   { layout, rooms }: { layout: PlanLayout; rooms: readonly Room[] },
   point: Point,
-  reachCm: number,
+  toleranceCm: number,
 ): PlanTarget | null {
   const placements = sortByStacking(layout.placements).reverse();
   const furniture = placements.filter(({ kind }) => kind !== 'rug');
@@ -39,13 +39,13 @@ export function findTargetAt(
   };
 
   const coveringFurniture = findBox('placement', furniture, 0);
-  const wallReachCm = coveringFurniture
-    ? reachCm * COVERED_WALL_REACH_FACTOR
-    : reachCm + EXTERIOR_WALL_THICKNESS_CM / 2;
+  const wallToleranceCm = coveringFurniture
+    ? toleranceCm * COVERED_WALL_TOLERANCE_FACTOR
+    : toleranceCm + EXTERIOR_WALL_THICKNESS_CM / 2;
   return (
-    findWallTarget(layout, point, wallReachCm) ??
+    findWallTarget(layout, point, wallToleranceCm) ??
     coveringFurniture ??
-    findBox('placement', furniture, reachCm / 2) ??
+    findBox('placement', furniture, toleranceCm / 2) ??
     findDoorSwingTarget(layout, point) ??
     findBox('detectedObject', layout.detectedObjects, 0) ??
     findBox('placement', placements, 0) ??
@@ -53,15 +53,19 @@ export function findTargetAt(
   );
 }
 
-function findWallTarget(layout: PlanLayout, point: Point, reachCm: number): PlanTarget | undefined {
+function findWallTarget(
+  layout: PlanLayout,
+  point: Point,
+  toleranceCm: number,
+): PlanTarget | undefined {
   const corners = layout.walls.flatMap(getWallEnds);
-  const corner = findMinimum(corners, (end) => computeDistance(point, end), reachCm);
+  const corner = findMinimum(corners, (end) => computeDistance(point, end), toleranceCm);
   if (corner) return { kind: 'corner', point: corner };
 
   const wall = findMinimum(
     layout.walls,
     (candidate) => computeSegmentDistance(point, getWallSegment(candidate)),
-    reachCm,
+    toleranceCm,
   );
   if (!wall) return undefined;
   const wallDistanceCm = computeSegmentDistance(point, getWallSegment(wall));

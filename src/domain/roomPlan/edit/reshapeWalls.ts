@@ -83,7 +83,7 @@ export function reshapeWalls(
 
   const carriedOpenings = [...wallChanges.values()].flatMap(({ before, after }) => {
     const wallOpenings = layout.openings.filter((opening) => opening.wallId === before.id);
-    return after ? carryOpenings(wallOpenings, before, after) : [];
+    return after ? repositionOpenings(wallOpenings, before, after) : [];
   });
   const openings = layout.openings.flatMap((opening) =>
     wallChanges.has(opening.wallId) ? (findById(carriedOpenings, opening.id) ?? []) : opening,
@@ -115,7 +115,7 @@ function followHost(end: Point, stem: Wall, changes: readonly WallChange[]): Poi
 }
 
 /** Keeps each opening's distance from whichever end of the wall moved less. */
-function carryOpenings(openings: readonly Opening[], before: Wall, after: Wall): Opening[] {
+function repositionOpenings(openings: readonly Opening[], before: Wall, after: Wall): Opening[] {
   const { direction } = getWallLine(before);
   const [oldStart, oldEnd] = getWallEnds(before);
   const [newStart, newEnd] = getWallEnds(after);

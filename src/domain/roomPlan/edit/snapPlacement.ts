@@ -1,4 +1,4 @@
-import { computeFootprintReach, type Footprint } from '../footprint';
+import { computeFootprintHalfExtent, type Footprint } from '../footprint';
 import { findMinimum } from '../geometry/findMinimum';
 import {
   computeDot,
@@ -49,7 +49,7 @@ export function snapPlacement(
 
   const first = findNearest(measureContacts(box, nearbyWalls));
   if (!first) return { pose: getPose(box), wallIds: [] };
-  const flushBox = moveFlush(squareToWall(box, first.wall), first.wall);
+  const flushBox = moveFlush(alignRotationToWall(box, first.wall), first.wall);
 
   const slideDirection = getWallLine(first.wall).direction;
   const second = findNearest(
@@ -98,8 +98,8 @@ function measureContacts(box: Footprint, walls: readonly Wall[]): WallContact[] 
     .filter((wall) => {
       const line = getWallLine(wall);
       const alongCm = projectOntoLine(box, line);
-      const reachCm = computeFootprintReach(box, line.direction);
-      return alongCm + reachCm > 0 && alongCm - reachCm < getWallLengthCm(wall);
+      const halfExtentCm = computeFootprintHalfExtent(box, line.direction);
+      return alongCm + halfExtentCm > 0 && alongCm - halfExtentCm < getWallLengthCm(wall);
     })
     .map((wall) => measureContact(box, wall));
 }
@@ -109,10 +109,10 @@ function measureContact(box: Footprint, wall: Wall): WallContact {
   const offsetCm = computeLineOffset(box, line);
   const { x, y } = getRightNormal(line.direction);
   const normal = offsetCm >= 0 ? { x, y } : { x: -x, y: -y };
-  return { wall, normal, gapCm: Math.abs(offsetCm) - computeFootprintReach(box, normal) };
+  return { wall, normal, gapCm: Math.abs(offsetCm) - computeFootprintHalfExtent(box, normal) };
 }
 
-function squareToWall(box: Footprint, wall: Wall): Footprint {
+function alignRotationToWall(box: Footprint, wall: Wall): Footprint {
   const wallDeg = getAngleDeg(getWallLine(wall).direction);
   const squareDeg = wallDeg + roundToStep(box.rotationDeg - wallDeg, 90);
   if (Math.abs(squareDeg - box.rotationDeg) > MAX_SQUARING_DEG) return box;

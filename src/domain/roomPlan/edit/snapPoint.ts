@@ -19,11 +19,11 @@ import type { Wall } from '../roomPlan';
 import { getWallEnds, getWallLine, getWallSegment } from '../walls';
 import { isOnSegment } from './reshapeWalls';
 
-// Reaches are in screen points, so snapping feels the same at every zoom.
-const CORNER_REACH_PT = 22;
-const LINE_REACH_PT = 16;
-const ALIGNMENT_REACH_PT = 10;
-const COARSE_STEP_REACH_PT = 8;
+// Tolerances are in screen points, so snapping feels the same at every zoom.
+const CORNER_TOLERANCE_PT = 22;
+const LINE_TOLERANCE_PT = 16;
+const ALIGNMENT_TOLERANCE_PT = 10;
+const COARSE_STEP_TOLERANCE_PT = 8;
 const MIN_FINE_STEP_PT = 3.5;
 const MIN_COARSE_STEP_PT = 20;
 
@@ -61,7 +61,7 @@ export function getGridStepCm(scale: SnapScale, minStepPt = MIN_COARSE_STEP_PT):
 /** Rounds to the fine grid, with a wider detent at each line of the visible grid. */
 export function snapToGrid(valueCm: number, scale: SnapScale): number {
   const coarseCm = roundToStep(valueCm, getGridStepCm(scale));
-  if (Math.abs(coarseCm - valueCm) * scale.pointsPerCm <= COARSE_STEP_REACH_PT) return coarseCm;
+  if (Math.abs(coarseCm - valueCm) * scale.pointsPerCm <= COARSE_STEP_TOLERANCE_PT) return coarseCm;
   return snapToFineGrid(valueCm, scale);
 }
 
@@ -76,14 +76,14 @@ export function snapPoint(point: Point, context: SnapContext): PointSnap {
   const corner = findMinimum(
     corners,
     (candidate) => computeDistance(point, candidate),
-    CORNER_REACH_PT / pointsPerCm,
+    CORNER_TOLERANCE_PT / pointsPerCm,
   );
   if (corner) return { point: corner, kind: 'corner', guides: [] };
 
   const wall = findMinimum(
     walls,
     (candidate) => computeSegmentDistance(point, getWallSegment(candidate)),
-    LINE_REACH_PT / pointsPerCm,
+    LINE_TOLERANCE_PT / pointsPerCm,
   );
   const rightAngleLine = findRightAngleLine(point, context);
   const junction = wall && rightAngleLine && intersectLines(rightAngleLine, getWallLine(wall));
@@ -108,8 +108,11 @@ function findRightAngleLine(point: Point, { anchor, walls, pointsPerCm }: SnapCo
     .map((direction): Line => ({ origin: anchor, direction }));
   const getDistanceCm = (line: Line) => Math.abs(computeLineOffset(point, line));
   // A slip of the thumb grows with the length drawn, so the reach does too: about 5°.
-  const reachCm = Math.max(LINE_REACH_PT / pointsPerCm, computeDistance(anchor, point) * 0.09);
-  return findMinimum(lines, getDistanceCm, reachCm);
+  const toleranceCm = Math.max(
+    LINE_TOLERANCE_PT / pointsPerCm,
+    computeDistance(anchor, point) * 0.09,
+  );
+  return findMinimum(lines, getDistanceCm, toleranceCm);
 }
 
 /** Returns the corner that lines up with `point` along `line`, and the snapped distance. */
@@ -123,7 +126,7 @@ export function snapDistance(
   const corner = findMinimum(
     corners,
     (candidate) => Math.abs(projectOntoLine(candidate, line) - distanceCm),
-    ALIGNMENT_REACH_PT / scale.pointsPerCm,
+    ALIGNMENT_TOLERANCE_PT / scale.pointsPerCm,
   );
   return {
     corner,

@@ -3,7 +3,13 @@ import { findMinimum } from '../geometry/findMinimum';
 import { computeDistance } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
 import { DEFAULT_WALL_HEIGHT_CM, type PlanLayout, type Wall } from '../roomPlan';
-import { getPointOnWall, getWallLengthCm, getWallSegment, setWallSegment } from '../walls';
+import {
+  createWall,
+  getPointOnWall,
+  getWallLengthCm,
+  getWallSegment,
+  setWallSegment,
+} from '../walls';
 import { MIN_WALL_LENGTH_CM } from './limits';
 import { fitOpeningToWall } from './openingEdits';
 import { isOnSegment } from './reshapeWalls';
@@ -19,15 +25,7 @@ export function addWall(layout: PlanLayout, id: string, { start, end }: Segment)
   if (isRetraced || computeDistance(start, end) < MIN_WALL_LENGTH_CM) return layout;
 
   const heightCm = layout.walls.at(-1)?.heightCm ?? DEFAULT_WALL_HEIGHT_CM;
-  const wall: Wall = {
-    id,
-    kind: 'solid',
-    x1: start.x,
-    y1: start.y,
-    x2: end.x,
-    y2: end.y,
-    heightCm,
-  };
+  const wall = createWall(id, 'solid', { start, end }, heightCm);
   return { ...layout, walls: [...layout.walls, wall] };
 }
 

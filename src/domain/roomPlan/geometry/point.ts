@@ -1,3 +1,5 @@
+import { toDegrees, toRadians } from '../../angle';
+
 export interface Point {
   x: number;
   y: number;
@@ -49,21 +51,17 @@ export function getRightNormal(direction: Point): Point {
 
 /** Returns the clockwise angle from +x, in (-180, 180]. */
 export function getAngleDeg(direction: Point): number {
-  return (Math.atan2(direction.y, direction.x) * 180) / Math.PI;
+  return toDegrees(Math.atan2(direction.y, direction.x));
 }
 
 export function getDirectionAtAngle(angleDeg: number): Point {
-  const angleRad = (angleDeg * Math.PI) / 180;
+  const angleRad = toRadians(angleDeg);
   return { x: Math.cos(angleRad), y: Math.sin(angleRad) };
 }
 
 /** Returns the equivalent angle in [0, 360). */
 export function normalizeAngleDeg(angleDeg: number): number {
   return ((angleDeg % 360) + 360) % 360;
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 export function roundToStep(value: number, step: number): number {

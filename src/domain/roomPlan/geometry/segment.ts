@@ -1,5 +1,5 @@
+import { clamp } from '../../clamp';
 import {
-  clamp,
   computeCross,
   computeDistance,
   computeDot,

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { rotateByYaw } from '@/domain/ar/geometry';
 import { computeAreaM2 } from '@/domain/roomPlan/rooms';
 
+import { toRadians } from '../../angle';
 import {
   computePathLengthCm,
   createMeasuredLayout,
@@ -77,9 +78,7 @@ it('gives an L-shaped room its area at any yaw', () => {
 
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 359 }), (yawDeg) => {
-      const positions = outline.map(([x, z]) =>
-        rotateByYaw({ x, y: 0, z }, (yawDeg * Math.PI) / 180),
-      );
+      const positions = outline.map(([x, z]) => rotateByYaw({ x, y: 0, z }, toRadians(yawDeg)));
       const { corners, isClosed } = runEvents(
         ...positions.map(({ x, z }) => addCorner([x, z])),
         CLOSE,

@@ -33,7 +33,7 @@ export function ModelEditFooter({ model, form, onFinish }: ModelEditFooterProps)
   const unit = useLengthUnit();
   const [question, setQuestion] = useState<Question | null>(null);
 
-  function ask(nextQuestion: Question) {
+  function openQuestion(nextQuestion: Question) {
     Keyboard.dismiss();
     setQuestion(nextQuestion);
   }
@@ -43,10 +43,10 @@ export function ModelEditFooter({ model, form, onFinish }: ModelEditFooterProps)
   }
 
   usePreventRemove(form.isDirty, ({ data }) => {
-    ask({ kind: 'discard', blockedAction: data.action });
+    openQuestion({ kind: 'discard', blockedAction: data.action });
   });
 
-  async function save(edits: ModelEdits) {
+  async function saveEdits(edits: ModelEdits) {
     closeQuestion();
     try {
       await models.getState().updateModel(model.id, edits);
@@ -65,8 +65,9 @@ export function ModelEditFooter({ model, form, onFinish }: ModelEditFooterProps)
     const edits = form.getEdits(values);
     const largestSideCm = getLargestSideCm(form.trueSizeCm);
     const isResized = largestSideCm !== getLargestSideCm(getTrueSizeCm(model));
-    if (isResized && largestSideCm > MAX_PLAUSIBLE_SIDE_CM) ask({ kind: 'largeSize', edits });
-    else if (form.isDirty) await save(edits);
+    if (isResized && largestSideCm > MAX_PLAUSIBLE_SIDE_CM)
+      openQuestion({ kind: 'largeSize', edits });
+    else if (form.isDirty) await saveEdits(edits);
     else onFinish();
   });
 
@@ -77,7 +78,7 @@ export function ModelEditFooter({ model, form, onFinish }: ModelEditFooterProps)
         variant="secondary"
         style={styles.button}
         onPress={() => {
-          if (form.isDirty) ask({ kind: 'discard' });
+          if (form.isDirty) openQuestion({ kind: 'discard' });
           else onFinish();
         }}
       />
@@ -109,7 +110,7 @@ export function ModelEditFooter({ model, form, onFinish }: ModelEditFooterProps)
           })}
           confirmLabel={t('models.edit.largeConfirm')}
           cancelLabel={t('models.edit.keepEditing')}
-          onConfirm={() => void save(question.edits)}
+          onConfirm={() => void saveEdits(question.edits)}
           onClose={closeQuestion}
         />
       )}

@@ -20,14 +20,14 @@ export function useItemText(): (item: SelectedItem) => { name: string; summary: 
   const getObjectName = useObjectName();
   const unit = useEditorState((state) => state.unit);
   const roomLabels = useEditorState((state) => state.layout.roomLabels);
-  const format = (lengthCm: number) => formatLength(lengthCm, unit);
+  const formatInUnit = (lengthCm: number) => formatLength(lengthCm, unit);
 
   return (item) => {
     switch (item.kind) {
       case 'wall': {
         const sizes = {
-          length: format(getWallLengthCm(item.wall)),
-          height: format(item.wall.heightCm),
+          length: formatInUnit(getWallLengthCm(item.wall)),
+          height: formatInUnit(item.wall.heightCm),
         };
         return item.wall.kind === 'solid'
           ? { name: t('roomPlans.items.wall'), summary: t('roomPlans.items.wallSummary', sizes) }
@@ -39,10 +39,10 @@ export function useItemText(): (item: SelectedItem) => { name: string; summary: 
       case 'opening': {
         const { kind, widthCm, heightCm, sillHeightCm } = item.opening;
         const summary = t('roomPlans.items.openingSummary', {
-          width: format(widthCm),
-          height: format(heightCm),
+          width: formatInUnit(widthCm),
+          height: formatInUnit(heightCm),
         });
-        const sill = format(sillHeightCm);
+        const sill = formatInUnit(sillHeightCm);
         return {
           name: t(`roomPlans.items.${kind}`),
           summary:
@@ -51,7 +51,7 @@ export function useItemText(): (item: SelectedItem) => { name: string; summary: 
       }
       case 'placement': {
         const { placement } = item;
-        const rotation = `${String(Math.round(placement.rotationDeg) % 360)}°`;
+        const rotation = `${Math.round(placement.rotationDeg) % 360}°`;
         return { name: placement.name, summary: `${formatSize(placement, unit)} · ${rotation}` };
       }
       case 'detectedObject':
@@ -63,15 +63,15 @@ export function useItemText(): (item: SelectedItem) => { name: string; summary: 
         return {
           name: t('roomPlans.items.corner'),
           summary: t('roomPlans.items.cornerSummary', {
-            x: format(item.point.x),
-            y: format(item.point.y),
+            x: formatInUnit(item.point.x),
+            y: formatInUnit(item.point.y),
           }),
         };
       case 'room': {
         const { minX, minY, maxX, maxY } = computeBounds(item.room.shell);
         const boundsAreaM2 = ((maxX - minX) * (maxY - minY)) / CM2_PER_M2;
         const isRectangle = boundsAreaM2 - item.room.areaM2 < MAX_RECTANGLE_DEFICIT_M2;
-        const size = `${formatLengthValue(maxX - minX, unit)} × ${format(maxY - minY)}`;
+        const size = `${formatLengthValue(maxX - minX, unit)} × ${formatInUnit(maxY - minY)}`;
         return {
           name: findRoomLabel(roomLabels, item.room)?.name ?? t('roomPlans.items.room'),
           summary: t(
@@ -79,7 +79,7 @@ export function useItemText(): (item: SelectedItem) => { name: string; summary: 
             {
               size,
               area: formatRoomsArea([item.room], unit),
-              perimeter: format(computePerimeterCm(item.room.shell)),
+              perimeter: formatInUnit(computePerimeterCm(item.room.shell)),
             },
           ),
         };

@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import type { Clearance } from '@/domain/fit/clearances';
 import { formatLength, type LengthUnit } from '@/domain/length';
-import { computeFootprintReach } from '@/domain/roomPlan/footprint';
+import { computeFootprintHalfExtent } from '@/domain/roomPlan/footprint';
 import { createLabel, type PlanLabel } from '@/domain/roomPlan/drawing/labels';
 import { createLine } from '@/domain/roomPlan/drawing/shapes';
 import { getDirection, offsetPoint } from '@/domain/roomPlan/geometry/point';
@@ -64,7 +64,7 @@ function createGapLabel(gap: Clearance, unit: LengthUnit, pointsPerCm: number): 
   } as const;
   const label = createLabel(content, { ...gap.end, rotationDeg: 0 }, pointsPerCm);
   const direction = getDirection(gap.start, gap.end);
-  const insetCm = computeFootprintReach(label, direction) + LABEL_INSET_PT / pointsPerCm;
+  const insetCm = computeFootprintHalfExtent(label, direction) + LABEL_INSET_PT / pointsPerCm;
   return {
     ...label,
     ...offsetPoint(gap.end, direction, gap.distanceCm > 2 * insetCm ? -insetCm : insetCm),

@@ -36,18 +36,18 @@ export function FitVerdict({ subject, fit, unit, doorMarginCm }: FitVerdictProps
   const isStoppedByDoor = fit.verdict === 'fits' && doorMarginCm < 0;
   const verdict = isStoppedByDoor ? 'notThroughDoor' : fit.verdict;
   const { icon, color } = VERDICT_STYLES[verdict];
-  const format = (lengthCm: number) => formatLength(lengthCm, unit);
+  const formatInUnit = (lengthCm: number) => formatLength(lengthCm, unit);
 
   function explainVerdict(): string {
     if (fit.verdict !== 'fits')
-      return t(`fit.check.excess.${fit.verdict}`, { length: format(fit.excessCm) });
+      return t(`fit.check.excess.${fit.verdict}`, { length: formatInUnit(fit.excessCm) });
     if (isStoppedByDoor)
-      return t('fit.check.excess.notThroughDoor', { length: format(-doorMarginCm) });
+      return t('fit.check.excess.notThroughDoor', { length: formatInUnit(-doorMarginCm) });
     const { widthCm, depthCm, heightCm } = fit.spareCm;
     return t(item.kind === 'rug' ? 'fit.check.spareFloor' : 'fit.check.spare', {
-      width: format(widthCm),
-      depth: format(depthCm),
-      height: format(heightCm),
+      width: formatInUnit(widthCm),
+      depth: formatInUnit(depthCm),
+      height: formatInUnit(heightCm),
     });
   }
 

@@ -1,13 +1,10 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { ArSessionErrorScreen } from '@/components/ArSessionErrorScreen';
 import { CameraHint } from '@/components/CameraHint';
-import { EmptyState } from '@/components/EmptyState';
-import { Screen } from '@/components/Screen';
 import type { TrackingState } from '@/domain/ar/session';
 import {
   createMeasuredLayout,
@@ -36,25 +33,16 @@ const ignoreEvent = () => undefined;
 
 /** A new AR session has a new origin, so a restart also forgets the corners. */
 export function MeasureStep({ onDone }: MeasureStepProps) {
-  const { t } = useTranslation();
   const [errorCode, setErrorCode] = useState<ArSessionErrorCode | null>(null);
   if (errorCode === null) return <MeasureSession onDone={onDone} onSessionError={setErrorCode} />;
 
   return (
-    <Screen>
-      <EmptyState
-        icon={VideoOff}
-        title={t('ar.sessionError.title')}
-        message={t(`ar.sessionError.${errorCode}`)}
-      >
-        <Button
-          label={t('common.retry')}
-          onPress={() => {
-            setErrorCode(null);
-          }}
-        />
-      </EmptyState>
-    </Screen>
+    <ArSessionErrorScreen
+      code={errorCode}
+      onRetry={() => {
+        setErrorCode(null);
+      }}
+    />
   );
 }
 

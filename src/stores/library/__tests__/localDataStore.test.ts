@@ -7,7 +7,7 @@ const CREDENTIALS = { email: 'new@example.com', password: 'long-enough-password'
 
 beforeEach(installFakeClock);
 
-const settle = () => jest.advanceTimersByTimeAsync(1);
+const flushTimers = () => jest.advanceTimersByTimeAsync(1);
 const getMigrationStatus = (phone) => phone.stores.localData.getState().guestMigration.status;
 
 async function startPhoneWithGuestData(server = createMemoryServer()) {
@@ -23,7 +23,7 @@ it('moves guest data to a new account and syncs it', async () => {
   const phone = await startPhoneWithGuestData();
 
   await phone.stores.session.getState().signUp(CREDENTIALS);
-  await settle();
+  await flushTimers();
   await phone.sync();
 
   expect(phone.listModelNames()).toEqual(['Chair']);
@@ -36,7 +36,7 @@ it('asks before moving guest data to an existing account', async () => {
   const phone = await startPhoneWithGuestData();
 
   await phone.signIn('pro');
-  await settle();
+  await flushTimers();
 
   expect(phone.stores.localData.getState().guestMigration).toEqual({
     status: 'asking',
@@ -48,11 +48,11 @@ it('asks before moving guest data to an existing account', async () => {
 it('does not ask again after a restart when the user declined', async () => {
   const phone = await startPhoneWithGuestData();
   await phone.signIn('pro');
-  await settle();
+  await flushTimers();
   await phone.stores.localData.getState().keepGuestData();
 
   await phone.restart();
-  await settle();
+  await flushTimers();
 
   expect(getMigrationStatus(phone)).toBe('idle');
 });
@@ -67,7 +67,7 @@ it('reuses the account category that has the same name', async () => {
   const phone = await startPhoneWithGuestData(server);
   await phone.signIn('pro');
   await phone.sync();
-  await settle();
+  await flushTimers();
 
   await phone.stores.localData.getState().moveGuestData();
 
@@ -79,7 +79,7 @@ it('finishes a move that was killed at any write', async () => {
     const phone = await startPhoneWithGuestData();
     await phone.signIn('pro');
     await phone.sync();
-    await settle();
+    await flushTimers();
     const killed = phone.services.fileStorage.killAfterWrites(writeCount);
     const moved = phone.stores.localData
       .getState()
@@ -88,7 +88,7 @@ it('finishes a move that was killed at any write', async () => {
     isMoved = Boolean(await Promise.race([killed, moved]));
 
     await phone.restart();
-    await settle();
+    await flushTimers();
 
     const [model, ...otherModels] = phone.listModels();
     expect(otherModels).toEqual([]);
@@ -105,7 +105,7 @@ it('reports a move that fails on a full disk, and keeps the guest data', async (
   phone.scenario.setState({ isStorageFull: true });
 
   await phone.stores.session.getState().signUp(CREDENTIALS);
-  await settle();
+  await flushTimers();
 
   expect(getMigrationStatus(phone)).toBe('failed');
   await phone.stores.session.getState().signOut();

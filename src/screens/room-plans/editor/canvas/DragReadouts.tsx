@@ -1,8 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
 
+import { clamp } from '@/domain/clamp';
 import { formatLength } from '@/domain/length';
 import { findById } from '@/domain/roomPlan/byId';
-import { clamp, type Point } from '@/domain/roomPlan/geometry/point';
+import { type Point } from '@/domain/roomPlan/geometry/point';
 import { getMidpoint } from '@/domain/roomPlan/geometry/segment';
 import type { Wall } from '@/domain/roomPlan/roomPlan';
 import { toScreenPoint } from '@/domain/roomPlan/viewport';
@@ -39,7 +40,7 @@ export function DragReadouts({ draft, changedWalls, window }: DragReadoutsProps)
     const { id, x, rotationDeg } = item.placement;
     const saved = findById(savedPlacements, id);
     const isTurning = saved?.x === x && saved.rotationDeg !== rotationDeg;
-    return isTurning && <Readout {...main} text={`${String(Math.round(rotationDeg))}°`} />;
+    return isTurning && <Readout {...main} text={`${Math.round(rotationDeg)}°`} />;
   }
   if (item?.kind === 'opening') {
     const { wall, opening } = item;

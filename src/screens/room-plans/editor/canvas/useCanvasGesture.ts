@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Gesture } from 'react-native-gesture-handler';
 
+import { toDegrees } from '@/domain/angle';
 import type { PlanLabel } from '@/domain/roomPlan/drawing/labels';
 import { useToast } from '@/hooks/useToast';
 import { createCanvasController } from '@/stores/planEditor/canvasController';
@@ -71,7 +72,7 @@ export function useCanvasGesture(labels: readonly PlanLabel[]) {
     .runOnJS(true)
     .onStart(startTwoFingers)
     .onUpdate((event) => {
-      controller.rotate((event.rotation * 180) / Math.PI);
+      controller.rotate(toDegrees(event.rotation));
     })
     .onEnd(endTwoFingers);
 

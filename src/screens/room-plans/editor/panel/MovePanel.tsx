@@ -37,7 +37,7 @@ export function MovePanel({ target, onDone }: { target: PlanTarget; onDone: () =
   const [step, setStep] = useState<(typeof STEPS)[number]>(STEPS[1]);
   const { commit } = editor.getState();
 
-  function move(direction: Point) {
+  function moveTarget(direction: Point) {
     const moved = nudgeTarget(layout, target, {
       direction,
       distanceCm: step.lengthsCm[unit],
@@ -73,7 +73,7 @@ export function MovePanel({ target, onDone }: { target: PlanTarget; onDone: () =
               label={t(`roomPlans.move.${name}`)}
               caption={t(`roomPlans.sheets.directions.${name}`)}
               onPress={() => {
-                move(DIRECTIONS[name].vector);
+                moveTarget(DIRECTIONS[name].vector);
               }}
             />
           ),
@@ -85,7 +85,7 @@ export function MovePanel({ target, onDone }: { target: PlanTarget; onDone: () =
               variant="raised"
               icon={icon}
               label={t(`roomPlans.move.${name}`, { degrees: step.degrees })}
-              caption={`${String(step.degrees)}°`}
+              caption={`${step.degrees}°`}
               onPress={() => {
                 const rotationDeg = item.placement.rotationDeg + sign * step.degrees;
                 commit(setPlacementPose(layout, item.placement.id, { rotationDeg }));

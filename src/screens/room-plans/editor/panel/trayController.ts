@@ -1,5 +1,5 @@
-import { getPlacementDetails } from '@/domain/model/modelPlacementDetails';
 import type { Model } from '@/domain/model/model';
+import { getPlacementDetails } from '@/domain/model/modelPlacementDetails';
 import { findById } from '@/domain/roomPlan/byId';
 import { addPlacement, type Pose } from '@/domain/roomPlan/edit/placementEdits';
 import { subtractPoints, type Point } from '@/domain/roomPlan/geometry/point';
@@ -42,7 +42,7 @@ export function createTrayController(session: EditorSession, onError: (error: un
   // Saving a sample or rug takes a moment, and a second drop meanwhile would save it twice.
   let isPlacing = false;
 
-  async function place(item: TrayItem, pose?: Pose): Promise<void> {
+  async function placeItem(item: TrayItem, pose?: Pose): Promise<void> {
     isPlacing = true;
     try {
       placeModel(session, await item.getModel(), pose);
@@ -61,7 +61,7 @@ export function createTrayController(session: EditorSession, onError: (error: un
 
   return {
     add(item: TrayItem): void {
-      if (!isPlacing && !ui.getState().trayDrag) void place(item);
+      if (!isPlacing && !ui.getState().trayDrag) void placeItem(item);
     },
 
     startDrag(item: TrayItem): void {
@@ -96,7 +96,7 @@ export function createTrayController(session: EditorSession, onError: (error: un
         frame !== null && windowPoint.y >= frame.y && windowPoint.y <= frame.y + frame.height;
       const placement =
         draft && trayDrag && findById(draft.layout.placements, trayDrag.placementId);
-      if (isCompleted && isOnPlan && placement) void place(item, placement);
+      if (isCompleted && isOnPlan && placement) void placeItem(item, placement);
       else clearDrag();
     },
   };

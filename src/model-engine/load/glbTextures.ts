@@ -2,15 +2,18 @@ import type { GLTFParser } from 'three/examples/jsm/loaders/GLTFLoader.js';
 import { z } from 'zod';
 
 const materialListSchema = z.object({ materials: z.array(z.unknown()).default([]) });
+const materialReferenceSchema = z.object({ materials: z.number() });
 const textureInfoSchema = z.object({ index: z.number() });
 
 /** The loader resolves a texture that it cannot decode as null, and raises no error. */
 export async function hasMissingGlbTextures(parser: GLTFParser): Promise<boolean> {
   const { materials } = materialListSchema.parse(parser.json);
   // Only the materials in use: the textures of other variants have not been decoded.
-  const textureIndexes = [...parser.associations.values()].flatMap((reference) =>
-    reference?.materials === undefined ? [] : listTextureIndexes(materials[reference.materials]),
-  );
+  const textureIndexes = [...parser.associations.values()].flatMap((reference) => {
+    // The reference of a default material is undefined, although its type says otherwise.
+    const materialIndex = materialReferenceSchema.safeParse(reference).data?.materials;
+    return materialIndex === undefined ? [] : listTextureIndexes(materials[materialIndex]);
+  });
   const textures = await Promise.all<unknown>(
     textureIndexes.map((index) => parser.getDependency('texture', index)),
   );

@@ -4,7 +4,7 @@ import { toRadians } from '@/domain/angle';
 
 export type FloorPoint = readonly [x: number, z: number];
 
-export interface OpeningSpec {
+interface OpeningSpec {
   kind: 'door' | 'window' | 'opening';
   wallIndex: number;
   /** From the wall's start to the opening's center. */
@@ -31,9 +31,9 @@ export interface RoomSpec {
   story?: number;
 }
 
-export const SCAN_FLOOR_Y = -1.45;
-export const SCAN_WALL_HEIGHT_M = 2.6;
-export const OPENING_EXTENTS_M = {
+const SCAN_FLOOR_Y = -1.45;
+const SCAN_WALL_HEIGHT_M = 2.6;
+const OPENING_EXTENTS_M = {
   door: { sill: 0, height: 2.05 },
   opening: { sill: 0, height: 2.1 },
   window: { sill: 1, height: 1.4 },

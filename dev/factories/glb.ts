@@ -13,14 +13,14 @@ const BOX_INDICES = [
 ].flat();
 const GLB_OVERHEAD_BYTE_LENGTH = 28;
 
-export interface GlbOptions extends Partial<SizeCm> {
+interface GlbOptions extends Partial<SizeCm> {
   /** Pads the file to this length, rounded up to a multiple of 4. */
   byteLength?: number;
   /** Replaces top-level members of the glTF JSON, for example `{ meshes: [] }`. */
   json?: Record<string, unknown>;
 }
 
-export interface UsdzOptions extends Partial<SizeCm> {
+interface UsdzOptions extends Partial<SizeCm> {
   /** Defaults to 1. Null omits it; the size is then the one read in meters. */
   metersPerUnit?: number | null;
 }

@@ -14,7 +14,7 @@ const DRACO_BOX_BASE64 =
   'RFJBQ08CAgEBAAAACAwACwAAA19LFQEBEAH/AAABAAkDAAACAQEBAA8DARABCCsBKAQAuhyBAAAA8P8HAAAgACAIAP/f/w8A4P/7/wEAAAD/PwAAAAD/PwAAAAAAAAAAAAAAAAAAAACAPw4=';
 const UASTC_SOLID_COLOR_MODE = 0b10111n;
 
-export interface BoxParts {
+interface BoxParts {
   document: Document;
   node: Node;
   material: Material;

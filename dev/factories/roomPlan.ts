@@ -29,7 +29,7 @@ export function createLoopWalls(
 ): Wall[] {
   return corners.map(([x1, y1], index) => {
     const [x2, y2] = corners[(index + 1) % corners.length] ?? [x1, y1];
-    return createWall({ id: `${idPrefix}-${String(index)}`, x1, y1, x2, y2 });
+    return createWall({ id: `${idPrefix}-${index}`, x1, y1, x2, y2 });
   });
 }
 

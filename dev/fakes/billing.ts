@@ -10,7 +10,7 @@ const PLANS: readonly StorePlan[] = [
   { planId: 'business', displayPrice: '$39.99', periodUnit: 'month', periodCount: 1 },
 ];
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Completes the purchase that the `delayed` outcome left pending. */
   approvePendingPurchase(): void;
 }

@@ -34,7 +34,7 @@ const ROOM_PLANES: Plane[] = [
 ];
 const TABLE_PLANE: Plane = { point: SURFACE_POINTS.table, normal: UP };
 
-export interface FakeRoom {
+interface FakeRoom {
   aimAt: (position: Vector3) => void;
   createRay: (point: ScreenPoint) => Ray;
   projectPoint: (position: Vector3) => ScreenPoint | null;

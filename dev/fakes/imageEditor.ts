@@ -34,7 +34,7 @@ export function createFakeImageEditor({
 
   async function storeImage({ widthPx, heightPx }: ImageSize): Promise<StoredImage> {
     imageCount += 1;
-    const path = `${TEMPORARY_DIRECTORY}/images/${String(imageCount)}.jpg`;
+    const path = `${TEMPORARY_DIRECTORY}/images/${imageCount}.jpg`;
     await fileStorage.writeBytes(path, encodeFakeImage({ widthPx, heightPx }));
     return { path, widthPx, heightPx };
   }

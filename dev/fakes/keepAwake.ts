@@ -1,6 +1,6 @@
 import type { KeepAwake } from '@/services/keepAwake';
 
-export interface FakeKeepAwake extends KeepAwake {
+interface FakeKeepAwake extends KeepAwake {
   isActive: () => boolean;
 }
 

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@/services/keyValueStore';
 
-export interface FakeKeyValueStore extends KeyValueStore {
+interface FakeKeyValueStore extends KeyValueStore {
   items: Map<string, string>;
 }
 

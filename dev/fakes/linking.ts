@@ -2,7 +2,7 @@ import type { Linking } from '@/services/linking';
 
 export const SETTINGS_URL = 'app-settings:';
 
-export interface FakeLinking extends Linking {
+interface FakeLinking extends Linking {
   /** URLs that the app opened. Opening the system settings adds `SETTINGS_URL`. */
   openedUrls: string[];
   /** Delivers `url` as if another app had opened it in this one. */

@@ -2,7 +2,7 @@ import type { MediaLibrary } from '@/services/mediaLibrary';
 
 import type { ScenarioStore } from '../scenario';
 
-export interface FakeMediaLibrary extends MediaLibrary {
+interface FakeMediaLibrary extends MediaLibrary {
   savedUris: string[];
 }
 

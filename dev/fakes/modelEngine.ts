@@ -16,7 +16,7 @@ import { inspectModelBytes } from './inspectModelBytes';
 /** The start and end markers of a JPEG. Jest decodes no images. */
 const IMAGE_BYTES = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 
-export interface FakeModelEngine extends ModelEngine {
+interface FakeModelEngine extends ModelEngine {
   /** Rejects the next job with `error`. */
   failNextJob(error: Error): void;
 }

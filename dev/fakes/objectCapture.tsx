@@ -51,7 +51,7 @@ const INITIAL_STATE: FakeObjectScanState = {
 };
 
 export function writeFakePhoto(fileStorage: FileStorage, directory: string, index: number) {
-  return fileStorage.writeBytes(`${directory}/IMG_${String(index)}.HEIC`, new Uint8Array(16));
+  return fileStorage.writeBytes(`${directory}/IMG_${index}.HEIC`, new Uint8Array(16));
 }
 
 /** With `scanOutcome: 'failure'`, reconstruction fails. */

@@ -4,7 +4,7 @@ import type { ScenarioStore } from '../scenario';
 import type { FakeFileStorage } from './fileStorage';
 import { encodeFakeImage } from './imageEditor';
 
-export interface FakePhotoPicker extends PhotoPicker {
+interface FakePhotoPicker extends PhotoPicker {
   /** Sets the content of the photo that the user picks from now on. Null cancels the picker. */
   setPhoto: (bytes: Uint8Array | null) => void;
 }

@@ -9,7 +9,7 @@ import {
 } from './state';
 
 /** `network` fails before the server acts. `lost_response` fails after it has acted. */
-export type Failure = 401 | 403 | 500 | 503 | 'network' | 'lost_response';
+type Failure = 401 | 403 | 500 | 503 | 'network' | 'lost_response';
 
 interface Fault {
   route: RouteName | 'any';

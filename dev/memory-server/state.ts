@@ -77,7 +77,7 @@ export function createServerState(): ServerState {
   };
   for (const [index, { id: planId }] of Object.values(SUBSCRIPTION_PLANS).entries()) {
     // A fixed ID keeps a test login's local records when a page reload creates a new server.
-    const id = `00000000-0000-4000-8000-00000000000${String(index + 1)}`;
+    const id = `00000000-0000-4000-8000-00000000000${index + 1}`;
     addAccount(state, { id, planId, email: `${planId}@roomwright.test`, password: TEST_PASSWORD });
   }
   return state;

@@ -19,7 +19,7 @@ import type { PlaneClassification } from '@/domain/ar/surface';
 import { paintFloor, paintWall, paintWindowView } from './paintTextures';
 import { ROOM, TABLE } from './roomLayout';
 
-export interface SimulatedRoom {
+interface SimulatedRoom {
   root: Group;
   /** The meshes that count as detected planes. */
   surfaces: Map<Object3D, PlaneClassification>;

@@ -18,7 +18,7 @@ export interface EntityMeasurement {
   max: { x: number; y: number; z: number };
 }
 
-export interface EntityLayer {
+interface EntityLayer {
   root: Group;
   setEntities: (entities: readonly ArEntity[]) => void;
   hitTest: (raycaster: Raycaster) => string | null;

@@ -44,7 +44,7 @@ export function SimulatedFeed({ ar, entities, edges, children }: SimulatedFeedPr
             const [start, end] = points.slice(2 * index);
             if (!start || !end) return null;
             const ends = { x1: start.x, y1: start.y, x2: end.x, y2: end.y };
-            return <Line key={`${layer.stroke}${String(index)}`} {...ends} {...layer} />;
+            return <Line key={`${layer.stroke}${index}`} {...ends} {...layer} />;
           }),
         )}
         {children}

@@ -112,14 +112,14 @@ export function createSimulatedObjectCapture(
 
 function CoverageRing({ x, y, filledCount }: { x: number; y: number; filledCount: number }) {
   return (
-    <G transform={`translate(${String(x)} ${String(y)})`}>
+    <G transform={`translate(${x} ${y})`}>
       <Circle r={RING_RADIUS + 8} fill={COLORS.dark.overlay} />
       {Array.from({ length: PHOTOS_PER_PASS }, (_, index) => (
         <Line
           key={index}
           y1={-RING_RADIUS}
           y2={index < filledCount ? 16 - RING_RADIUS : 7 - RING_RADIUS}
-          transform={`rotate(${String((360 * index) / PHOTOS_PER_PASS)})`}
+          transform={`rotate(${(360 * index) / PHOTOS_PER_PASS})`}
           stroke={index < filledCount ? COLORS.dark.textPrimary : COLORS.dark.borderStrong}
           strokeWidth={3}
           strokeLinecap="round"

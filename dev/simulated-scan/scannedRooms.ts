@@ -40,7 +40,7 @@ export function getScannedRoom(roomIndex: number): RoomSpec {
     [minX, maxZ],
   ]);
   return {
-    name: `room${String(roomIndex)}`,
+    name: `room${roomIndex}`,
     yawDeg: SESSION_YAW_DEG,
     walls: walls.slice(0, 2),
     floor,

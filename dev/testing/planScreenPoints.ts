@@ -3,7 +3,7 @@ import type { PlanLayout } from '@/domain/roomPlan/roomPlan';
 import { toScreenPoint, type ScreenSize } from '@/domain/roomPlan/viewport';
 import { createViewportStore } from '@/stores/planEditor/viewportStore';
 
-export type LocatePlanPoint = (xCm: number, yCm: number) => Point;
+type LocatePlanPoint = (xCm: number, yCm: number) => Point;
 
 /** Returns where plan points are in the window while `layout` is fitted to the canvas `frame`. */
 export function createPlanLocator(frame: Point & ScreenSize, layout: PlanLayout): LocatePlanPoint {

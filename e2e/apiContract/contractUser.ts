@@ -12,7 +12,7 @@ import type { Backend } from './backends';
 type Schemas = components['schemas'];
 
 export const PASSWORD = 'contract-password';
-export const SIZE_CM = { widthCm: 80, heightCm: 90, depthCm: 70 };
+const SIZE_CM = { widthCm: 80, heightCm: 90, depthCm: 70 };
 export const GLB = createGlb(SIZE_CM);
 
 /** Returns a timestamp in the past. A higher `minute` is later. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { differenceInHours } from 'date-fns';
 
 import { readData } from '@/services/api/apiClient';

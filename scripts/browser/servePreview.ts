@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+
 import sirv from 'sirv';
 
 import { exportBrowserPreview } from '../support/exportBundles';

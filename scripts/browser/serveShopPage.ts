@@ -17,7 +17,7 @@ export async function serveShopPage(linkUrl: string) {
   const port = await getPort();
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
-    url: `http://127.0.0.1:${String(port)}`,
+    url: `http://127.0.0.1:${port}`,
     close() {
       server.closeAllConnections();
       server.close();

@@ -15,7 +15,7 @@ export interface NativeModuleClass {
   className: string;
 }
 
-export interface SourceReport {
+interface SourceReport {
   fileCount: number;
   moduleClasses: NativeModuleClass[];
   failures: string[];
@@ -51,9 +51,7 @@ function checkPackage(
 
   for (const { filePath, source } of files) {
     const root = parseNativeSource(language, source);
-    const messages = findSyntaxErrorLines(root).map(
-      (line) => `syntax error on line ${String(line)}`,
-    );
+    const messages = findSyntaxErrorLines(root).map((line) => `syntax error on line ${line}`);
 
     const className = readModuleClassName(source);
     if (className !== null) {

@@ -20,8 +20,8 @@ async function checkNative(): Promise<void> {
 
   for (const failure of failures) console.error(failure);
   console.log(
-    `Checked 2 prebuilt projects, ${String(sources.fileCount)} native files and ` +
-      `${String(sources.moduleClasses.length)} module classes: ${String(failures.length)} failures`,
+    `Checked 2 prebuilt projects, ${sources.fileCount} native files and ` +
+      `${sources.moduleClasses.length} module classes: ${failures.length} failures`,
   );
   process.exitCode = failures.length === 0 ? 0 : 1;
 }

@@ -5,7 +5,7 @@ import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 export type NativeLanguage = 'swift' | 'kotlin';
 
 /** The names that cross the bridge between TypeScript and one native module. */
-export interface ModuleMembers {
+interface ModuleMembers {
   Functions: string[];
   Events: string[];
   ViewProps: string[];

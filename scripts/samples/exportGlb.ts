@@ -13,7 +13,7 @@ import { encodeColorTexture, encodeOcclusionTexture } from './textures';
 
 const METERS_PER_CM = 0.01;
 
-export interface ExportedModel {
+interface ExportedModel {
   glb: Uint8Array;
   sizeCm: SizeCm;
 }

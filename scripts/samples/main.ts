@@ -35,7 +35,7 @@ runScript(async () => {
 
       const revision = createHash('sha256').update(glb).digest('hex').slice(0, REVISION_LENGTH);
       entries.push({ ...description, sizeCm, byteLength: glb.byteLength, revision });
-      console.log(`${model}: ${String(glb.byteLength)} bytes`);
+      console.log(`${model}: ${glb.byteLength} bytes`);
     }
     await writeCatalog(entries);
   } finally {

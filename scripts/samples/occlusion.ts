@@ -72,7 +72,7 @@ function readCorners(geometry: BufferGeometry, attributeName: string): Vector3[]
 
 function getTriangle(corners: readonly Vector3[], index: number): Triangle {
   const [a, b, c] = [corners[index], corners[index + 1], corners[index + 2]];
-  if (!a || !b || !c) throw new RangeError(`No triangle starts at corner index ${String(index)}.`);
+  if (!a || !b || !c) throw new RangeError(`No triangle starts at corner index ${index}.`);
   return [a, b, c];
 }
 

@@ -2,6 +2,7 @@
 //   npm run screenshots -- --phone large --theme dark --scale 2 readme
 //   npx tsx scripts/screenshots/composeReadmeImage.ts
 import path from 'node:path';
+
 import sharp from 'sharp';
 
 import { LARGE_PHONE } from '../browser/openApp';

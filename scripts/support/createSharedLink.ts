@@ -6,7 +6,7 @@ import type { SizeCm } from '@/domain/length';
 
 import { waitUntil } from './waitUntil';
 
-export interface SharedLinkOptions {
+interface SharedLinkOptions {
   name: string;
   sizeCm: SizeCm;
   glb: Uint8Array;

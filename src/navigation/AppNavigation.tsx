@@ -11,8 +11,8 @@ import { AccessibilityInfo } from 'react-native';
 import { UpgradeSheet } from '@/components/UpgradeSheet';
 import { useStores } from '@/hooks/useAppContext';
 import { useIncomingUrl } from '@/hooks/useIncomingUrl';
-import { ModelImportHost } from '@/screens/models/import/ModelImportHost';
 import { GuestDataSheet } from '@/screens/models/GuestDataSheet';
+import { ModelImportHost } from '@/screens/models/import/ModelImportHost';
 import { useTheme } from '@/theme/useTheme';
 
 import { RootNavigator } from './RootNavigator';

@@ -30,7 +30,7 @@ interface AllRoutes
 }
 
 /** React Navigation requires an index signature, which a mapped type has and an interface lacks. */
-export type RootRoutes = { [Name in keyof AllRoutes]: AllRoutes[Name] };
+type RootRoutes = { [Name in keyof AllRoutes]: AllRoutes[Name] };
 
 /** `useNavigation<RootNavigation>()` adds the stack's `replace`, `popTo` and `push`. */
 export type RootNavigation = NativeStackNavigationProp<RootRoutes>;

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export interface AppleCredential {
+interface AppleCredential {
   identityToken: string;
   /** The server exchanges it for the token that it revokes when the account is deleted. */
   authorizationCode: string;

@@ -24,7 +24,7 @@ export interface TrackingChangeEvent {
   state: TrackingState;
 }
 
-export interface ReticleChangeEvent {
+interface ReticleChangeEvent {
   /** The surface at the center of the view, whatever `reticleSurface` is. */
   hit: SurfaceHit | null;
 }

@@ -20,7 +20,7 @@ export interface StorePurchase {
   receipt: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { outcome: 'purchased'; purchase: StorePurchase }
   /** Awaits approval or payment, and then arrives through `subscribeToPurchases`. */
   | { outcome: 'pending' }

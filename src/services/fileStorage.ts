@@ -1,6 +1,6 @@
 import { CodedError } from '@/domain/errors';
 
-export type FileStorageErrorCode = 'storage_full' | 'file_not_found' | 'storage_failed';
+type FileStorageErrorCode = 'storage_full' | 'file_not_found' | 'storage_failed';
 
 export class FileStorageError extends CodedError<FileStorageErrorCode> {}
 

@@ -18,7 +18,7 @@ export interface EngineJobOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export interface DimensionLabels {
+interface DimensionLabels {
   width: string;
   height: string;
   depth: string;

@@ -1,5 +1,4 @@
-export type PhotoPickResult =
-  { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
+type PhotoPickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
 
 export interface PhotoPicker {
   /** Opens the system's photo library picker. */

@@ -12,7 +12,7 @@ export interface SampleFiles {
   getTopViewPath(sample: Sample): Promise<string>;
 }
 
-export type SampleAssetName = keyof Sample['assets'];
+type SampleAssetName = keyof Sample['assets'];
 
 interface SampleFilesDependencies {
   fileStorage: FileStorage;

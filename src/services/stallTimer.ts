@@ -1,6 +1,6 @@
 const TICK_MS = 1000;
 
-export interface StallTimer {
+interface StallTimer {
   /** Starts the timer, or restarts it from zero. */
   restart(): void;
   stop(): void;

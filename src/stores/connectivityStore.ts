@@ -5,7 +5,7 @@ import type { Network } from '@/services/network';
 
 const PROBE_INTERVAL_MS = 5_000;
 
-export interface ConnectivityState {
+interface ConnectivityState {
   /** True while the phone has a network and the last call reached the server. */
   isOnline: boolean;
   /** Follows the network and the server. Returns the function that stops it. */

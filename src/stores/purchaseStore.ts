@@ -12,9 +12,9 @@ import type { SessionStore } from './sessionStore';
 
 export const DELIVERY_RETRY_DELAY_MS = 60_000;
 
-export type PurchaseFailureReason = 'store' | 'otherAccount' | 'rejected' | 'unreachable';
+type PurchaseFailureReason = 'store' | 'otherAccount' | 'rejected' | 'unreachable';
 
-export type PurchaseStatus =
+type PurchaseStatus =
   | { kind: 'idle' }
   | { kind: 'restoring' }
   | { kind: 'nothingToRestore' }
@@ -29,7 +29,7 @@ export type PurchaseStatus =
   | { kind: 'restored'; planId: 'free' | PaidPlanId }
   | { kind: 'failed'; reason: PurchaseFailureReason };
 
-export interface PurchaseState {
+interface PurchaseState {
   status: PurchaseStatus;
   purchasePlan: (planId: PaidPlanId) => Promise<void>;
   restorePurchases: () => Promise<void>;
@@ -38,7 +38,7 @@ export interface PurchaseState {
   start: () => () => void;
 }
 
-export type PurchaseStore = StoreApi<PurchaseState>;
+type PurchaseStore = StoreApi<PurchaseState>;
 
 interface PurchaseDependencies {
   api: ApiClient;

@@ -37,7 +37,7 @@ interface ProcessingOptions {
 }
 
 /** `records` holds the sessions of every owner on this phone. */
-export interface ScanSessionStoreState extends RecordsState<ScanSession>, OwnerDataSource {
+interface ScanSessionStoreState extends RecordsState<ScanSession>, OwnerDataSource {
   /** Once a launch: deletes expired captures, and marks the sessions that a kill interrupted. */
   recover: () => Promise<void>;
   /** Resolves with the new session's ID. Rejects with `scan_storage_low` when space is short. */
@@ -194,7 +194,7 @@ export function createScanSessionStore(dependencies: ScanSessionDependencies): S
       await recover();
       const freeByteLength = await fileStorage.getFreeByteLength();
       if (freeByteLength < MIN_FREE_BYTE_LENGTH) {
-        throw new ScanError('scan_storage_low', `freeByteLength is ${String(freeByteLength)}`);
+        throw new ScanError('scan_storage_low', `freeByteLength is ${freeByteLength}`);
       }
       const id = idGenerator.createId();
       const createdAt = new Date().toISOString();

@@ -20,12 +20,12 @@ type SavedSession = z.infer<typeof savedSessionSchema>;
 
 const SIGNED_OUT: SavedSession = { status: 'onboarding', user: null, isNewAccount: false };
 
-export interface Credentials {
+interface Credentials {
   email: string;
   password: string;
 }
 
-export interface SessionState {
+interface SessionState {
   status: 'loading' | SavedSession['status'];
   user: SavedSession['user'];
   /** Scopes local records: the user's ID, or `GUEST_OWNER_ID` while nobody is signed in. */

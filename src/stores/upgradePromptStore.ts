@@ -7,7 +7,7 @@ const planLimitSchema = z.enum(['cloud_models', 'active_links', 'views_per_link'
 
 export type PlanLimit = z.infer<typeof planLimitSchema>;
 
-export interface UpgradePromptState {
+interface UpgradePromptState {
   /** The limit that the sheet explains, or null while it is closed. */
   limit: PlanLimit | null;
   open: (limit: PlanLimit) => void;

@@ -35,14 +35,14 @@ export interface ViewItemDraft extends ViewItemSize, ViewPhoto {
   mode: ViewMode;
 }
 
-export interface ViewItemModelFile {
+interface ViewItemModelFile {
   /** A shared temporary file: copy it to keep it. */
   path: string;
   sizeCm: SizeCm;
 }
 
 /** `records` holds the current owner's favorites. Other items last until the app exits. */
-export interface ViewItemStoreState extends RecordsState<ViewItem>, OwnerDataSource {
+interface ViewItemStoreState extends RecordsState<ViewItem>, OwnerDataSource {
   load: () => Promise<unknown>;
   /** The photo of the item being edited, which the crop screen hands to the View tab. */
   photo: ViewPhoto | null;
@@ -61,7 +61,7 @@ export interface ViewItemStoreState extends RecordsState<ViewItem>, OwnerDataSou
   ) => Promise<ViewItemModelFile>;
 }
 
-export type ViewItemStore = StoreApi<ViewItemStoreState>;
+type ViewItemStore = StoreApi<ViewItemStoreState>;
 
 interface ViewItemStoreOptions {
   ownerStore: OwnerStore;

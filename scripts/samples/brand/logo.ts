@@ -17,7 +17,7 @@ export function createLogoSvg({ scale, hasBackground }: LogoOptions): string {
       <stop stop-color="${surfaceRaised}"/><stop offset="1" stop-color="${background}"/>
     </linearGradient>
     ${hasBackground ? '<rect x="-512" y="-512" width="1024" height="1024" fill="url(#backdrop)"/>' : ''}
-    <g transform="scale(${String(scale)}) translate(-66 -58)" stroke-linecap="round">
+    <g transform="scale(${scale}) translate(-66 -58)" stroke-linecap="round">
       <g fill="${textPrimary}">
         <path d="M-186 -150a100 100 0 0 1 100 -100h172a100 100 0 0 1 100 100v52a72 72 0 0 0 -60 71v19h-252v-19a72 72 0 0 0 -60 -71z"/>
         <path d="M-250 -26a50 50 0 0 1 100 0v42h300v-42a50 50 0 0 1 100 0v112a64 64 0 0 1 -64 64h-372a64 64 0 0 1 -64 -64z"/>

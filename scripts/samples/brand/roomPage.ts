@@ -160,5 +160,5 @@ function drawDimensionLine(context: CanvasRenderingContext2D, camera: Camera, li
   context.font = '74px Label';
   context.textAlign = 'center';
   context.fillStyle = COLORS.dark.onAccent;
-  context.fillText(`${String(line.lengthCm)} cm`, x, y + 24);
+  context.fillText(`${line.lengthCm} cm`, x, y + 24);
 }

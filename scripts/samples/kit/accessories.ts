@@ -5,7 +5,7 @@ import { buildCorners, joinParts, placePart, type Part, type Point } from './par
 import { hashCell } from './patterns';
 import { buildRod } from './sweep';
 
-export interface LegOptions {
+interface LegOptions {
   /** The top of the front right leg. The other three mirror it. */
   top: Point;
   material: Material;

@@ -3,7 +3,7 @@ import { Vector3 } from 'three';
 import type { Material } from './materials';
 import { createPatch, subdivideRange, type Part, type Point } from './part';
 
-export interface BoxOptions {
+interface BoxOptions {
   size: Point;
   material: Material;
   radius?: number;

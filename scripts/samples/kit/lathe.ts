@@ -4,7 +4,7 @@ import type { Material } from './materials';
 import { createPatch, subdivideRange, type Part } from './part';
 import { computeSuperellipseRadius } from './sweep';
 
-export interface LatheOptions {
+interface LatheOptions {
   /** Control points of a smooth outline, with the outer side listed from bottom to top. */
   profile: readonly (readonly [radius: number, y: number])[];
   material: Material;
@@ -36,7 +36,7 @@ export function buildLathe(options: LatheOptions): Part {
   ];
 }
 
-export interface SlabOptions {
+interface SlabOptions {
   width: number;
   depth?: number;
   thickness: number;

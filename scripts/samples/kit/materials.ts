@@ -103,4 +103,4 @@ export const BOOK_CLOTHS: readonly Material[] = [
   '#4E6650',
   '#C8983F',
   '#3A3532',
-].map((color, index) => ({ name: `Book cloth ${String(index + 1)}`, color, roughness: 0.8 }));
+].map((color, index) => ({ name: `Book cloth ${index + 1}`, color, roughness: 0.8 }));

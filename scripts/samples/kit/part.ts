@@ -6,17 +6,17 @@ import type { Material } from './materials';
 export type Point = readonly [x: number, y: number, z: number];
 
 /** A parametric surface whose outward normal is ∂u × ∂v. Wood grain runs along u. */
-export type Surface = (u: number, v: number) => Vector3;
+type Surface = (u: number, v: number) => Vector3;
 
 /** A tessellated surface. Its `uv` attribute is in cm and starts at (0, 0). */
-export interface Patch {
+interface Patch {
   geometry: BufferGeometry;
   material: Material;
 }
 
 export type Part = readonly Patch[];
 
-export interface PatchOptions {
+interface PatchOptions {
   getSurfacePoint: Surface;
   uValues: readonly number[];
   vValues: readonly number[];

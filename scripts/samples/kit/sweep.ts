@@ -3,7 +3,7 @@ import { CatmullRomCurve3, MathUtils, Vector3 } from 'three';
 import type { Material } from './materials';
 import { createPatch, subdivideRange, type Part, type Point } from './part';
 
-export interface SweepOptions {
+interface SweepOptions {
   path: readonly Point[];
   material: Material;
   /** The cross-section's extent across `up`, then along `up`. */
@@ -63,7 +63,7 @@ export function buildSweep(options: SweepOptions): Part {
   return [createPatch({ getSurfacePoint, uValues, vValues, material })];
 }
 
-export interface RodOptions {
+interface RodOptions {
   start: Point;
   end: Point;
   material: Material;
@@ -86,7 +86,7 @@ export function buildRod({ start, end, material, diameters, squareness }: RodOpt
   });
 }
 
-export interface ArcOptions {
+interface ArcOptions {
   radiusX: number;
   radiusZ: number;
   /** Half of the arc's angle. The arc is centered on -z, the back of an item. */

@@ -6,7 +6,7 @@ import type { Material } from './materials';
 import { createPatch, joinParts, placePart, subdivideRange, type Part, type Point } from './part';
 import { buildSweep } from './sweep';
 
-export interface CushionOptions {
+interface CushionOptions {
   size: Point;
   material: Material;
   radius?: number;
@@ -99,7 +99,7 @@ export function buildPillow([width, height, thickness]: Point, material: Materia
   );
 }
 
-export interface CoverOptions {
+interface CoverOptions {
   size: Point;
   material: Material;
   radius?: number;

@@ -3,7 +3,7 @@ import { getDefaultScale, getMount } from './arItem';
 import { addVectors, rotateByYaw, type ScreenPoint, type Vector3 } from './geometry';
 import { computeEntityPose, getDisplayedSizeCm, type ArPlacement } from './placement';
 
-export interface OutlineEdge {
+interface OutlineEdge {
   start: Vector3;
   end: Vector3;
   /** The length that the edge stands for, or null for an edge with no dimension label. */
@@ -15,7 +15,7 @@ export interface ScreenSegment {
   end: ScreenPoint;
 }
 
-export interface ScreenRect {
+interface ScreenRect {
   left: number;
   top: number;
   right: number;

@@ -3,7 +3,7 @@ import { computeEntityPose, getEntityScale, type ArPlacement } from './placement
 
 const LAYER_GAP_M = 0.002;
 
-export interface SceneEntity extends Pose {
+interface SceneEntity extends Pose {
   id: string;
   path: string;
   scale: number;

@@ -12,7 +12,7 @@ import { classifySurface, type SurfaceHit, type SurfaceKind } from './surface';
 export type TrackingState = 'initializing' | 'tracking' | 'lost';
 
 /** Why the last tap placed nothing: no detected surface, or a surface other than this mount. */
-export type Rejection = 'no_surface' | Mount;
+type Rejection = 'no_surface' | Mount;
 
 export interface ArSession {
   tracking: TrackingState;
@@ -110,7 +110,7 @@ function tapSurface(session: ArSession, hit: SurfaceHit | null): ArSession {
   }
 
   const placementCount = session.placementCount + 1;
-  const placement = createPlacement(`placement-${String(placementCount)}`, item, hit);
+  const placement = createPlacement(`placement-${placementCount}`, item, hit);
   if (!placement) return { ...session, rejection: getMount(item) };
   return {
     ...session,

@@ -8,7 +8,7 @@ import { getCmPerTextPoint, POINTS_PER_PAPER_CM } from './printDrawing';
 /** Clear of what office printers cannot print. */
 export const PAGE_MARGIN_PT = 28;
 export const TITLE_BLOCK_HEIGHT_PT = 50;
-export const SCALE_BAR_HEIGHT_PT = 34;
+const SCALE_BAR_HEIGHT_PT = 34;
 
 /** The last of each list fits the largest plan that the schema allows. */
 const SCALE_DENOMINATORS: Record<LengthUnit, readonly number[]> = {

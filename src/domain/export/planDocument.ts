@@ -2,7 +2,7 @@ import type { LengthUnit } from '../length';
 import type { DetectedObject, OpeningKind, PlanLayout } from '../roomPlan/roomPlan';
 
 /** The words that exports print, in the user's language. */
-export interface PlanDocumentTexts {
+interface PlanDocumentTexts {
   appName: string;
   columns: Record<
     | 'type'

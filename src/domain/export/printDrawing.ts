@@ -8,7 +8,7 @@ export const POINTS_PER_PAPER_CM = 72 / 2.54;
 /** Text on paper is this much smaller than on a phone, so that more dimensions fit. */
 const PRINT_TEXT_RATIO = 0.58;
 
-export interface PrintDrawing extends PlanDrawing {
+interface PrintDrawing extends PlanDrawing {
   /** The size of one point of a label's `fontSizePt`, in plan centimeters. */
   cmPerTextPoint: number;
 }

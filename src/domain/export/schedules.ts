@@ -6,7 +6,7 @@ import type { Opening } from '../roomPlan/roomPlan';
 import { buildFloorTopology, findRoomAt, type Room } from '../roomPlan/rooms';
 import type { PlanDocument } from './planDocument';
 
-export interface Schedules {
+interface Schedules {
   rooms: { name: string; room: Room; perimeterCm: number; heightCm: number }[];
   openings: (Opening & { roomName: string })[];
   /** Items of one name and size in one room share a row. */

@@ -1,7 +1,7 @@
 import type { SizeCm } from '../length';
 import { findMinimum } from '../roomPlan/geometry/findMinimum';
 
-export type CarryOrientation = 'upright' | 'onSide' | 'lying' | 'tilted';
+type CarryOrientation = 'upright' | 'onSide' | 'lying' | 'tilted';
 
 export interface DoorPassage {
   orientation: CarryOrientation;

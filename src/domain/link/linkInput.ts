@@ -9,7 +9,7 @@ export function parseViewLimit(text: string): number | null {
   return Number(normalizedText.replace(/\D/g, ''));
 }
 
-export type BuyUrlResult =
+type BuyUrlResult =
   { isValid: true; url: string | null } | { isValid: false; reason: 'notHttps' | 'malformed' };
 
 /** Reads a shop address. Blank text means no address, and text without a scheme gets `https://`. */

@@ -1,5 +1,5 @@
-import { isAfter } from 'date-fns/isAfter';
 import { millisecondsInDay } from 'date-fns/constants';
+import { isAfter } from 'date-fns/isAfter';
 
 import { computeTimeRemaining } from './timeRemaining';
 

@@ -8,7 +8,7 @@ const ROW_COUNT = 3;
 
 export const TAGS_PER_PAGE = COLUMN_COUNT * ROW_COUNT;
 
-export interface ShelfTag {
+interface ShelfTag {
   url: string;
   name: string;
   size: string;
@@ -62,7 +62,7 @@ function renderStyles(pageAspectRatio: number): string {
 body { font-family: -apple-system, Roboto, sans-serif; color: black; text-align: center; }
 section { container-type: inline-size; }
 section + section { break-before: page; }
-ul { display: grid; grid-template-columns: repeat(${String(COLUMN_COUNT)}, 30cqw); padding: 5cqw 5cqw 0; }
+ul { display: grid; grid-template-columns: repeat(${COLUMN_COUNT}, 30cqw); padding: 5cqw 5cqw 0; }
 li { display: flex; flex-direction: column; align-items: center; justify-content: center;
   height: ${rowHeight.toFixed(2)}cqw; padding: 1.5cqw; border: 0.5px dashed gray; }
 h2 { max-width: 100%; font: bold 2.1cqw/1.15 Georgia, serif; overflow-wrap: anywhere; }

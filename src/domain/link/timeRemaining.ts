@@ -1,10 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
-import { millisecondsInHour } from 'date-fns/constants';
 
 const HOURS_PER_DAY = 24;
 
-export type TimeRemaining =
+type TimeRemaining =
   | { kind: 'none' }
   | { kind: 'underOneHour' }
   | { kind: 'daysAndHours'; days: number; hours: number };

@@ -12,7 +12,7 @@ export const MAX_MODEL_SCALE = 10;
 
 export const modelNameSchema = storableTextSchema.trim().min(1).max(MAX_MODEL_NAME_LENGTH);
 export const modelNotesSchema = storableTextSchema.max(MAX_MODEL_NOTES_LENGTH);
-export const modelScaleSchema = z.number().min(MIN_MODEL_SCALE).max(MAX_MODEL_SCALE);
+const modelScaleSchema = z.number().min(MIN_MODEL_SCALE).max(MAX_MODEL_SCALE);
 
 export const modelSchema = z.object({
   id: z.string().min(1),

@@ -3,7 +3,7 @@ import { normalizeSearchText } from '../searchText';
 import type { Model } from './model';
 
 export const MODEL_SORT_ORDERS = ['newest', 'oldest', 'name'] as const;
-export type ModelSortOrder = (typeof MODEL_SORT_ORDERS)[number];
+type ModelSortOrder = (typeof MODEL_SORT_ORDERS)[number];
 
 export interface ModelQuery {
   searchText: string;

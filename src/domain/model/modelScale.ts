@@ -10,7 +10,7 @@ export interface ScaleInput {
   text: string;
 }
 
-export type ScaleResult = { scale: number } | { error: 'unreadable' | 'out_of_range' };
+type ScaleResult = { scale: number } | { error: 'unreadable' | 'out_of_range' };
 
 /** Absorbs floating-point error when the typed side is exactly at a limit. */
 const SCALE_TOLERANCE = 1e-9;

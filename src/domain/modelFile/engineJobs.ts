@@ -28,7 +28,7 @@ export interface InspectModelRequest {
  * `studio` is a square JPEG of the three-quarter view on the backdrop color. `top` is a transparent
  * PNG that the footprint fills exactly, with the model's front (+Z) at the bottom edge.
  */
-export type ThumbnailView = 'studio' | 'top';
+type ThumbnailView = 'studio' | 'top';
 
 export interface RenderThumbnailRequest {
   path: string;

@@ -32,7 +32,7 @@ const glbDocumentSchema = z.object({
 });
 
 /** The members of a GLB's JSON chunk that decide whether it can be imported whole. */
-export type GlbDocument = z.infer<typeof glbDocumentSchema>;
+type GlbDocument = z.infer<typeof glbDocumentSchema>;
 
 /**
  * Parses the JSON chunk of `bytes`, which `detectModelFormat` has accepted as GLB.

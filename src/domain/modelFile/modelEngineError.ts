@@ -1,6 +1,6 @@
 import { CodedError } from '../errors';
 
-export const MODEL_ENGINE_ERROR_CODES = [
+const MODEL_ENGINE_ERROR_CODES = [
   'file_too_large',
   'file_empty',
   'file_truncated',
@@ -15,7 +15,7 @@ export const MODEL_ENGINE_ERROR_CODES = [
 
 export type ModelEngineErrorCode = (typeof MODEL_ENGINE_ERROR_CODES)[number];
 
-export const GEOMETRY_LOSS_CAUSES = [
+const GEOMETRY_LOSS_CAUSES = [
   // Parts of the model are in other files that the package does not contain.
   'external_files',
   // USD payloads, sublayers, overrides, geometry variants or binary references.

@@ -20,7 +20,7 @@ export function checkModelByteLength(byteLength: number): void {
   if (byteLength > MAX_MODEL_BYTE_LENGTH) {
     throw new ModelEngineError(
       'file_too_large',
-      `byteLength ${String(byteLength)} exceeds ${String(MAX_MODEL_BYTE_LENGTH)}`,
+      `byteLength ${byteLength} exceeds ${MAX_MODEL_BYTE_LENGTH}`,
     );
   }
 }
@@ -50,13 +50,13 @@ function checkGlbHeader(header: Uint8Array, byteLength: number): void {
   const view = new DataView(header.buffer, header.byteOffset, header.byteLength);
   const version = view.getUint32(4, true);
   if (version !== 2) {
-    throw new ModelEngineError('file_unsupported', `GLB version is ${String(version)}, expected 2`);
+    throw new ModelEngineError('file_unsupported', `GLB version is ${version}, expected 2`);
   }
   const declaredByteLength = view.getUint32(8, true);
   if (declaredByteLength > byteLength) {
     throw new ModelEngineError(
       'file_truncated',
-      `The GLB header declares ${String(declaredByteLength)} bytes, but byteLength is ${String(byteLength)}`,
+      `The GLB header declares ${declaredByteLength} bytes, but byteLength is ${byteLength}`,
     );
   }
 }

@@ -14,7 +14,7 @@ export function unpackUsdz(bytes: Uint8Array): Record<string, Uint8Array> {
       filter({ originalSize }) {
         unpackedByteLength += originalSize;
         if (unpackedByteLength <= MAX_UNPACKED_BYTE_LENGTH) return true;
-        const message = `The entries exceed ${String(MAX_UNPACKED_BYTE_LENGTH)} bytes unpacked`;
+        const message = `The entries exceed ${MAX_UNPACKED_BYTE_LENGTH} bytes unpacked`;
         throw new ModelEngineError('file_too_large', message);
       },
     });

@@ -16,7 +16,7 @@ const extentSchema = z.number().nonnegative();
 export const planNameSchema = storableTextSchema.trim().min(1).max(MAX_PLAN_NAME_LENGTH);
 
 /** An interior wall face with no thickness. A virtual wall closes a gap in a scan. */
-export const wallSchema = z.object({
+const wallSchema = z.object({
   id: idSchema,
   kind: z.enum(['solid', 'virtual']),
   x1: coordinateSchema,
@@ -26,7 +26,7 @@ export const wallSchema = z.object({
   heightCm: z.number().positive(),
 });
 
-export const openingSchema = z.object({
+const openingSchema = z.object({
   id: idSchema,
   wallId: idSchema,
   kind: z.enum(['door', 'window', 'passage']),
@@ -51,13 +51,13 @@ const planBoxSchema = z.object({
 });
 
 /** The name and true size are copied from the model, so it draws on a phone that lacks the model. */
-export const placementSchema = planBoxSchema.extend({
+const placementSchema = planBoxSchema.extend({
   modelId: idSchema,
   name: z.string(),
   kind: z.enum(['rug', 'chair', 'table', 'other']),
 });
 
-export const detectedObjectSchema = planBoxSchema.extend({
+const detectedObjectSchema = planBoxSchema.extend({
   /** RoomPlan's category name, such as `sofa` or `washerDryer`. */
   category: z.string(),
   /** Height of the object's underside above the floor. */

@@ -3,7 +3,7 @@ import { getPolygonEdges } from './geometry/polygon';
 import { EMPTY_LAYOUT, type PlanLayout } from './roomPlan';
 import { createWall } from './walls';
 
-export interface RectangleSize {
+interface RectangleSize {
   widthCm: number;
   depthCm: number;
 }

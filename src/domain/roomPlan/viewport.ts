@@ -19,7 +19,7 @@ export interface ScreenSize {
   height: number;
 }
 
-export interface ScreenInsets {
+interface ScreenInsets {
   top: number;
   bottom: number;
   horizontal: number;

@@ -13,10 +13,10 @@ export const SAMPLE_CATEGORIES = [
 export type SampleCategory = (typeof SAMPLE_CATEGORIES)[number];
 
 /** How an item shares floor space: a chair slides under a table, and anything stands on a rug. */
-export type SampleKind = 'chair' | 'table' | 'rug' | 'other';
+type SampleKind = 'chair' | 'table' | 'rug' | 'other';
 
 /** The value of a Metro asset import, accepted by `Asset.fromModule` and as an image `source`. */
-export type BundledAsset = number;
+type BundledAsset = number;
 
 export interface SampleDescription {
   id: string;

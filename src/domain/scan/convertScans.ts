@@ -25,7 +25,7 @@ import { convertStructure, type StoryContext } from './scannedStructure';
 import { getBottomY, getFloorOutline, getSurfaceSegment } from './surfaceGeometry';
 import { findOutlineGaps } from './virtualWalls';
 
-export interface ConversionOptions {
+interface ConversionOptions {
   createId: () => string;
   /** Returns the name for a section label such as `livingRoom`, or null to leave it unnamed. */
   getSectionName: (label: string) => string | null;

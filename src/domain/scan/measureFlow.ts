@@ -10,9 +10,9 @@ import { createOutlineLayout } from '../roomPlan/templates';
 import { arrangeLayouts } from './arrangeLayouts';
 import { createSquareProjection, projectFromAbove } from './planProjection';
 
-export type MeasureRejection = 'find_floor' | 'too_close' | 'crossing' | 'no_area';
+type MeasureRejection = 'find_floor' | 'too_close' | 'crossing' | 'no_area';
 
-export interface Measurement {
+interface Measurement {
   corners: readonly Vector3[];
   isClosed: boolean;
   /** Why the last action changed nothing. */
@@ -25,7 +25,7 @@ export type MeasureEvent =
   | { type: 'close' }
   | { type: 'clearRejection' };
 
-export type MeasureHint =
+type MeasureHint =
   | MeasureRejection
   | 'starting'
   | 'tracking_lost'

@@ -59,7 +59,7 @@ export type ObjectScanEvent =
   | { type: 'process' }
   | { type: 'restart' };
 
-export type CaptureHint =
+type CaptureHint =
   | CaptureFeedback
   | 'starting'
   | 'aim'

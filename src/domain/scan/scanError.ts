@@ -1,6 +1,6 @@
 import { CodedError } from '../errors';
 
-export type ScanErrorCode =
+type ScanErrorCode =
   | 'scan_file_too_large'
   | 'scan_not_json'
   | 'scan_not_room_plan'

@@ -17,7 +17,7 @@ const ARC_STEP_DEG = 10;
 const MIN_ARC_SEGMENT_M = 0.15;
 const ORIGIN: Point = { x: 0, y: 0 };
 
-export function toWorldPosition(pose: CapturedPose, x: number, y: number, z: number): Vector3 {
+function toWorldPosition(pose: CapturedPose, x: number, y: number, z: number): Vector3 {
   return [
     scaleVector(pose.xAxis, x),
     scaleVector(pose.yAxis, y),

@@ -38,7 +38,7 @@ export function useDailyViews(linkId: string) {
   });
 }
 
-export interface NewLinks {
+interface NewLinks {
   modelIds: string[];
   expiryDays: ExpiryDays;
   viewLimit: number;

@@ -51,7 +51,7 @@ function extractUvTransforms(material: Material): Map<string, Matrix3> {
       ([, other]) => other.channel !== texture.channel || other.matrix.equals(texture.matrix),
     );
     if (!isShared) continue;
-    uvTransforms.set(texture.channel === 0 ? 'uv' : `uv${String(texture.channel)}`, texture.matrix);
+    uvTransforms.set(texture.channel === 0 ? 'uv' : `uv${texture.channel}`, texture.matrix);
     const untransformed = texture.clone();
     untransformed.offset.set(0, 0);
     untransformed.repeat.set(1, 1);

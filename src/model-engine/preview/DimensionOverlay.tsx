@@ -63,8 +63,8 @@ function getLabelPosition({ name, start, end }: DimensionLine): CSSProperties {
     name === 'height'
       ? Math.max(end.y - LABEL_OFFSET_PX, HEADER_CLEARANCE_PX)
       : middle.y + LABEL_OFFSET_PX;
-  const margin = `${String(LABEL_MARGIN_PX)}px`;
-  return { left: `clamp(${margin}, ${String(x)}px, 100% - ${margin})`, top: y };
+  const margin = `${LABEL_MARGIN_PX}px`;
+  return { left: `clamp(${margin}, ${x}px, 100% - ${margin})`, top: y };
 }
 
 const styles = {

@@ -7,8 +7,8 @@ import {
 } from '@/domain/modelFile/engineProtocol';
 
 import { receiveFile } from '../bridge/transferFile';
-import { DimensionOverlay } from './DimensionOverlay';
 import type { DimensionLine, DimensionName } from './dimensionLines';
+import { DimensionOverlay } from './DimensionOverlay';
 import { createOrbitView, type OrbitView } from './orbitView';
 
 /** The rest of the progress covers parsing and the first frame. */

@@ -18,7 +18,7 @@ const FILL = { object: 0.82, room: 0.96 };
 const MIN_ZOOM_DISTANCE = { object: 1, room: 0.5 };
 const MAX_POLAR_ANGLE_DEG = { object: 92, room: 80 };
 
-export interface OrbitViewOptions {
+interface OrbitViewOptions {
   mode: 'object' | 'room';
   onLinesChange: (lines: DimensionLine[]) => void;
   onContextLost: () => void;

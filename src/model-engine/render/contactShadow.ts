@@ -41,7 +41,7 @@ const BANDS = [
 /** Three box blurs approximate a Gaussian. */
 const BLUR_PASS_COUNT = 3;
 
-export type ContactShadowBaker = (
+type ContactShadowBaker = (
   meshes: readonly StaticMesh[],
   options: ContactShadowOptions,
 ) => ContactShadow;

@@ -24,7 +24,7 @@ const cutawaySchema = z.object({
   isExterior: z.boolean(),
 });
 
-export type Cutaway = z.infer<typeof cutawaySchema>;
+type Cutaway = z.infer<typeof cutawaySchema>;
 
 export function setCutaway(mesh: StaticMesh, cutaway: Cutaway): void {
   mesh.userData.cutaway = cutaway;

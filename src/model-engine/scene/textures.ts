@@ -18,7 +18,7 @@ export function createCanvasContext(width: number, height: number): CanvasRender
   canvas.width = width;
   canvas.height = height;
   const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error(`No 2D context for a ${String(width)} x ${String(height)} canvas`);
+  if (!context) throw new Error(`No 2D context for a ${width} x ${height} canvas`);
   return context;
 }
 

@@ -12,7 +12,7 @@ import { findSample } from '@/services/sampleCatalog';
 import type { Services } from '@/services/services';
 import type { Stores } from '@/stores/createStores';
 
-export interface LoadContext {
+interface LoadContext {
   services: Services;
   stores: Stores;
   format: ModelFormat;

@@ -14,7 +14,7 @@ export type LoadState =
   | { status: 'loading'; fraction: number }
   | { status: 'failed'; error: unknown };
 
-export interface ArItemLoader {
+interface ArItemLoader {
   state: LoadState;
   /** Cancels the current load and starts another. */
   load: (source: ArSource) => void;

@@ -6,7 +6,7 @@ import { useProjectedPoints } from '@/hooks/useProjectedPoints';
 
 import type { ArController } from './arController';
 
-export interface ProjectedEdge extends ScreenSegment {
+interface ProjectedEdge extends ScreenSegment {
   lengthCm: number | null;
 }
 

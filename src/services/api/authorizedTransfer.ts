@@ -7,7 +7,7 @@ import { REQUEST_TIMEOUT_MS } from './transport';
 
 type Transfer = FileTransfer[keyof FileTransfer];
 
-export interface TimedTransferRequest {
+interface TimedTransferRequest {
   url: string;
   path: string;
   headers?: Record<string, string>;

@@ -38,7 +38,7 @@ export interface TransferOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export interface RoomPlanSave {
+interface RoomPlanSave {
   baseUpdatedAt: string | null;
   deviceId: string;
   conflictCopySuffix: string;

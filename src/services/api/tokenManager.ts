@@ -7,7 +7,7 @@ const STORAGE_KEY = 'session.tokens';
 
 const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 
-export type Tokens = z.infer<typeof tokensSchema>;
+type Tokens = z.infer<typeof tokensSchema>;
 
 export interface TokenManager {
   /** Loads the stored tokens. Returns whether there are any. */

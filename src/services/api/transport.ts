@@ -14,7 +14,7 @@ export interface ServerStatus {
 }
 
 /** A request that can be sent twice; the body of a `Request` can be read only once. */
-export interface JsonRequest {
+interface JsonRequest {
   url: string;
   method: string;
   headers: Record<string, string>;

@@ -1,17 +1,18 @@
 import { requireNativeModule } from 'expo';
 
 import type {
-  BillingModule,
-  NativeProduct,
-  NativePurchase,
-} from '../../../modules/billing/src/RoomwrightBilling';
-import type {
   Billing,
   BillingPeriodUnit,
   PaidPlanId,
   StorePlan,
   StorePurchase,
 } from '@/services/billing';
+
+import type {
+  BillingModule,
+  NativeProduct,
+  NativePurchase,
+} from '../../../modules/billing/src/RoomwrightBilling';
 
 /** From the lowest plan to the highest. */
 const PAID_PLAN_IDS: readonly PaidPlanId[] = ['pro', 'business'];

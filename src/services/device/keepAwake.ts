@@ -7,7 +7,7 @@ export function createDeviceKeepAwake(): KeepAwake {
   return {
     acquire() {
       lockCount += 1;
-      const tag = `roomwright-${String(lockCount)}`;
+      const tag = `roomwright-${lockCount}`;
       const activation = activateKeepAwakeAsync(tag);
       // Work goes on when the lock fails: the screen then only dims at its usual time.
       return () => void activation.then(() => deactivateKeepAwake(tag)).catch(() => undefined);

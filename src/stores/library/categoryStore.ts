@@ -8,9 +8,9 @@ import { requireOwnerId, type OwnerStore } from '../records/owner';
 import { createLoadingState, type RecordsState } from '../records/recordCollection';
 import type { GetCollections } from './libraryCollections';
 
-export type CategoryFields = Pick<Category, 'name' | 'color'>;
+type CategoryFields = Pick<Category, 'name' | 'color'>;
 
-export interface CategoryStoreState extends RecordsState<Category> {
+interface CategoryStoreState extends RecordsState<Category> {
   load: () => Promise<unknown>;
   /** Resolves with the new category's ID. */
   createCategory: (fields: CategoryFields) => Promise<string>;
@@ -19,7 +19,7 @@ export interface CategoryStoreState extends RecordsState<Category> {
   deleteCategory: (id: string) => Promise<void>;
 }
 
-export type CategoryStore = StoreApi<CategoryStoreState>;
+type CategoryStore = StoreApi<CategoryStoreState>;
 
 export function createCategoryStore(options: {
   ownerStore: OwnerStore;

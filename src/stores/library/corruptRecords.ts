@@ -7,7 +7,7 @@ import type { GetCollections } from './libraryCollections';
 import { findOriginalPaths } from './modelPaths';
 
 /** What the user can do about the current owner's records that failed validation. */
-export interface CorruptRecords {
+interface CorruptRecords {
   /** Writes their text to one temporary file, and resolves with its path. */
   writeExport: (name: string) => Promise<string>;
   /**

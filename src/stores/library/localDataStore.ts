@@ -10,19 +10,19 @@ import type { GetCollections } from './libraryCollections';
 import { getCacheDirectory } from './modelPaths';
 import { countLibraryItems, moveGuestLibrary } from './moveGuestLibrary';
 
-export interface GuestItemCounts {
+interface GuestItemCounts {
   modelCount: number;
   roomPlanCount: number;
   /** Categories and the items of every `OwnerDataSource`. */
   otherCount: number;
 }
 
-export type GuestMigration =
+type GuestMigration =
   | { status: 'idle' }
   | { status: 'asking' | 'moving'; counts: GuestItemCounts }
   | { status: 'failed'; counts: GuestItemCounts; error: unknown };
 
-export interface LocalDataState {
+interface LocalDataState {
   guestMigration: GuestMigration;
   /** Moves guest data on sign-up and asks on sign-in. Returns the function that stops watching. */
   start: () => () => void;
@@ -34,7 +34,7 @@ export interface LocalDataState {
   deleteAccountData: (accountId: string) => Promise<void>;
 }
 
-export type LocalDataStore = StoreApi<LocalDataState>;
+type LocalDataStore = StoreApi<LocalDataState>;
 
 interface LocalDataDependencies {
   ownerStore: OwnerStore;

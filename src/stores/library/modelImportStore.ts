@@ -6,14 +6,14 @@ import { createMutex } from '../records/mutex';
 import type { OwnerStore } from '../records/owner';
 import type { ModelImporter, StagedModelFile } from './modelImporter';
 
-export interface ImportRequest {
+interface ImportRequest {
   uri: string;
   fileName: string;
   /** Creates a model of this name, or replaces the file of an existing model. */
   target: { name: string } | { modelId: string };
 }
 
-export interface QueuedImport extends ImportRequest {
+interface QueuedImport extends ImportRequest {
   /** From 1 to `fileCount`. */
   position: number;
   fileCount: number;
@@ -29,7 +29,7 @@ export type ImportStep = { request: QueuedImport } & (
 
 type Respond<Answer> = (answer: Answer | null) => void;
 
-export interface ModelImportState {
+interface ModelImportState {
   /** Null while no import needs the screen. */
   step: ImportStep | null;
   /**
@@ -41,7 +41,7 @@ export interface ModelImportState {
   cancelImport: () => void;
 }
 
-export type ModelImportStore = StoreApi<ModelImportState>;
+type ModelImportStore = StoreApi<ModelImportState>;
 
 export function createModelImportStore(options: {
   ownerStore: OwnerStore;

@@ -23,7 +23,7 @@ import {
 import { editModel } from './modelStore';
 
 /** A file outside the storage, or a `FileStorage` path. It is copied and never changed. */
-export type ModelFileLocation = { uri: string } | { path: string };
+type ModelFileLocation = { uri: string } | { path: string };
 
 /** A validated copy of a model file, with its thumbnail. No record names it yet. */
 export interface StagedModelFile extends Pick<ModelInspection, 'format' | 'sizeCm'> {
@@ -35,7 +35,7 @@ export interface StagedModelFile extends Pick<ModelInspection, 'format' | 'sizeC
   hasMissingTextures: boolean;
 }
 
-export type NewModelFields = Pick<Model, 'name' | 'source'> &
+type NewModelFields = Pick<Model, 'name' | 'source'> &
   Partial<Pick<Model, 'kind' | 'categoryId' | 'notes' | 'sampleId' | 'fileUnit'>>;
 
 interface ImportOptions extends EngineJobOptions {
@@ -68,7 +68,7 @@ export interface ModelImporter {
   discardFile: (staged: Pick<StagedModelFile, 'fileId'>) => Promise<void>;
 }
 
-export interface ModelImporterDependencies {
+interface ModelImporterDependencies {
   ownerStore: OwnerStore;
   getCollections: GetCollections;
   fileStorage: FileStorage;

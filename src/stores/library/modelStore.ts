@@ -12,7 +12,7 @@ import { createLoadingState, type RecordsState } from '../records/recordCollecti
 import type { GetCollections, LibraryCollections } from './libraryCollections';
 import { deleteModelFiles } from './modelPaths';
 
-export interface ModelStoreState extends RecordsState<Model> {
+interface ModelStoreState extends RecordsState<Model> {
   /** Resolves once the records are loaded. After `status: 'error'` it reads them again. */
   load: () => Promise<unknown>;
   /** Also updates the name and size of the model's placements. */

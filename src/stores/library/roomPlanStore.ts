@@ -8,7 +8,7 @@ import { createLoadingState, type RecordsState } from '../records/recordCollecti
 import type { RecordDraft } from '../records/syncedCollection';
 import type { GetCollections } from './libraryCollections';
 
-export interface RoomPlanStoreState extends RecordsState<RoomPlan> {
+interface RoomPlanStoreState extends RecordsState<RoomPlan> {
   /** Resolves once the records are loaded. After `status: 'error'` it reads them again. */
   load: () => Promise<unknown>;
   /** Creates or replaces a plan. Resolves once it is on disk. */
@@ -20,14 +20,14 @@ export interface RoomPlanStoreState extends RecordsState<RoomPlan> {
   openRoomPlan: (id: string) => RoomPlanHandle;
 }
 
-export interface RoomPlanHandle {
+interface RoomPlanHandle {
   /** Like `updateRoomPlan`, and is not reported to this handle's listeners. */
   save: (changes: Partial<RecordDraft<RoomPlan>>) => Promise<void>;
   /** Calls `listener` when anything else changes the plan: a sync, a model edit, another screen. */
   subscribe: (listener: (plan: RoomPlan) => void) => () => void;
 }
 
-export type RoomPlanStore = StoreApi<RoomPlanStoreState>;
+type RoomPlanStore = StoreApi<RoomPlanStoreState>;
 
 export function createRoomPlanStore(options: {
   ownerStore: OwnerStore;

@@ -43,7 +43,7 @@ type Gesture =
   | { kind: 'turn'; placement: Placement };
 
 /** What a tap needs the screen to do. */
-export type TapOutcome = 'done' | 'editDimension' | 'missedWall' | 'wallFull';
+type TapOutcome = 'done' | 'editDimension' | 'missedWall' | 'wallFull';
 
 /** Turns touches on the canvas, in its own screen points, into edits and viewport changes. */
 export function createCanvasController(dependencies: EditorDependencies) {

@@ -19,7 +19,7 @@ import { getLayout, type PlanLayout, type RoomPlan } from '@/domain/roomPlan/roo
 import { buildFloorTopology, sumRoomAreasM2, type FloorTopology } from '@/domain/roomPlan/rooms';
 
 export type EditorTool = 'select' | 'wall' | 'door' | 'window';
-export type PlanChanges = PlanLayout & Pick<RoomPlan, 'unit' | 'areaM2'>;
+type PlanChanges = PlanLayout & Pick<RoomPlan, 'unit' | 'areaM2'>;
 
 export interface Draft extends DragFrame {
   /** Where the finger is, in plan coordinates. */

@@ -12,7 +12,7 @@ import {
 } from '@/domain/roomPlan/viewport';
 
 /** The plan is drawn this far past each edge, so that a pan shows no blank paper. */
-export const OVERSCAN_PT = 120;
+const OVERSCAN_PT = 120;
 /** A zoom is drawn again once it has stretched the drawing this much. */
 const MAX_STRETCH = 1.6;
 const EMPTY_PLAN_BOUNDS: Bounds = { minX: -50, minY: -50, maxX: 450, maxY: 550 };
@@ -22,7 +22,7 @@ const FIT_INSETS = {
   horizontal: ANNOTATION_MARGIN_PT + 2,
 };
 
-export interface ViewportState {
+interface ViewportState {
   /** The canvas in window coordinates. Null until it is laid out. */
   frame: (Point & ScreenSize) | null;
   /** Follows the fingers on every frame. */

@@ -106,7 +106,7 @@ export function createRecordCollection<Value>(options: {
   async function quarantineFile(path: string): Promise<void> {
     const { corruptPaths } = store.getState();
     if (!corruptPaths.includes(path)) return;
-    await fileStorage.move(path, `${path}.${String(Date.now())}.corrupt`);
+    await fileStorage.move(path, `${path}.${Date.now()}.corrupt`);
     store.setState({ corruptPaths: corruptPaths.filter((corruptPath) => corruptPath !== path) });
   }
 

@@ -11,7 +11,7 @@ import {
   type RecordType,
 } from './recordCollection';
 
-export interface RecordStoreState<Value> extends RecordsState<Value> {
+interface RecordStoreState<Value> extends RecordsState<Value> {
   /** Resolves once the records are loaded. After `status: 'error'` it reads them again. */
   load: () => Promise<ReadonlyMap<string, Value>>;
   save: (record: Value) => Promise<void>;
@@ -22,7 +22,7 @@ export interface RecordStoreState<Value> extends RecordsState<Value> {
   getCollection: (ownerId: string) => RecordCollection<Value>;
 }
 
-export type RecordStore<Value> = StoreApi<RecordStoreState<Value>>;
+type RecordStore<Value> = StoreApi<RecordStoreState<Value>>;
 
 /** Creates a store of the current owner's records that stay on this phone. */
 export function createRecordStore<Value extends { id: string }>(options: {

@@ -3,7 +3,7 @@ import { hasErrorCode } from '@/domain/errors';
 const INITIAL_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 5 * 60_000;
 
-export interface SyncFailure {
+interface SyncFailure {
   state: 'error';
   error: unknown;
   attemptCount: number;
@@ -11,7 +11,7 @@ export interface SyncFailure {
 }
 
 /** Doubles with each attempt. Jitter keeps phones from retrying together after an outage. */
-export function getRetryDelayMs(attemptCount: number, randomFraction: number): number {
+function getRetryDelayMs(attemptCount: number, randomFraction: number): number {
   const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** (attemptCount - 1), MAX_DELAY_MS);
   return delayMs * (0.5 + randomFraction / 2);
 }

@@ -14,7 +14,7 @@ import { deleteDeviceId } from './deviceId';
 import { GUEST_STATUS } from './modelSyncStatus';
 import type { SyncServices } from './syncContext';
 
-export interface SyncState extends SyncStatus {
+interface SyncState extends SyncStatus {
   /** Syncs whichever account is signed in. Returns the function that stops it. */
   start: () => () => void;
   /** Retries everything now. Failures appear in the state; file transfers may continue after it. */
@@ -28,7 +28,7 @@ export interface SyncState extends SyncStatus {
   uploadModel: (modelId: string, options?: TransferOptions) => Promise<void>;
 }
 
-export type SyncStore = StoreApi<SyncState>;
+type SyncStore = StoreApi<SyncState>;
 
 interface SyncStoreDependencies extends SyncServices {
   ownerStore: OwnerStore;

@@ -27,7 +27,7 @@ export interface PlanAnnotations {
   labels: readonly PlanLabel[];
 }
 
-export interface RoomCaption {
+interface RoomCaption {
   room: Room;
   name: string | null;
   /** Clear of furniture where the room allows. */

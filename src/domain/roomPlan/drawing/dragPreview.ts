@@ -4,7 +4,7 @@ import { getWallSegment } from '../walls';
 import { createLine, type PlanShape } from './shapes';
 import { drawOpeningSymbol } from './structureLayers';
 
-export interface DragPreview {
+interface DragPreview {
   changedWalls: Wall[];
   wallLines: PlanShape[];
   openingLines: PlanShape[];

@@ -36,7 +36,7 @@ export type Drag =
   | { kind: 'openingEdge'; id: string; edge: 'start' | 'end' };
 
 /** Where the finger went down and where it is now, in plan coordinates. */
-export interface DragInput extends SnapScale {
+interface DragInput extends SnapScale {
   from: Point;
   to: Point;
   createId: () => string;
@@ -99,7 +99,7 @@ function getTranslation({ from, to }: DragInput): Point {
 }
 
 function getSnapKey({ kind, guides }: PointSnap): string | null {
-  return kind === 'grid' ? null : `${kind}-${String(guides.length)}`;
+  return kind === 'grid' ? null : `${kind}-${guides.length}`;
 }
 
 function dragNewWall(

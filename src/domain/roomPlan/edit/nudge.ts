@@ -10,7 +10,7 @@ import type { PlanTarget } from './planTargets';
 /** A direction within 60° of the axis that a wall or opening moves on counts as along it. */
 const MIN_AXIS_COSINE = 0.5;
 
-export interface Nudge {
+interface Nudge {
   /** A unit vector. */
   direction: Point;
   distanceCm: number;

@@ -17,7 +17,7 @@ const DEFAULT_SIZES: Record<OpeningKind, OpeningSize> = {
 };
 
 /** A stretch of a wall, measured from the wall's start. */
-export interface WallSpan {
+interface WallSpan {
   startCm: number;
   endCm: number;
 }
@@ -132,7 +132,7 @@ export function updateOpening(
 }
 
 /** Returns the free span that holds the center of `opening`. */
-export function findOpeningSpan(layout: PlanLayout, opening: Opening, wall: Wall): WallSpan {
+function findOpeningSpan(layout: PlanLayout, opening: Opening, wall: Wall): WallSpan {
   const centerCm = opening.offsetCm + opening.widthCm / 2;
   const span = findFreeSpans(layout, wall, opening.id).find(
     ({ startCm, endCm }) => startCm <= centerCm && centerCm <= endCm,

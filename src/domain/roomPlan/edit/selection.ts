@@ -22,7 +22,7 @@ export type SelectedItem =
   | { kind: 'corner'; point: Point }
   | { kind: 'room'; room: Room };
 
-export interface Handle {
+interface Handle {
   point: Point;
   drag: Drag;
 }

@@ -28,7 +28,7 @@ interface WallContact {
   gapCm: number;
 }
 
-export interface PlacementSnap {
+interface PlacementSnap {
   pose: Pose;
   wallIds: string[];
 }

@@ -6,7 +6,7 @@ export interface Point {
 }
 
 /** Lengths below this are rounding error. */
-export const EPSILON_CM = 1e-6;
+const EPSILON_CM = 1e-6;
 
 export function addPoints(a: Point, b: Point): Point {
   return { x: a.x + b.x, y: a.y + b.y };

@@ -14,7 +14,7 @@ const HANDLE_HEIGHT_CM = 100;
 export type Part = [material: keyof RoomMaterials, geometry: BufferGeometry];
 
 /** A hole in a wall in centimeters: x runs along the wall, y up and z across. */
-export interface WallHole {
+interface WallHole {
   x: Interval;
   y: Interval;
   z: Interval;

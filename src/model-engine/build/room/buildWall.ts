@@ -27,7 +27,7 @@ const SKIRTING_THICKNESS_CM = 1.2;
 const THRESHOLD_HEIGHT_CM = 0.3;
 const TOLERANCE_CM = 0.01;
 
-export interface WallParts {
+interface WallParts {
   /** Always visible, so the caller merges these across walls. */
   baseParts: Part[];
   upperMeshes: StaticMesh[];

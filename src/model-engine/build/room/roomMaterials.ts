@@ -58,11 +58,11 @@ function drawPlank(context: CanvasRenderingContext2D, plank: DOMRect, seed: numb
   const getRandom = (min: number, max: number) =>
     MathUtils.lerp(min, max, MathUtils.seededRandom());
 
-  context.fillStyle = `hsl(${String(getRandom(30, 34))} 33% ${String(getRandom(52, 60))}%)`;
+  context.fillStyle = `hsl(${getRandom(30, 34)} 33% ${getRandom(52, 60)}%)`;
   context.fillRect(x, y, width, height);
   for (let line = 0; line < GRAIN_LINES_PER_PLANK; line++) {
     const lineY = y + getRandom(3, height - 3);
-    context.strokeStyle = `rgb(110 72 38 / ${String(getRandom(0.03, 0.11))})`;
+    context.strokeStyle = `rgb(110 72 38 / ${getRandom(0.03, 0.11)})`;
     context.lineWidth = getRandom(0.6, 2.4);
     context.beginPath();
     context.moveTo(x, lineY);

@@ -119,7 +119,7 @@ function mergeReference(specs: UsdSpecs, primPath: string, source: UsdSpecs, sou
     specs.set(remapPath(path), { specType, fields: mergedFields });
   }
   if (specs.size > MAX_SPEC_COUNT) {
-    throw createLossError('composition', `The scene exceeds ${String(MAX_SPEC_COUNT)} specs`);
+    throw createLossError('composition', `The scene exceeds ${MAX_SPEC_COUNT} specs`);
   }
 }
 

@@ -37,7 +37,7 @@ export function getBoxStyle(box: Footprint, viewport: Viewport) {
     top: center.y - height / 2,
     width,
     height,
-    transform: [{ rotate: `${String(box.rotationDeg)}deg` }],
+    transform: [{ rotate: `${box.rotationDeg}deg` }],
   } satisfies ViewStyle;
 }
 
@@ -52,7 +52,7 @@ export const PlacementPicture = memo(function PlacementPicture(props: PlacementP
     const hasSpaceForName =
       boxStyle.width >= MIN_NAMED_SIZE_PT.width && boxStyle.height >= MIN_NAMED_SIZE_PT.height;
     const uprightDeg = getUprightAngleDeg(getDirectionAtAngle(placement.rotationDeg));
-    const rotate = `${String(uprightDeg - placement.rotationDeg)}deg`;
+    const rotate = `${uprightDeg - placement.rotationDeg}deg`;
     return (
       <View style={[boxStyle, styles.outline]}>
         {hasSpaceForName && (

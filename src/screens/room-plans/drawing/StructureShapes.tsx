@@ -1,5 +1,4 @@
-import type { StructureLayers } from '@/domain/roomPlan/drawing/structureLayers';
-import { drawFootprint } from '@/domain/roomPlan/drawing/structureLayers';
+import { drawFootprint, type StructureLayers } from '@/domain/roomPlan/drawing/structureLayers';
 import type { DetectedObject } from '@/domain/roomPlan/roomPlan';
 import { PLAN_COLORS, ROOM_TINTS } from '@/theme/planColors';
 

@@ -8,7 +8,7 @@ import type { PlanEditorState } from '@/stores/planEditor/planEditorStore';
 
 import type { PictureSource } from '../drawing/useTopView';
 
-export type EditorSheetName =
+type EditorSheetName =
   | 'menu'
   | 'items'
   | 'share'

@@ -2,9 +2,9 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import type { Clearance } from '@/domain/fit/clearances';
 import { formatLength, type LengthUnit } from '@/domain/length';
-import { computeFootprintHalfExtent } from '@/domain/roomPlan/footprint';
 import { createLabel, type PlanLabel } from '@/domain/roomPlan/drawing/labels';
 import { createLine } from '@/domain/roomPlan/drawing/shapes';
+import { computeFootprintHalfExtent } from '@/domain/roomPlan/footprint';
 import { getDirection, offsetPoint } from '@/domain/roomPlan/geometry/point';
 import { PLAN_COLORS } from '@/theme/planColors';
 import { fontFamily, radius } from '@/theme/tokens';

@@ -13,7 +13,7 @@ export interface LengthSpec {
   maxCm: number;
 }
 
-export interface LengthProblem {
+interface LengthProblem {
   field: LengthSpec;
   message: string;
 }

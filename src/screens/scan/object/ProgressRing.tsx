@@ -32,7 +32,7 @@ export function ProgressRing({ label, fraction }: { label: string; fraction: num
               key={index}
               y1={-97}
               y2={isFilled ? -78 : -87}
-              transform={`rotate(${String((360 * index) / TICK_COUNT)})`}
+              transform={`rotate(${(360 * index) / TICK_COUNT})`}
               stroke={isFilled ? colors.accent : colors.borderStrong}
               strokeWidth={3}
               strokeLinecap="round"

@@ -1,5 +1,5 @@
-import { useStore } from 'zustand';
 import { z } from 'zod';
+import { useStore } from 'zustand';
 
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { getOwnerDirectory } from '@/stores/records/owner';

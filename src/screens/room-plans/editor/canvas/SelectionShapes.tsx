@@ -116,7 +116,7 @@ function RotationHandle({
       />
       <Path
         d={ROTATION_GLYPH}
-        transform={`translate(${String(point.x)} ${String(point.y)}) scale(${String(1 / pointsPerCm)})`}
+        transform={`translate(${point.x} ${point.y}) scale(${1 / pointsPerCm})`}
         fill="none"
         stroke={PLAN_COLORS.onSelection}
         strokeWidth={1.7}

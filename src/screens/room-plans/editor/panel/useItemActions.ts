@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Copy from 'lucide-react-native/icons/copy';
@@ -10,7 +11,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Ruler from 'lucide-react-native/icons/ruler-dimension-line';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 
 import { flipDoorSwing } from '@/domain/roomPlan/edit/openingEdits';

@@ -1,4 +1,5 @@
 import {
+  AmbientLight,
   BoxGeometry,
   CanvasTexture,
   CylinderGeometry,
@@ -145,7 +146,12 @@ function createLights(): Object3D[] {
     near: 1,
     far: 11,
   });
-  return [daylight, daylight.target, new HemisphereLight('#ffffff', '#e6d6c0', 1.0)];
+  return [
+    daylight,
+    daylight.target,
+    new HemisphereLight('#ffffff', '#e6d6c0', 1.0),
+    new AmbientLight('#ffffff', 1.7),
+  ];
 }
 
 type Triple = [number, number, number];

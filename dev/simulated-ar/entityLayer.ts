@@ -1,6 +1,15 @@
-import { Group, Matrix4, Vector3, type Raycaster, type WebGLRenderer } from 'three';
+import {
+  Group,
+  Matrix4,
+  MeshStandardMaterial,
+  Vector3,
+  type Raycaster,
+  type Texture,
+  type WebGLRenderer,
+} from 'three';
 
 import { createModelLoader } from '@/model-engine/load/modelLoader';
+import { createEnvironment } from '@/model-engine/render/environment';
 import {
   computeBounds,
   releaseMeshes,
@@ -41,6 +50,15 @@ export function createEntityLayer(
   const root = new Group();
   const modelLoader = createModelLoader(renderer);
   const entries = new Map<string, SceneEntry>();
+  let environment: Texture | undefined;
+
+  /** Metal is black with nothing to reflect. Other materials do without the slow environment. */
+  function addReflections({ material }: StaticMesh): void {
+    if (!(material instanceof MeshStandardMaterial) || material.metalness === 0) return;
+    environment ??= createEnvironment(renderer);
+    material.envMap = environment;
+    material.envMapIntensity = 0.35;
+  }
 
   async function loadEntry(id: string, entry: SceneEntry): Promise<void> {
     let errorMessage: string | null = null;
@@ -50,6 +68,7 @@ export function createEntityLayer(
       for (const mesh of entry.meshes) {
         mesh.castShadow = !mesh.material.transparent;
         mesh.receiveShadow = true;
+        addReflections(mesh);
         entry.group.add(mesh);
       }
     } catch (error) {

@@ -2,14 +2,12 @@ import {
   MathUtils,
   NeutralToneMapping,
   PerspectiveCamera,
-  PMREMGenerator,
   Raycaster,
   Scene,
   Vector2,
   Vector3 as ThreeVector3,
   WebGLRenderer,
 } from 'three';
-import { RoomEnvironment } from 'three/examples/jsm/environments/RoomEnvironment.js';
 
 import { UP, type ScreenPoint, type Vector3 } from '@/domain/ar/geometry';
 import type { SurfaceHit } from '@/domain/ar/surface';
@@ -71,14 +69,6 @@ export function createSimulatedSession(
     host.onEntityLoad(event);
   });
   const scene = new Scene().add(room.root, entityLayer.root, reticle);
-  scene.environment = new PMREMGenerator(renderer).fromScene(
-    new RoomEnvironment(),
-    0.04,
-    0.1,
-    100,
-    { size: 32 },
-  ).texture;
-  scene.environmentIntensity = 0.35;
   scene.updateMatrixWorld();
 
   const viewSize = new Vector2(1, 1);

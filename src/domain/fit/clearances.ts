@@ -30,9 +30,9 @@ const SIDES = ['right', 'front', 'left', 'back'] as const;
 export function measureClearances(box: Footprint, obstacles: readonly Polygon[]): Clearance[] {
   return SIDES.flatMap((side, index) => {
     const outward = getDirectionAtAngle(box.rotationDeg + 90 * index);
-    const [reachCm, sideLengthCm] =
+    const [halfExtentCm, sideLengthCm] =
       index % 2 === 0 ? [box.widthCm / 2, box.depthCm] : [box.depthCm / 2, box.widthCm];
-    const sideCenter = offsetPoint(box, outward, reachCm);
+    const sideCenter = offsetPoint(box, outward, halfExtentCm);
     const outwardAxis = { origin: sideCenter, direction: outward };
     const sideAxis = { origin: sideCenter, direction: getRightNormal(outward) };
     // Narrowed, so that a wall along a neighboring side does not count as facing this one.
@@ -49,7 +49,7 @@ export function measureClearances(box: Footprint, obstacles: readonly Polygon[])
         distanceCm: projectOntoLine(point, outwardAxis),
         lateralCm: projectOntoLine(point, sideAxis),
       }))
-      .filter(({ distanceCm }) => distanceCm > -reachCm);
+      .filter(({ distanceCm }) => distanceCm > -halfExtentCm);
     const nearest = findMinimum(facingPoints, ({ distanceCm }) => distanceCm);
     if (!nearest) return [];
 

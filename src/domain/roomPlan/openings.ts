@@ -100,10 +100,10 @@ export function findOpeningRooms(
 /** Returns every opening with the room on each side, through one index of `rooms`. */
 export function listOpeningRooms(structure: PlanStructure, rooms: readonly Room[]) {
   const searchRooms = createSpatialSearch(rooms, (room) => room.bounds);
-  const reachCm = Math.max(...ROOM_PROBE_DISTANCES_CM);
+  const searchRadiusCm = Math.max(...ROOM_PROBE_DISTANCES_CM);
   return listWallOpenings(structure).map((wallOpening) => {
     const center = getMidpoint(getOpeningSegment(wallOpening));
-    const nearbyRooms = searchRooms(expandBounds(computeBounds([center]), reachCm));
+    const nearbyRooms = searchRooms(expandBounds(computeBounds([center]), searchRadiusCm));
     return { ...wallOpening, ...findOpeningRooms(wallOpening, nearbyRooms) };
   });
 }

@@ -5,12 +5,10 @@ import {
   Group,
   MathUtils,
   NeutralToneMapping,
-  PMREMGenerator,
   Scene,
   Vector3,
   WebGLRenderer,
 } from 'three';
-import { RoomEnvironment } from 'three/examples/jsm/environments/RoomEnvironment.js';
 
 import { MODEL_BACKDROP_COLOR } from '@/domain/modelFile/builtModels';
 
@@ -21,9 +19,9 @@ import {
   type ContactShadow,
   type ContactShadowOptions,
 } from './contactShadow';
+import { createEnvironment } from './environment';
 import { AZIMUTH_DEG } from './framing';
 
-const ENVIRONMENT_RESOLUTION = 128;
 const ENVIRONMENT_INTENSITY = 0.75;
 const KEY_LIGHT_INTENSITY = 1.5;
 const KEY_LIGHT_POSITION = new Vector3(-0.7, 1.7, 1.1);
@@ -60,15 +58,6 @@ export function createStudio(): Studio {
   const lightRig = new Group().add(createKeyLight());
   const scene = new Scene().add(stage, lightRig);
   scene.background = new Color(MODEL_BACKDROP_COLOR);
-  scene.environment = new PMREMGenerator(renderer).fromScene(
-    new RoomEnvironment(),
-    0.04,
-    0.1,
-    100,
-    {
-      size: ENVIRONMENT_RESOLUTION,
-    },
-  ).texture;
   scene.environmentIntensity = ENVIRONMENT_INTENSITY;
   const bakeContactShadow = createContactShadowBaker(renderer);
   const stagedMeshes: StaticMesh[] = [];
@@ -88,6 +77,8 @@ export function createStudio(): Studio {
     scene,
     stageModel(sourceMeshes, sourceBounds) {
       clearStage();
+      // A job that only measures or converts a model never needs the environment.
+      scene.environment ??= createEnvironment(renderer);
       const sourceSize = sourceBounds.getSize(new Vector3());
       const scale = 1 / sourceSize.length();
       const meshes = groundMeshes(sourceMeshes, sourceBounds, scale);

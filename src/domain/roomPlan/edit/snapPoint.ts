@@ -107,7 +107,7 @@ function findRightAngleLine(point: Point, { anchor, walls, pointsPerCm }: SnapCo
     .flatMap((direction) => [direction, getRightNormal(direction)])
     .map((direction): Line => ({ origin: anchor, direction }));
   const getDistanceCm = (line: Line) => Math.abs(computeLineOffset(point, line));
-  // A slip of the thumb grows with the length drawn, so the reach does too: about 5°.
+  // A slip of the thumb grows with the length drawn, so the tolerance does too: about 5°.
   const toleranceCm = Math.max(
     LINE_TOLERANCE_PT / pointsPerCm,
     computeDistance(anchor, point) * 0.09,

@@ -30,29 +30,37 @@ it.each([
 
 it('places nothing while tracking is lost', () => {
   expect(
-    runActions({ type: 'setTracking', tracking: 'lost' }, ...place('object')).placements,
+    runActions({ type: 'setTracking', tracking: 'lost' }, ...createPlacementActions('object'))
+      .placements,
   ).toEqual([]);
 });
 
 it('moves the selected item on a second tap', () => {
   const position = { x: 1, y: -1.4, z: -3 };
 
-  const { placements } = runActions(...place('object'), createTap(createFloorHit({ position })));
+  const { placements } = runActions(
+    ...createPlacementActions('object'),
+    createTap(createFloorHit({ position })),
+  );
 
   expect(placements).toMatchObject([{ contactPoint: position }]);
 });
 
 it('rotates only the selected item', () => {
-  const { placements } = runActions(...place('rug'), ...place('object'), {
-    type: 'rotate',
-    yawRad: 1,
-  });
+  const { placements } = runActions(
+    ...createPlacementActions('rug'),
+    ...createPlacementActions('object'),
+    {
+      type: 'rotate',
+      yawRad: 1,
+    },
+  );
 
   expect(placements.map(({ yawRad }) => yawRad)).toEqual([0, 1]);
 });
 
 it('leaves placed items alone while another is pending', () => {
-  const { placements } = runActions(...place('rug'), createOffer('object'), {
+  const { placements } = runActions(...createPlacementActions('rug'), createOffer('object'), {
     type: 'rotate',
     yawRad: 1,
   });
@@ -61,26 +69,33 @@ it('leaves placed items alone while another is pending', () => {
 });
 
 it('selects the remaining item when the selected one is removed', () => {
-  const session = runActions(...place('rug'), ...place('object'), {
-    type: 'remove',
-    id: 'placement-2',
-  });
+  const session = runActions(
+    ...createPlacementActions('rug'),
+    ...createPlacementActions('object'),
+    {
+      type: 'remove',
+      id: 'placement-2',
+    },
+  );
 
   expect(session.selectedId).toBe('placement-1');
 });
 
 it('never reuses the ID of a removed item', () => {
   const session = runActions(
-    ...place('rug'),
+    ...createPlacementActions('rug'),
     { type: 'remove', id: 'placement-1' },
-    ...place('rug'),
+    ...createPlacementActions('rug'),
   );
 
   expect(session.selectedId).toBe('placement-2');
 });
 
 it('picks up a placed room when its size changes', () => {
-  const session = runActions(...place('tabletopRoom'), { type: 'setRoomKind', kind: 'room' });
+  const session = runActions(...createPlacementActions('tabletopRoom'), {
+    type: 'setRoomKind',
+    kind: 'room',
+  });
 
   expect(session).toMatchObject({ placements: [], pendingItem: { kind: 'room' } });
 });
@@ -101,14 +116,18 @@ it.each([
   [
     'adjust',
     'a placed file has loaded',
-    [...place('rug'), { type: 'markLoaded', id: 'placement-1' }],
+    [...createPlacementActions('rug'), { type: 'markLoaded', id: 'placement-1' }],
   ],
   [
     'tracking_lost',
     'a resumed session is relocalizing',
-    [...place('rug'), { type: 'setTracking', tracking: 'initializing' }],
+    [...createPlacementActions('rug'), { type: 'setTracking', tracking: 'initializing' }],
   ],
-  ['empty', 'the last item is removed', [...place('rug'), { type: 'remove', id: 'placement-1' }]],
+  [
+    'empty',
+    'the last item is removed',
+    [...createPlacementActions('rug'), { type: 'remove', id: 'placement-1' }],
+  ],
 ])('coaches %s when %s', (step, _condition, actions) => {
   expect(getCoaching(runActions(...actions)).step).toBe(step);
 });

@@ -137,7 +137,7 @@ describe('checkRoomFit against a brute-force check', () => {
       placements: boxes.map(({ left, top, widthCm, depthCm }, index) =>
         createPlacement({
           id: `box-${index}`,
-          ...turn(left + widthCm / 2, top + depthCm / 2),
+          ...rotatePoint(left + widthCm / 2, top + depthCm / 2),
           widthCm,
           depthCm,
           rotationDeg,

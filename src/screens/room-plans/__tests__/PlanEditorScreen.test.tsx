@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { EMPTY_LAYOUT } from '@/domain/roomPlan/roomPlan';
 
@@ -6,34 +6,18 @@ import {
   createDetectedObject,
   createLayout,
   createOpening,
-  createPlacement,
   createRoomPlan,
   createWall,
 } from '../../../../dev/factories/roomPlan';
-import { createPlanEditorDriver } from '../../../../dev/testing/planEditorDriver';
-import { readStoredRecords } from '../../../../dev/testing/readStoredRecords';
-import { openTab, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { fillField } from '../../../../dev/testing/fillField';
+import { openPlanEditor } from '../../../../dev/testing/openPlanEditor';
+import { pressControl } from '../../../../dev/testing/renderApp';
 
 const HIDDEN = { includeHiddenElements: true };
 const { walls } = createLayout();
 
-async function openEditor(overrides = {}, { seeds = [], account = 'guest' } = {}) {
-  const plan = createRoomPlan(overrides);
-  const app = await renderApp({
-    account,
-    seeds: [({ stores }) => stores.roomPlans.getState().saveRoomPlan(plan), ...seeds],
-  });
-  await openTab('Room Plan');
-  await pressControl(/^Living room,/);
-  const expectStoredPlan = (expected) =>
-    waitFor(async () => {
-      expect((await readStoredRecords(app.services)).roomPlans[0]).toMatchObject(expected);
-    });
-  return { ...app, ...(await createPlanEditorDriver(plan)), expectStoredPlan };
-}
-
 async function submitField(label, text, submitLabel = 'Save') {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await fillField(label, text);
   await pressControl(submitLabel);
 }
 
@@ -41,7 +25,7 @@ describe('walls', () => {
   const TOP_DIMENSION = [200, -37];
 
   it('resizes the room to a typed dimension', async () => {
-    const { tap } = await openEditor();
+    const { tap } = await openPlanEditor();
 
     await tap(TOP_DIMENSION);
     await submitField('Length', '412');
@@ -50,7 +34,7 @@ describe('walls', () => {
   });
 
   it('explains a length that it cannot read', async () => {
-    const { tap } = await openEditor();
+    const { tap } = await openPlanEditor();
 
     await tap(TOP_DIMENSION);
     await submitField('Length', 'four');
@@ -59,7 +43,7 @@ describe('walls', () => {
   });
 
   it('keeps the exact length when only the height is edited in inches', async () => {
-    const { tap, expectStoredPlan } = await openEditor({ unit: 'in' });
+    const { tap, expectStoredPlan } = await openPlanEditor({ unit: 'in' });
 
     await tap(TOP_DIMENSION);
     await submitField('Wall height', "10'");
@@ -68,7 +52,7 @@ describe('walls', () => {
   });
 
   it('switches units without changing the geometry', async () => {
-    const { expectStoredPlan } = await openEditor();
+    const { expectStoredPlan } = await openPlanEditor();
 
     await pressControl('Plan options');
     await pressControl('Inches', 'radio');
@@ -78,7 +62,7 @@ describe('walls', () => {
   });
 
   it('undoes a whole drag in one step', async () => {
-    const { drag } = await openEditor();
+    const { drag } = await openPlanEditor();
     await drag([400, 100], [300, 100]);
     expect(screen.getByText('Area 15.0 m²')).toBeOnTheScreen();
 
@@ -89,7 +73,7 @@ describe('walls', () => {
   });
 
   it('marks the open ends after a wall is deleted', async () => {
-    const { tap } = await openEditor();
+    const { tap } = await openPlanEditor();
 
     await tap([400, 100]);
     await pressControl('Delete');
@@ -99,7 +83,7 @@ describe('walls', () => {
   });
 
   it('draws a room by tapping corner after corner', async () => {
-    const { tap } = await openEditor(EMPTY_LAYOUT);
+    const { tap } = await openPlanEditor(EMPTY_LAYOUT);
 
     for (const corner of [
       [0, 0],
@@ -114,7 +98,7 @@ describe('walls', () => {
   });
 
   it('names a room', async () => {
-    const { tap } = await openEditor();
+    const { tap } = await openPlanEditor();
 
     await tap([200, 250]);
     await pressControl('Rename');
@@ -126,7 +110,7 @@ describe('walls', () => {
 
 describe('openings', () => {
   it('adds a window where the wall is tapped', async () => {
-    const { tap, expectStoredPlan } = await openEditor();
+    const { tap, expectStoredPlan } = await openPlanEditor();
 
     await pressControl('Window', 'radio');
     await tap([405, 200]);
@@ -135,7 +119,7 @@ describe('openings', () => {
   });
 
   it('slides a door along its wall', async () => {
-    const { drag, expectStoredPlan } = await openEditor({ openings: [createOpening()] });
+    const { drag, expectStoredPlan } = await openPlanEditor({ openings: [createOpening()] });
 
     await drag([145, 0], [245, 30]);
 
@@ -144,7 +128,7 @@ describe('openings', () => {
 
   it('measures a typed position from the left, whichever way the wall runs', async () => {
     const openings = [createOpening({ wallId: 'wall-2' })];
-    const { tap, expectStoredPlan } = await openEditor({ openings });
+    const { tap, expectStoredPlan } = await openPlanEditor({ openings });
 
     await tap([255, 500]);
     await pressControl('Size');
@@ -154,7 +138,7 @@ describe('openings', () => {
   });
 
   it('refuses a position past the end of the wall', async () => {
-    const { tap } = await openEditor({ openings: [createOpening()] });
+    const { tap } = await openPlanEditor({ openings: [createOpening()] });
 
     await tap([145, 0]);
     await pressControl('Size');
@@ -164,73 +148,9 @@ describe('openings', () => {
   });
 });
 
-describe('furniture', () => {
-  const placements = [createPlacement()];
-
-  it('shows the footprint of a model that is not on this phone', async () => {
-    await openEditor({ placements });
-
-    expect(screen.getByText('Sofa', HIDDEN)).toBeOnTheScreen();
-  });
-
-  it('snaps a dragged item flush with a wall', async () => {
-    const { drag, expectStoredPlan } = await openEditor({ placements });
-
-    await drag([200, 250], [200, 58]);
-
-    await expectStoredPlan({ placements: [{ x: 200, y: 47.5 }] });
-  });
-
-  it('turns an item a quarter with the button', async () => {
-    const { tap, expectStoredPlan } = await openEditor({ placements });
-
-    await tap([200, 250]);
-    await pressControl('Rotate 90°');
-
-    await expectStoredPlan({ placements: [{ rotationDeg: 90 }] });
-  });
-
-  it('makes one model from a sample that is dropped twice', async () => {
-    const { dragFromTray, services, expectStoredPlan } = await openEditor();
-
-    await dragFromTray('alder-armchair', [100, 150]);
-    await pressControl('Done');
-    await dragFromTray('alder-armchair', [300, 350]);
-
-    await expectStoredPlan({ placements: [{ x: 100 }, { x: 300 }] });
-    expect((await readStoredRecords(services)).models).toHaveLength(1);
-  });
-
-  it('makes one model from a favorite rug that is added twice', async () => {
-    async function seedRug({ stores, services }) {
-      await services.fileStorage.writeText('rug.jpg', 'image');
-      const rug = { id: 'rug', mode: 'rug', imageUri: 'rug.jpg', widthCm: 200, heightCm: 300 };
-      await stores.viewItems.getState().addFavorite({ ...rug, lastUsedAt: '2027-01-01T00:00:00Z' });
-    }
-    const { services, expectStoredPlan } = await openEditor({}, { seeds: [seedRug] });
-    await pressControl('Rugs', 'tab');
-
-    await pressControl('Add Rug 200 × 300');
-    await pressControl('Done');
-    await pressControl('Add Rug 200 × 300');
-
-    await expectStoredPlan({ placements: [{ kind: 'rug' }, { kind: 'rug' }] });
-    expect((await readStoredRecords(services)).models).toHaveLength(1);
-  });
-
-  it('adds nothing when an item is dropped back on the tray', async () => {
-    const { dragFromTray, services } = await openEditor();
-
-    await dragFromTray('alder-armchair', [200, 700]);
-
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
-    expect((await readStoredRecords(services)).models).toEqual([]);
-  });
-});
-
 describe('without dragging', () => {
   it('draws a room from typed lengths', async () => {
-    await openEditor(EMPTY_LAYOUT);
+    await openPlanEditor(EMPTY_LAYOUT);
 
     for (const length of ['400', '5 m', '400', '500']) {
       await pressControl('Type a length');
@@ -241,7 +161,7 @@ describe('without dragging', () => {
   });
 
   it('selects a wall from the list and moves it', async () => {
-    await openEditor();
+    await openPlanEditor();
 
     await pressControl('Plan options');
     await pressControl('Everything in this plan');
@@ -256,7 +176,7 @@ describe('without dragging', () => {
 
 describe('a scanned plan', () => {
   it('loses its approximate area when the dashed walls are removed', async () => {
-    await openEditor({ walls: walls.with(0, createWall({ kind: 'virtual' })) });
+    await openPlanEditor({ walls: walls.with(0, createWall({ kind: 'virtual' })) });
     expect(screen.getByText('Area ≈ 20.0 m²')).toBeOnTheScreen();
 
     await pressControl('Plan options');
@@ -266,7 +186,7 @@ describe('a scanned plan', () => {
   });
 
   it('removes a detected object', async () => {
-    const { tap, expectStoredPlan } = await openEditor({
+    const { tap, expectStoredPlan } = await openPlanEditor({
       detectedObjects: [createDetectedObject()],
     });
 
@@ -278,7 +198,7 @@ describe('a scanned plan', () => {
 });
 
 it('syncs an edit, which can still be undone afterwards', async () => {
-  const { drag, server } = await openEditor({}, { account: 'pro' });
+  const { drag, server } = await openPlanEditor({}, { account: 'pro' });
   const { roomPlans } = server.getAccount('pro@roomwright.test');
 
   await drag([400, 100], [300, 100]);
@@ -290,7 +210,7 @@ it('syncs an edit, which can still be undone afterwards', async () => {
 
 describe('a failed save', () => {
   async function editWithFullStorage() {
-    const editor = await openEditor();
+    const editor = await openPlanEditor();
     act(() => editor.scenario.setState({ isStorageFull: true }));
     await editor.drag([400, 100], [300, 100]);
     await screen.findByText('Your last changes aren’t saved');

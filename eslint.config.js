@@ -56,7 +56,13 @@ module.exports = defineConfig(
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
-  { files: TEST_FILES, extends: [typescript.configs.disableTypeChecked] },
+  {
+    files: TEST_FILES,
+    extends: [typescript.configs.disableTypeChecked],
+    // Tests are not type-checked, so ESLint is what finds an undefined name in them.
+    languageOptions: { globals: { ...globals.node, ...globals.browser, ...globals.jest } },
+    rules: { 'no-undef': 'error' },
+  },
   restrictImports(['index.ts', 'src/**', 'modules/**/*.ts'], []),
   restrictImports(['src/components/**'], ['screens']),
   restrictImports(['src/hooks/**'], ['screens', 'components']),

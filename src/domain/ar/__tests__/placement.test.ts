@@ -33,13 +33,11 @@ const sizeCm = fc.record({
   heightCm: createNumber(1, 1000),
   depthCm: createNumber(1, 1000),
 });
-const floorHit = fc
-  .tuple(angleRad, createNumber(0.1, 8))
-  .map(([angle, distance]) =>
-    createFloorHit({
-      position: { x: distance * Math.sin(angle), y: -1.4, z: distance * Math.cos(angle) },
-    }),
-  );
+const floorHit = fc.tuple(angleRad, createNumber(0.1, 8)).map(([angle, distance]) =>
+  createFloorHit({
+    position: { x: distance * Math.sin(angle), y: -1.4, z: distance * Math.cos(angle) },
+  }),
+);
 
 /** A wall in any direction, whose reported normal is tilted and may point away from the camera. */
 const wall = fc

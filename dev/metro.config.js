@@ -1,8 +1,6 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('glb');
+const config = require('../scripts/support/createMetroConfig')(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;

@@ -1,10 +1,6 @@
 import { constants } from 'node:zlib';
-import {
-  ConsoleLogger,
-  type LoggerService,
-  StandardSchemaSerializerInterceptor,
-} from '@nestjs/common';
-import { NestFactory, Reflector } from '@nestjs/core';
+import { ConsoleLogger, type LoggerService } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
 import { AppModule } from './app.module.js';
@@ -53,7 +49,6 @@ export async function createApp(
   app.use(COMPRESSED_ROUTES, compression({ level: constants.Z_BEST_SPEED }));
   app.use(createJsonBodyHandlers());
   app.useGlobalPipes(new ValidationPipe());
-  app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   app.useGlobalFilters(new ErrorFilter());
   serveApiReference(app);
   return app;

@@ -1,4 +1,10 @@
-import { applyDecorators, HttpCode, SerializeOptions } from '@nestjs/common';
+import {
+  applyDecorators,
+  HttpCode,
+  SerializeOptions,
+  StandardSchemaSerializerInterceptor,
+  UseInterceptors,
+} from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import type { z } from 'zod';
 
@@ -6,6 +12,7 @@ import type { z } from 'zod';
 export function JsonResponse(status: number, schema: z.ZodType) {
   return applyDecorators(
     HttpCode(status),
+    UseInterceptors(StandardSchemaSerializerInterceptor),
     SerializeOptions({ schema }),
     ApiResponse({ status, description: 'Success', standardSchema: schema }),
   );

@@ -1,4 +1,4 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac, randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { parseCookie, stringifySetCookie } from 'cookie';
 import type { Request, Response } from 'express';
@@ -25,7 +25,7 @@ export class VisitorCookie {
     const cookieId = parseCookie(request.headers.cookie ?? '')[COOKIE_NAME];
     if (cookieId && VISITOR_ID_PATTERN.test(cookieId)) return cookieId;
 
-    const visitorId = this.createVisitorId(request).toString('hex', 0, VISITOR_ID_BYTE_LENGTH);
+    const visitorId = this.createVisitorId(request);
     response.setHeader(
       'Set-Cookie',
       stringifySetCookie({
@@ -43,12 +43,13 @@ export class VisitorCookie {
   }
 
   /** A cross-site iframe may never keep the cookie, so there the ID must be reproducible. */
-  private createVisitorId(request: Request): Buffer {
+  private createVisitorId(request: Request): string {
     const isCrossSiteFrame = isFrame(request) && request.get('Sec-Fetch-Site') === 'cross-site';
-    if (!isCrossSiteFrame) return randomBytes(VISITOR_ID_BYTE_LENGTH);
+    if (!isCrossSiteFrame) return randomUUID().replaceAll('-', '');
     return createHmac('sha256', this.hashKey)
       .update(JSON.stringify([request.ip, request.get('User-Agent')]))
-      .digest();
+      .digest()
+      .toString('hex', 0, VISITOR_ID_BYTE_LENGTH);
   }
 }
 

@@ -104,8 +104,8 @@ function PanelButton(props: { label: string; isSelected?: boolean; onPress: () =
 const styles = StyleSheet.create({
   tab: {
     position: 'absolute',
-    left: -8,
-    top: '38%',
+    right: -8,
+    top: '45%',
     paddingHorizontal: spacing.sm,
     borderRadius: radius.small,
     backgroundColor: COLORS.dark.overlay,

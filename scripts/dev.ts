@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 
-import { buildDevServer } from './support/buildDevServer';
+import { prepareDevServer } from './support/prepareDevServer';
 import { PROJECT_DIRECTORY, runScript } from './support/project';
 import { spawnDevServer } from './support/startDevServer';
 
@@ -24,7 +24,7 @@ runScript(async () => {
   const host = process.env.DEV_HOST ?? findLanAddress();
   const apiUrl = `http://${host}:${SERVER_PORT}`;
 
-  await buildDevServer();
+  await prepareDevServer();
   const server = await spawnDevServer(SERVER_PORT, {
     args: [],
     environment: { PUBLIC_URL: apiUrl },

@@ -1,10 +1,13 @@
+import { execFile } from 'node:child_process';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
-import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY, runCommand } from './project';
+import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY } from './project';
 
 async function exportBundle(projectRoot: string, directoryName: string, args: string[]) {
   const outputDirectory = path.join(OUTPUT_DIRECTORY, directoryName);
-  await runCommand('npx', ['expo', 'export', '--output-dir', outputDirectory, ...args], {
+  // Expo's output appears only in the error of a failed export.
+  await promisify(execFile)('npx', ['expo', 'export', '--output-dir', outputDirectory, ...args], {
     // The production entry requires a server address; an exported bundle under test never calls it.
     env: {
       ...process.env,
@@ -13,7 +16,6 @@ async function exportBundle(projectRoot: string, directoryName: string, args: st
       EXPO_PUBLIC_API_URL: 'https://roomwright.invalid',
     },
     cwd: path.join(PROJECT_DIRECTORY, projectRoot),
-    stdio: ['ignore', 'ignore', 'inherit'],
   });
   return outputDirectory;
 }

@@ -9,6 +9,7 @@ import type { Browser } from 'playwright-core';
 import { launchChromium } from '../browser/launchChromium';
 import { LARGE_PHONE, openApp, SMALL_PHONE, type Phone } from '../browser/openApp';
 import { servePreview } from '../browser/servePreview';
+import { prepareDevServer } from '../support/prepareDevServer';
 import { OUTPUT_DIRECTORY, runScript } from '../support/project';
 import { auditAccessibility } from './auditAccessibility';
 import type { Scene } from './scene';
@@ -97,6 +98,7 @@ runScript(async () => {
   }
   const queue = (await loadScenes()).flatMap((scene) => phones.map((phone) => ({ scene, phone })));
   if (queue.length === 0) throw new Error(`No scene matches "${process.argv.slice(2).join(' ')}".`);
+  await prepareDevServer();
   const preview = await servePreview();
 
   // Each job has its own browser, because the pages of one browser share a single GPU process.
